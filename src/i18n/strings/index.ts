@@ -1,0 +1,11 @@
+export { account } from './account';
+export { checkout } from './checkout';
+export { common } from './common';
+export { errors } from './errors';
+export { list } from './list';
+export { navigation } from './navigation';
+export { product } from './product';
+export { purchase } from './purchase';
+export { scanner } from './scanner';
+export { signIn } from './signIn';
+export { welcome } from './welcome';

@@ -1,0 +1,6 @@
+import { defineStrings } from '@/i18n/defineStrings';
+
+export const list = defineStrings({
+  'pt-BR': {},
+  en: {},
+});

@@ -1,0 +1,22 @@
+import { defineStrings } from '@/i18n/defineStrings';
+
+export const navigation = defineStrings({
+  'pt-BR': {
+    list: 'Lista',
+    account: 'Conta',
+    scan: 'Escanear produto',
+    notFoundTitle: 'Esta tela não existe',
+    notFoundMessage: 'O link pode estar incompleto ou desatualizado.',
+    openList: 'Ir para a lista',
+    crashMessage: 'Não foi possível abrir esta tela. Seus dados continuam salvos.',
+  },
+  en: {
+    list: 'List',
+    account: 'Account',
+    scan: 'Scan product',
+    notFoundTitle: 'This screen does not exist',
+    notFoundMessage: 'The link may be incomplete or out of date.',
+    openList: 'Go to the list',
+    crashMessage: 'This screen could not be opened. Your data is still saved.',
+  },
+});

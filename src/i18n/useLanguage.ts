@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Language } from '@/i18n';
+
+/** Returns the language that the app is showing. */
+export function useLanguage(): Language {
+  const { i18n } = useTranslation();
+  return i18n.language === 'en' ? 'en' : 'pt-BR';
+}
