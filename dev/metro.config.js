@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and packages are in the parent directory.
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.blockList = [config.resolver.blockList, /\/server\/\.venv\//].flat();
+
+module.exports = config;
