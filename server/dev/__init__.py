@@ -1,0 +1,1 @@
+"""Development tooling. The release server never imports this package."""

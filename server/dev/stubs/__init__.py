@@ -1,0 +1,1 @@
+"""Local stand-ins for outside services, which the production clients call unchanged."""

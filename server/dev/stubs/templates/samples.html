@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Cesta Clara sample codes</title>
+    <style>
+      body { margin: 2rem; font-family: system-ui, sans-serif; color: #111; background: #fff; }
+      /* Wide gaps keep one code at a time in the camera's frame. */
+      section { display: grid; grid-template-columns: repeat(auto-fill, 18rem); gap: 6rem; }
+      figure { margin: 0; }
+      img { width: 100%; }
+      strong { display: block; }
+    </style>
+  </head>
+  <body>
+    <h1>Sample products</h1>
+    <p>Scan a code with the app, or type its digits. The products are made up.</p>
+    <section>
+      {% for sample in products %}
+      <figure>
+        <img src="/barcodes/{{ sample.barcode }}.svg" alt="{{ sample.barcode }}" />
+        <figcaption>
+          {% if sample.product %}<strong>{{ sample.product.product_name }}</strong>{% endif %}
+          {{ sample.description }}
+        </figcaption>
+      </figure>
+      {% endfor %}
+    </section>
+  </body>
+</html>
