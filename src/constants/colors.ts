@@ -32,6 +32,8 @@ export const lightColors = {
 
 export type Colors = typeof lightColors;
 
+export type TextTone = Tone | 'text' | 'secondary' | 'muted' | 'onBrand' | 'card';
+
 export const darkColors: Colors = {
   page: '#050A06',
   card: '#101713',

@@ -1,10 +1,11 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import { type ColorScheme, type Theme, themes } from './theme';
 
 function createPaperTheme(base: MD3Theme, { colors }: Theme): MD3Theme {
   return {
     ...base,
+    fonts: configureFonts({ config: { fontFamily: 'System' } }),
     colors: {
       ...base.colors,
       primary: colors.brand,

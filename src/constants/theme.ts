@@ -6,7 +6,14 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { tile: 12, field: 16, card: 20, mainCard: 24, sheet: 32, full: 999 } as const;
 
-export const sizes = { touchTarget: 48, button: 52, field: 52, row: 58, tabBar: 64 } as const;
+export const sizes = {
+  touchTarget: 48,
+  button: 52,
+  field: 52,
+  row: 58,
+  rowPadding: 14,
+  tabBar: 64,
+} as const;
 
 function createTheme(scheme: ColorScheme, colors: Colors) {
   const shadows = {

@@ -22,3 +22,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Limits for the system's text size: titles start large, and fixed-height bars cannot grow. */
+export const MAX_FONT_SCALE = { text: 2, title: 1.5, bar: 1.2 } as const;

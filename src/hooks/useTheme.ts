@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { type Theme, themes } from '@/constants/theme';
 
@@ -10,7 +10,7 @@ export function useTheme(): Theme {
 }
 
 /** Builds one style sheet per theme, once, and returns a hook that selects the current one. */
-export function createStyles<T extends StyleSheet.NamedStyles<T>>(
+export function createStyles<T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => T,
 ): () => T {
   const styleSheets = {

@@ -1,0 +1,39 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { createStyles } from '@/hooks/useTheme';
+
+import { Card } from './Card';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+type CalloutCardProps = {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  onPress: () => void;
+};
+
+/** A highlighted invitation to another screen. */
+export function CalloutCard({ icon, title, message, onPress }: CalloutCardProps) {
+  const styles = useStyles();
+  return (
+    <Card tone="brand" onPress={onPress} style={styles.card}>
+      <Icon icon={icon} tone="brand" size={26} />
+      <View style={styles.body}>
+        <Text variant="rowTitle" tone="brand">
+          {title}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {message}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} tone="brand" size={18} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  body: { flex: 1 },
+}));

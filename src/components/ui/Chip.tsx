@@ -1,0 +1,60 @@
+import { createStyles } from '@/hooks/useTheme';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const HIT_SLOP = { top: 4, bottom: 4 };
+
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+  selected?: boolean;
+  accessibilityLabel?: string;
+};
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  selected,
+  accessibilityLabel = label,
+}: ChipProps) {
+  const styles = useStyles();
+  const tone = selected ? 'brand' : 'text';
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      aria-selected={selected}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon icon={icon} tone={tone} size={15} />}
+      <Text variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={15} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    minHeight: 40,
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { createStyles } from '@/hooks/useTheme';
+
+import { FadeIn } from './FadeIn';
+import { HeroIcon } from './HeroIcon';
+import type { IconComponent } from './Icon';
+import { Text } from './Text';
+
+export type EmptyStateProps = {
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** What to do next: buttons or chips. */
+  children?: ReactNode;
+};
+
+/** Fills the free space of a screen with a centred message. */
+export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <FadeIn style={styles.container}>
+      <HeroIcon icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text accessibilityRole="header" variant="heading" align="center">
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text tone="secondary" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {Boolean(children) && <View style={styles.actions}>{children}</View>}
+    </FadeIn>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 330,
+    gap: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  texts: { gap: spacing.xs },
+  actions: { gap: spacing.sm, paddingTop: spacing.xs },
+}));

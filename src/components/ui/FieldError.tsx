@@ -1,0 +1,28 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={styles.row}>
+      <Icon icon={CircleAlert} tone="error" size={16} />
+      <Text accessibilityRole="alert" variant="caption" tone="error" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
+  message: { flex: 1 },
+});

@@ -1,0 +1,13 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import type { TextTone } from '@/constants/colors';
+import { useTheme } from '@/hooks/useTheme';
+
+export type IconComponent = LucideIcon;
+
+type IconProps = { icon: IconComponent; tone?: TextTone; size?: number };
+
+export function Icon({ icon: Glyph, tone = 'text', size = 20 }: IconProps) {
+  const { colors } = useTheme();
+  return <Glyph aria-hidden color={colors[tone]} size={size} strokeWidth={2.2} />;
+}

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { createStyles } from '@/hooks/useTheme';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { useTintStyles } from './toneStyles';
+import { Touchable } from './Touchable';
+
+const HIT_SLOP = { top: 13, bottom: 13, left: 8, right: 8 };
+
+type PillProps = {
+  label: string;
+  tone?: Tone | 'inverse';
+  icon?: IconComponent;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+};
+
+export function Pill({ label, tone = 'neutral', icon, onPress, accessibilityLabel }: PillProps) {
+  const styles = useStyles();
+  const tints = useTintStyles();
+  const isInverse = tone === 'inverse';
+  const labelTone = isInverse ? 'card' : tone;
+  const style = [styles.pill, isInverse ? styles.inverse : tints[tone]];
+  const content = (
+    <>
+      {icon && <Icon icon={icon} tone={labelTone} size={13} />}
+      <Text variant="pill" tone={labelTone} style={styles.label}>
+        {label}
+      </Text>
+    </>
+  );
+
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: spacing.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radii.field,
+  },
+  inverse: {
+    backgroundColor: colors.text,
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,51 @@
+import { createContext, type ReactNode, useCallback, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const DURATION_MS = 4_000;
+const ACTION_DURATION_MS = 7_000;
+
+export type ToastOptions = {
+  message: string;
+  tone?: 'good' | 'warning' | 'error';
+  onUndo?: () => void;
+  action?: { label: string; onPress: () => void };
+};
+
+/** Shows a toast in place of the current one. `null` dismisses it. */
+type ShowToast = (toast: ToastOptions | null) => void;
+
+// Two contexts, so that showing a toast does not re-render the components that can show one.
+const ShowToastContext = createContext<ShowToast | null>(null);
+export const CurrentToastContext = createContext<ToastOptions | null>(null);
+
+/** Holds the current toast above the navigator, so that it outlives the screen that showed it. */
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  const showToast = useCallback<ShowToast>((nextToast) => {
+    setToast(nextToast);
+    if (nextToast) AccessibilityInfo.announceForAccessibility(nextToast.message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const needsMoreTime = toast.onUndo || toast.action || toast.tone === 'error';
+    const timer = setTimeout(
+      () => setToast(null),
+      needsMoreTime ? ACTION_DURATION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={showToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ShowToastContext>
+  );
+}
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ShowToastContext);
+  if (!showToast) throw new Error('useToast was called outside ToastProvider');
+  return showToast;
+}

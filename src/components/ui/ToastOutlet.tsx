@@ -1,0 +1,60 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createStyles } from '@/hooks/useTheme';
+
+import { Button } from './Button';
+import { FadeIn } from './FadeIn';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { ThemeProvider } from './ThemeProvider';
+import { CurrentToastContext, type ToastOptions, useToast } from './Toast';
+
+/** Draws the current toast. The focused `Screen` places one above its bottom bars. */
+export function ToastOutlet() {
+  const toast = useContext(CurrentToastContext);
+  if (!toast) return null;
+  return (
+    <ThemeProvider scheme="dark">
+      <ToastCard key={toast.message} {...toast} />
+    </ThemeProvider>
+  );
+}
+
+function ToastCard({ message, tone = 'good', onUndo, action }: ToastOptions) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const showToast = useToast();
+  const button = onUndo ? { label: t('common.undo'), onPress: onUndo } : action;
+
+  function runAction() {
+    showToast(null);
+    button?.onPress();
+  }
+
+  return (
+    <FadeIn style={styles.card}>
+      <Icon icon={tone === 'good' ? CircleCheck : CircleAlert} tone={tone} />
+      <Text variant="chip" style={styles.message}>
+        {message}
+      </Text>
+      {button && <Button variant="text" size="small" label={button.label} onPress={runAction} />}
+    </FadeIn>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.button,
+    gap: 10,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.border,
+  },
+  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
+}));
