@@ -1,11 +1,15 @@
 export { account } from './account';
+export { allergens } from './allergens';
 export { checkout } from './checkout';
 export { common } from './common';
 export { errors } from './errors';
 export { list } from './list';
 export { navigation } from './navigation';
+export { nutrition } from './nutrition';
 export { product } from './product';
 export { purchase } from './purchase';
 export { scanner } from './scanner';
+export { score } from './score';
 export { signIn } from './signIn';
 export { welcome } from './welcome';
+export { fields } from './fields';

@@ -1,6 +1,22 @@
 import { defineStrings } from '@/i18n/defineStrings';
 
 export const purchase = defineStrings({
-  'pt-BR': {},
-  en: {},
+  'pt-BR': {
+    title: 'Compra',
+    totalPaid: 'Total pago',
+    source: { manual: 'Pela lista', receipt: 'Nota fiscal' },
+    pending: 'Aguardando envio',
+    noPrice: 'Sem preço',
+    signedOutTitle: 'Entre para ver esta compra',
+    signedOutMessage: 'Suas compras ficam salvas na sua conta.',
+  },
+  en: {
+    title: 'Purchase',
+    totalPaid: 'Total paid',
+    source: { manual: 'From the list', receipt: 'Receipt' },
+    pending: 'Waiting to be sent',
+    noPrice: 'No price',
+    signedOutTitle: 'Sign in to see this purchase',
+    signedOutMessage: 'Purchases are saved to your account.',
+  },
 });

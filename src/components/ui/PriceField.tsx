@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
+import MaskInput from 'react-native-mask-input';
+
+import { formatMoney, parsePrice } from '@/domain/money';
+import { getPricingUnit, type Unit } from '@/domain/quantity';
+
+import { FieldFrame } from './FieldFrame';
+import { useInputProps } from './useInputProps';
+import { formatPriceText, usePriceInput } from './usePriceInput';
+
+type PriceFieldProps<Values extends FieldValues, Output> = Pick<
+  TextInputProps,
+  'autoFocus' | 'onSubmitEditing'
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  /** The item's unit, which decides the default label. */
+  unit?: Unit;
+  label?: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A labelled form field for an amount in BRL. Validate it with `priceFieldSchema`. */
+export function PriceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  unit = 'un',
+  label,
+  hint,
+  style,
+  ...props
+}: PriceFieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  const inputProps = useInputProps();
+  const [isFocused, setIsFocused] = useState(false);
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const { maskInputProps, errorMessage, clearError } = usePriceInput(value, (text) =>
+    onChange(text),
+  );
+  const fieldLabel = label ?? t(`fields.priceLabel.${getPricingUnit(unit)}`);
+
+  function endEditing() {
+    const parsed = parsePrice(value);
+    if (parsed.ok) onChange(formatPriceText(parsed.value));
+    setIsFocused(false);
+    clearError();
+    onBlur();
+  }
+
+  return (
+    <FieldFrame
+      label={fieldLabel}
+      error={errorMessage ?? fieldState.error?.message}
+      hint={hint}
+      isFocused={isFocused}
+      style={style}
+    >
+      <MaskInput
+        {...inputProps}
+        {...maskInputProps}
+        {...props}
+        ref={ref}
+        accessibilityLabel={fieldLabel}
+        placeholder={formatMoney('0')}
+        onFocus={() => setIsFocused(true)}
+        onBlur={endEditing}
+      />
+    </FieldFrame>
+  );
+}
