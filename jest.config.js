@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@shopify/flash-list',
-  '@formatjs',
   'immer',
   'color',
   'victory',
@@ -18,7 +17,10 @@ function createProject(displayName, platform, options) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/support/mockDeviceModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/mockDeviceModules.ts',
+      '<rootDir>/test/support/configureTests.ts',
+    ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^lucide-react-native/icons/(.*)$':
