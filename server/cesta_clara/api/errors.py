@@ -1,0 +1,54 @@
+"""The API's error codes. The app translates each code; messages are for developers."""
+
+from enum import StrEnum
+from http import HTTPStatus
+
+from cesta_clara.api.schemas import ResponseSchema
+
+
+class ErrorCode(StrEnum):
+    """A stable identifier of a failure, with the HTTP status that reports it."""
+
+    status: HTTPStatus
+
+    def __new__(cls, value: str, status: HTTPStatus) -> "ErrorCode":
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.status = status
+        return member
+
+    INVALID_REQUEST = "invalid_request", HTTPStatus.UNPROCESSABLE_ENTITY
+    NOT_FOUND = "not_found", HTTPStatus.NOT_FOUND
+    REQUEST_TOO_LARGE = "request_too_large", HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    RATE_LIMITED = "rate_limited", HTTPStatus.TOO_MANY_REQUESTS
+    INTERNAL_ERROR = "internal_error", HTTPStatus.INTERNAL_SERVER_ERROR
+    SERVICE_UNAVAILABLE = "service_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+
+    INVALID_CODE = "invalid_code", HTTPStatus.BAD_REQUEST
+    CODE_EXPIRED = "code_expired", HTTPStatus.BAD_REQUEST
+    TOO_MANY_ATTEMPTS = "too_many_attempts", HTTPStatus.TOO_MANY_REQUESTS
+    TOO_MANY_CODES = "too_many_codes", HTTPStatus.TOO_MANY_REQUESTS
+    MAIL_UNAVAILABLE = "mail_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+    SESSION_EXPIRED = "session_expired", HTTPStatus.UNAUTHORIZED
+    ACCOUNT_DELETED = "account_deleted", HTTPStatus.UNAUTHORIZED
+
+    INVALID_OPERATION = "invalid_operation", HTTPStatus.UNPROCESSABLE_ENTITY
+    LIST_FULL = "list_full", HTTPStatus.CONFLICT
+    LIST_ITEM_NOT_FOUND = "list_item_not_found", HTTPStatus.NOT_FOUND
+    TOO_MANY_STORES = "too_many_stores", HTTPStatus.CONFLICT
+    STORE_NOT_FOUND = "store_not_found", HTTPStatus.NOT_FOUND
+    NO_PRICED_ITEM = "no_priced_item", HTTPStatus.UNPROCESSABLE_ENTITY
+    ALREADY_PURCHASED = "already_purchased", HTTPStatus.CONFLICT
+
+
+class ApiError(Exception):
+    """Ends a request with an error reply or, inside a sync batch, rejects one operation."""
+
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.code = code
+
+
+class ErrorResponse(ResponseSchema):
+    code: ErrorCode
+    message: str

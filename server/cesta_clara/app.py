@@ -1,0 +1,25 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from cesta_clara.api.application import create_api
+from cesta_clara.api.rate_limits import init_rate_limits
+from cesta_clara.auth.guard import init_authentication
+from cesta_clara.database import init_database
+from cesta_clara.domains import import_domain_modules
+from cesta_clara.jobs import init_celery
+from cesta_clara.settings import Settings
+
+
+def create_app(settings: Settings) -> APIFlask:
+    app = create_api()
+    app.extensions["settings"] = settings
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)
+
+    import_domain_modules("models")
+    init_database(app, settings.database_url)
+    init_rate_limits(app, settings)
+    init_authentication(app, settings)
+    init_celery(app, settings)
+    return app

@@ -1,0 +1,76 @@
+"""Server-side sessions. A token only names one, so deleting the row revokes the token."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import and_, bindparam, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from cesta_clara.api.errors import ApiError, ErrorCode
+from cesta_clara.auth.models import UserSession
+from cesta_clara.auth.schemas import Session
+from cesta_clara.common.clock import get_current_time
+from cesta_clara.database import db, execute
+from cesta_clara.users.models import User
+
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+# Renewing on every request would turn each read into a write.
+RENEWAL_INTERVAL = timedelta(hours=1)
+
+_IS_SESSION = and_(UserSession.user_id == bindparam("user"), UserSession.id == bindparam("session"))
+_SELECT_SESSION = (
+    select(User.id, UserSession.last_used_at)
+    .outerjoin(UserSession, _IS_SESSION)
+    .where(User.id == bindparam("user"))
+)
+
+
+@dataclass(frozen=True, slots=True)
+class CurrentUser:
+    id: UUID
+    session_id: UUID
+
+
+def create_session(email: str) -> Session:
+    """Start a session for `email`, creating the user on the first sign-in."""
+    now = get_current_time()
+    user = execute(
+        insert(User)
+        .values(email=email, created_at=now)
+        .on_conflict_do_update(index_elements=[User.email], set_={"email": email})
+        .returning(User)
+    ).one()
+    session_id = execute(
+        insert(UserSession).values(user_id=user.id, last_used_at=now).returning(UserSession.id)
+    ).scalar_one()
+    token = create_access_token(
+        str(user.id), expires_delta=False, additional_claims={"sid": str(session_id)}
+    )
+    return Session.model_validate({"token": token, "user": user})
+
+
+def authenticate_token(token: str) -> CurrentUser:
+    try:
+        claims = decode_token(token)
+    except (PyJWTError, JWTExtendedException):
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "token is missing or invalid") from None
+
+    key = {"user": UUID(claims["sub"]), "session": UUID(claims["sid"])}
+    row = execute(_SELECT_SESSION, key).first()
+    if row is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "the user of token no longer exists")
+    now = get_current_time()
+    if row.last_used_at is None or now - row.last_used_at > SESSION_IDLE_TIMEOUT:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "the session of token has ended")
+    if now - row.last_used_at > RENEWAL_INTERVAL:
+        execute(update(UserSession).where(_IS_SESSION).values(last_used_at=now), key)
+        db.session.commit()
+    return CurrentUser(id=row.id, session_id=key["session"])
+
+
+def revoke_session(user: CurrentUser) -> None:
+    execute(delete(UserSession).where(_IS_SESSION), {"user": user.id, "session": user.session_id})

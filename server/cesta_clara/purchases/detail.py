@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from cesta_clara.api.errors import ApiError, ErrorCode
+from cesta_clara.common.json_queries import select_json_array
+from cesta_clara.database import execute
+from cesta_clara.purchases import schemas
+from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.stores.models import Store
+from cesta_clara.stores.queries import STORE_JSON
+
+_SELECT_ITEMS = (
+    select(
+        PurchaseItem.id,
+        PurchaseItem.name,
+        PurchaseItem.barcode,
+        PurchaseItem.quantity,
+        PurchaseItem.unit,
+        PurchaseItem.unit_price,
+        PurchaseItem.line_total,
+    )
+    .where(
+        PurchaseItem.user_id == bindparam("user"), PurchaseItem.purchase_id == bindparam("purchase")
+    )
+    .order_by(PurchaseItem.position)
+)
+
+_SELECT_PURCHASE = (
+    select(
+        Purchase.id,
+        Purchase.purchased_at,
+        Purchase.source,
+        Purchase.total,
+        STORE_JSON.label("store"),
+        select_json_array(_SELECT_ITEMS).label("items"),
+    )
+    .join_from(Purchase, Store)
+    .where(Purchase.user_id == bindparam("user"), Purchase.id == bindparam("purchase"))
+)
+
+
+def read_purchase(user_id: UUID, purchase_id: UUID) -> schemas.Purchase:
+    row = execute(_SELECT_PURCHASE, {"user": user_id, "purchase": purchase_id}).first()
+    if row is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"no purchase has id {purchase_id}")
+    return schemas.Purchase.model_validate(row)

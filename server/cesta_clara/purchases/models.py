@@ -1,0 +1,68 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Numeric
+from sqlalchemy.orm import Mapped, mapped_column
+
+from cesta_clara.common.units import Unit
+from cesta_clara.database import Base, MoneyColumn, build_enum_constraint
+from cesta_clara.users.models import OwnerKey
+
+
+class PurchaseSource(StrEnum):
+    MANUAL = "manual"
+    RECEIPT = "receipt"
+
+
+class Purchase(Base):
+    __tablename__ = "purchases"
+    __table_args__ = (
+        # Deferred, because deleting a user cascades to stores and purchases in either order.
+        ForeignKeyConstraint(
+            ["user_id", "store_id"],
+            ["stores.user_id", "stores.id"],
+            deferrable=True,
+            initially="DEFERRED",
+        ),
+        CheckConstraint("total >= 0", name="total_not_negative"),
+        CheckConstraint("item_count BETWEEN 1 AND 990", name="item_count_range"),
+        build_enum_constraint("source", PurchaseSource),
+        Index(None, "user_id", "purchased_at", "id"),
+    )
+
+    user_id: Mapped[OwnerKey]
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    store_id: Mapped[UUID]
+    purchased_at: Mapped[datetime]
+    source: Mapped[PurchaseSource]
+    total: Mapped[MoneyColumn]
+    item_count: Mapped[int]
+
+
+class PurchaseItem(Base):
+    __tablename__ = "purchase_items"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["user_id", "purchase_id"], ["purchases.user_id", "purchases.id"], ondelete="CASCADE"
+        ),
+        CheckConstraint("quantity > 0", name="quantity_positive"),
+        CheckConstraint("unit IN ('un', 'kg', 'l')", name="pricing_unit"),
+        CheckConstraint("unit_price >= 0 AND line_total >= 0", name="prices_not_negative"),
+        CheckConstraint("(unit_price IS NULL) = (line_total IS NULL)", name="prices_together"),
+        Index(None, "user_id", "purchase_id", "position", unique=True),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # In a checkout this is the list item's id, so the key lets that item be bought only once.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    purchase_id: Mapped[UUID]
+    position: Mapped[int]
+    name: Mapped[str]
+    barcode: Mapped[str | None]
+    # Three more decimals than a list item has, so that g and ml convert exactly.
+    quantity: Mapped[Decimal] = mapped_column(Numeric(12, 7))
+    unit: Mapped[Unit]
+    unit_price: Mapped[MoneyColumn | None]
+    line_total: Mapped[MoneyColumn | None]

@@ -1,0 +1,13 @@
+"""Statements that read the stores of the user in the `user` parameter."""
+
+from sqlalchemy import JSON, bindparam, func, select
+
+from cesta_clara.stores.models import Store
+
+STORE_JSON = func.row_to_json(Store.__table__.table_valued(), type_=JSON)
+
+SELECT_STORES = (
+    select(Store.id, Store.name, Store.city, Store.cnpj)
+    .where(Store.user_id == bindparam("user"))
+    .order_by(Store.name_key, Store.id)
+)

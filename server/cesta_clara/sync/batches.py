@@ -1,0 +1,70 @@
+"""Applies a batch from a phone's outbox, each operation exactly once and in order."""
+
+from datetime import datetime, timedelta
+from operator import attrgetter
+from uuid import UUID
+
+from cesta_clara.api.errors import ApiError, ErrorCode
+from cesta_clara.common.clock import get_current_time
+from cesta_clara.sync.devices import DeviceProgress, load_progress, save_progress
+from cesta_clara.sync.handlers import HANDLER_BY_OPERATION
+from cesta_clara.sync.operations import BaseOperation, OperationContext, SequencedOperation
+from cesta_clara.sync.schemas import Rejection, SyncRequest
+from cesta_clara.users.changes import Section, lock_user, record_change
+
+MAX_EDIT_AGE = timedelta(days=3650)
+
+
+def apply_batch(user_id: UUID, batch: SyncRequest) -> None:
+    # Read before waiting for the lock, so that the wait does not count as clock offset.
+    received_at = get_current_time()
+    lock_user(user_id)
+    progress = load_progress(user_id, batch.device_id)
+    operations: list[SequencedOperation] = sorted(batch.operations, key=attrgetter("sequence"))
+    if not operations or operations[-1].sequence <= progress.last_applied_sequence:
+        return
+
+    _discard_delivered_rejections(progress, operations[0].sequence)
+    changed_sections: set[Section] = set()
+    for operation in operations:
+        if operation.sequence <= progress.last_applied_sequence:
+            continue
+        progress.last_applied_sequence = operation.sequence
+        if not isinstance(operation, BaseOperation):
+            _reject_operation(progress, operation, ErrorCode.INVALID_OPERATION)
+            continue
+
+        occurred_at = _convert_to_server_time(operation.edited_at, batch.sent_at, received_at)
+        progress.last_edited_at = max(progress.last_edited_at, occurred_at)
+        handler = HANDLER_BY_OPERATION[type(operation)]
+        try:
+            handler.apply(
+                OperationContext(user_id, occurred_at, progress.last_edited_at), operation
+            )
+            changed_sections |= handler.changed_sections
+        except ApiError as error:
+            _reject_operation(progress, operation, error.code)
+
+    save_progress(user_id, batch.device_id, progress)
+    record_change(user_id, changed_sections)
+
+
+def _convert_to_server_time(
+    edited_at: datetime, sent_at: datetime, received_at: datetime
+) -> datetime:
+    """`edited_at` and `sent_at` share the phone's clock, so their difference has no offset."""
+    edit_age = min(max(sent_at - edited_at, timedelta(0)), MAX_EDIT_AGE)
+    return received_at - edit_age
+
+
+def _reject_operation(
+    progress: DeviceProgress, operation: SequencedOperation, code: ErrorCode
+) -> None:
+    progress.rejections.append(Rejection(sequence=operation.sequence, code=code))
+
+
+def _discard_delivered_rejections(progress: DeviceProgress, first_sequence: int) -> None:
+    """A batch starts at the head of the outbox, so the phone has seen every earlier result."""
+    progress.rejections = [
+        rejection for rejection in progress.rejections if rejection.sequence >= first_sequence
+    ]

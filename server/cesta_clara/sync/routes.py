@@ -1,0 +1,29 @@
+from apiflask import APIBlueprint
+
+from cesta_clara.auth.guard import get_current_user
+from cesta_clara.database import db
+from cesta_clara.sync.batches import apply_batch
+from cesta_clara.sync.schemas import Snapshot, SnapshotQuery, SyncRequest
+from cesta_clara.sync.snapshots import read_snapshot
+
+blueprint = APIBlueprint("sync", __name__)
+
+
+@blueprint.get("/snapshot")
+@blueprint.input(SnapshotQuery, location="query", arg_name="query")
+@blueprint.output(Snapshot)
+def get_snapshot(query: SnapshotQuery) -> Snapshot:
+    """Read the sections that changed since `knownRevision`."""
+    return read_snapshot(get_current_user().id, query)
+
+
+@blueprint.post("/sync")
+@blueprint.input(SyncRequest, arg_name="body")
+@blueprint.output(Snapshot)
+def sync_operations(body: SyncRequest) -> Snapshot:
+    """Apply a batch of outbox operations and read the result. Repeating it changes nothing."""
+    user_id = get_current_user().id
+    apply_batch(user_id, body)
+    snapshot = read_snapshot(user_id, body)
+    db.session.commit()
+    return snapshot

@@ -1,0 +1,62 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import (
+    AwareDatetime,
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
+
+from cesta_clara.api.errors import ErrorCode
+from cesta_clara.api.fields import Counter
+from cesta_clara.api.schemas import RequestSchema, ResponseSchema
+from cesta_clara.lists.schemas import ListOperation, ShoppingList
+from cesta_clara.purchases.schemas import CheckoutOperation
+from cesta_clara.stores.schemas import CreateStoreOperation, Store
+from cesta_clara.sync.operations import SequencedOperation
+from cesta_clara.users.schemas import User
+
+MAX_BATCH_SIZE = 500
+
+
+def _isolate_invalid_operation(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    """Reduce an invalid operation to its sequence, so that it is rejected and the rest apply."""
+    try:
+        return validate(value)
+    except ValidationError:
+        return SequencedOperation.model_validate(value)
+
+
+Operation = Annotated[
+    ListOperation | CreateStoreOperation | CheckoutOperation,
+    Field(discriminator="type"),
+    WrapValidator(_isolate_invalid_operation),
+]
+
+
+class SnapshotQuery(RequestSchema):
+    device_id: UUID
+    known_revision: Counter | None = None
+
+
+class SyncRequest(SnapshotQuery):
+    sent_at: AwareDatetime
+    operations: list[Operation] = Field(max_length=MAX_BATCH_SIZE)
+
+
+class Rejection(ResponseSchema):
+    sequence: int
+    code: ErrorCode
+
+
+class Snapshot(ResponseSchema):
+    """The user's data at one revision. A section is null if unchanged since `knownRevision`."""
+
+    revision: int
+    last_applied_sequence: int
+    rejections: list[Rejection]
+    user: User
+    stores: list[Store] | None
+    shopping_list: ShoppingList | None = Field(alias="list")

@@ -1,0 +1,47 @@
+"""Serializes the writes to one user's data, and records which snapshot sections they change."""
+
+from collections.abc import Collection
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import bindparam, case, select, update
+
+from cesta_clara.api.errors import ApiError, ErrorCode
+from cesta_clara.database import execute
+from cesta_clara.users.models import User
+
+
+class Section(StrEnum):
+    """A part of the snapshot. Its value is the column that holds its revision."""
+
+    LIST = "list_revision"
+    STORES = "stores_revision"
+
+
+_LOCK_USER = select(User.id).where(User.id == bindparam("user")).with_for_update(key_share=True)
+
+_INCREMENT_REVISIONS = (
+    update(User)
+    .where(User.id == bindparam("user"))
+    .values(revision=User.revision + 1)
+    .values(
+        {
+            section.value: case(
+                (bindparam(section.name), User.revision + 1), else_=User.__table__.c[section.value]
+            )
+            for section in Section
+        }
+    )
+)
+
+
+def lock_user(user_id: UUID) -> None:
+    """Block the user's other writes until the transaction ends. Call it before any write."""
+    if execute(_LOCK_USER, {"user": user_id}).first() is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "the user no longer exists")
+
+
+def record_change(user_id: UUID, sections: Collection[Section] = ()) -> None:
+    """Increment the user's revision, so that their phones read `sections` again."""
+    is_changed_by_name = {section.name: section in sections for section in Section}
+    execute(_INCREMENT_REVISIONS, {"user": user_id, **is_changed_by_name})
