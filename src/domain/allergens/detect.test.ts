@@ -1,0 +1,147 @@
+import { detectAllergens, type LabelTexts } from './detect';
+
+function detectIn(texts: Partial<LabelTexts>) {
+  const noTexts = {
+    names: [],
+    categories: [],
+    ingredients: [],
+    allergens: [],
+    traces: [],
+    labels: [],
+  };
+  return detectAllergens({ ...noTexts, ...texts });
+}
+
+describe('gluten', () => {
+  it.each([
+    'Açúcar, sal. CONTÉM GLÚTEN.',
+    'farinha de _trigo_',
+    'extrato de malte',
+    'sêmola com ovos',
+    'aveia em flocos',
+    'leite de aveia',
+    'wheat flour',
+    'harina de centeno',
+    "malt d'orge",
+    'CONTÉM GLUTEM',
+    'CONTEMGLUTEN',
+    'CONTÉM GLÚ- TEN',
+    'NÃO CONTÉM LACTOSE CONTÉM GLÚTEN',
+    'leite sem lactose e aveia',
+    'leite sem lactose, glúten, sal',
+    'proteína presente no trigo',
+    'Pode conter soja e contém cevada',
+  ])('is present in %j', (text) => {
+    expect(detectIn({ ingredients: [text] }).gluten).toEqual({ presence: 'yes', note: null });
+  });
+
+  it.each([
+    'NÃO CONTÉM GLÚTEN.',
+    'nao-contem-gluten',
+    'NAO CONTÉ _GLUTEN_',
+    'NÃOCONTÉMGLÚTEN',
+    'Não contém lactose, glúten ou conservantes',
+    'sem lactose e glúten',
+    'isento de trigo ou glúten',
+    'Aveia em flocos. Não contém glúten.',
+    'no-gluten',
+    'gluten-free',
+    'sin gluten',
+    'sans gluten',
+  ])('is absent in %j', (text) => {
+    expect(detectIn({ ingredients: [text] }).gluten).toEqual({ presence: 'no', note: null });
+  });
+
+  it.each([
+    '',
+    'trigo sarraceno',
+    'buckwheat',
+    'maltodextrina e maltitol',
+    'sêmola de milho',
+    'glutamato monossódico',
+    'sem trigo',
+  ])('is unknown in %j', (text) => {
+    expect(detectIn({ ingredients: [text] }).gluten).toEqual({ presence: 'unknown', note: null });
+  });
+
+  it.each(['names', 'categories', 'allergens', 'labels'])('is read from %s', (field) => {
+    expect(detectIn({ [field]: ['Trigo'] }).gluten.presence).toBe('yes');
+  });
+
+  it.each([{ traces: ['gluten'] }, { ingredients: ['Milho. PODE CONTER SOJA, TRIGO E AVEIA.'] }])(
+    'is a trace in %j',
+    (texts) => {
+      expect(detectIn(texts).gluten).toEqual({ presence: 'yes', note: 'traces' });
+    },
+  );
+
+  it('reads a negation in a trace tag as a claim', () => {
+    expect(detectIn({ traces: ['nao-contem-gluten'] }).gluten.presence).toBe('no');
+  });
+
+  it('warns when a claim conflicts with an ingredient', () => {
+    const { gluten } = detectIn({ labels: ['no-gluten'], ingredients: ['farinha de trigo'] });
+
+    expect(gluten).toEqual({ presence: 'yes', note: 'conflict' });
+  });
+});
+
+describe('lactose', () => {
+  it.each([
+    'milk',
+    'CONTÉM LACTOSE',
+    'CONTENLACTOSE',
+    'CONTÉM LACTOSE ZERO AÇÚCAR',
+    'soro de leite em pó',
+    'leite de coco, requeijão',
+    'CONTÉM DERIVADOS DE LEITE DE SOJA E DE TRIGO',
+    'almond milk chocolate',
+    'baixo teor de lactose',
+    'beurre',
+  ])('is present in %j', (text) => {
+    expect(detectIn({ ingredients: [text] }).lactose).toEqual({ presence: 'yes', note: null });
+  });
+
+  it.each([
+    'leite de coco',
+    'manteiga de cacau',
+    'peanut-butters',
+    'plant-milks',
+    "lait d'amande",
+    'feijão manteiga',
+    'ácido lático, galactose',
+    'no-milk',
+  ])('is unknown in %j', (text) => {
+    expect(detectIn({ ingredients: [text] }).lactose).toEqual({ presence: 'unknown', note: null });
+  });
+
+  it('is absent with a claim and no dairy', () => {
+    expect(detectIn({ labels: ['no-lactose'] }).lactose).toEqual({ presence: 'no', note: null });
+  });
+
+  it.each([
+    { names: ['Leite Zero Lactose'] },
+    { names: ['Iogurte 0% lactose'] },
+    { categories: ['milks', 'lactose-free-milk'] },
+    { labels: ['no-lactose'], ingredients: ['Leite e enzima lactase'] },
+  ])('is absent from the lactose-free dairy %j', (texts) => {
+    expect(detectIn(texts).lactose).toEqual({ presence: 'no', note: 'lactoseFreeDairy' });
+  });
+
+  it.each([
+    { labels: ['no-lactose'], ingredients: ['Leite integral'] },
+    { names: ['Leite sem lactose'], ingredients: ['Leite, lactase. CONTÉM LACTOSE.'] },
+  ])('warns about the conflict in %j', (texts) => {
+    expect(detectIn(texts).lactose).toEqual({ presence: 'yes', note: 'conflict' });
+  });
+
+  it('is present when lactase comes without a claim', () => {
+    expect(detectIn({ ingredients: ['Leite, lactase'] }).lactose.presence).toBe('yes');
+  });
+
+  it('is a trace when the product may contain milk', () => {
+    const { lactose } = detectIn({ ingredients: ['Cacau. Pode conter leite.'] });
+
+    expect(lactose).toEqual({ presence: 'yes', note: 'traces' });
+  });
+});
