@@ -1,6 +1,88 @@
 import { defineStrings } from '@/i18n/defineStrings';
 
 export const product = defineStrings({
-  'pt-BR': {},
-  en: {},
+  'pt-BR': {
+    title: 'Produto',
+    unnamed: 'Produto sem nome',
+    scanAnother: 'Escanear outro produto',
+    barcode: 'Código {{barcode}}',
+    ingredients: 'Ingredientes',
+    noIngredients: 'Os ingredientes ainda não foram cadastrados. Confira o rótulo.',
+    credit: 'Dados: Open Food Facts (ODbL). Imagens: CC BY-SA.',
+    openSource: 'Ver no Open Food Facts',
+    missing: {
+      notFound: {
+        title: 'Não está na base de dados',
+        message: 'Ninguém cadastrou este produto ainda. Dê um nome a ele para adicionar.',
+      },
+      unavailable: {
+        title: 'Offline, produto não salvo',
+        message: 'Não deu para consultar agora. Você ainda pode adicionar pelo nome.',
+      },
+      storeLabel: {
+        title: 'Etiqueta da balança',
+        message: 'Este código só vale dentro da loja. Dê um nome ao item para adicionar.',
+      },
+      invalid: {
+        title: 'Código de barras inválido',
+        message: 'Escaneie de novo ou dê um nome ao item para adicionar.',
+      },
+      unnamed: {
+        title: 'Produto sem nome',
+        message: 'O cadastro deste produto não tem nome. Dê um nome a ele para adicionar.',
+      },
+    },
+    rateLimited: 'Muitas consultas seguidas. Espere um minuto ou adicione pelo nome.',
+    nameLabel: 'Nome do produto',
+    addToList: 'Pôr na lista',
+    addToCart: 'Pôr no carrinho',
+    confirmAdd: 'Adicionar',
+    addedToList: '{{name}} na lista',
+    addedToCart: '{{name}} no carrinho',
+    onList: '{{measure}} na lista',
+    inCart: '{{measure}} no carrinho',
+    lineTotal: 'Total do item',
+  },
+  en: {
+    title: 'Product',
+    unnamed: 'Unnamed product',
+    scanAnother: 'Scan another product',
+    barcode: 'Barcode {{barcode}}',
+    ingredients: 'Ingredients',
+    noIngredients: 'The ingredients have not been entered yet. Check the label.',
+    credit: 'Data: Open Food Facts (ODbL). Images: CC BY-SA.',
+    openSource: 'View on Open Food Facts',
+    missing: {
+      notFound: {
+        title: 'Not in the database',
+        message: 'Nobody has entered this product yet. Give it a name to add it.',
+      },
+      unavailable: {
+        title: 'Offline, product not cached',
+        message: 'We could not look it up right now. You can still add it by name.',
+      },
+      storeLabel: {
+        title: 'Scale label',
+        message: 'This code only works inside the store. Give the item a name to add it.',
+      },
+      invalid: {
+        title: 'Invalid barcode',
+        message: 'Scan it again, or give the item a name to add it.',
+      },
+      unnamed: {
+        title: 'Unnamed product',
+        message: 'The record of this product has no name. Give it one to add it.',
+      },
+    },
+    rateLimited: 'Too many look-ups in a row. Wait a minute, or add it by name.',
+    nameLabel: 'Product name',
+    addToList: 'Add to list',
+    addToCart: 'Add to cart',
+    confirmAdd: 'Add',
+    addedToList: '{{name}} is on the list',
+    addedToCart: '{{name}} is in the cart',
+    onList: '{{measure}} on the list',
+    inCart: '{{measure}} in the cart',
+    lineTotal: 'Item total',
+  },
 });

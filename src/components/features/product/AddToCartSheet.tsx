@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import {
+  itemNameFieldSchema,
+  measureFields,
+  parseMeasureFields,
+  priceFieldSchema,
+} from '@/components/ui/fieldSchemas';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { PriceField } from '@/components/ui/PriceField';
+import { QuantityField } from '@/components/ui/QuantityField';
+import { Sheet } from '@/components/ui/Sheet';
+import { UnitField } from '@/components/ui/UnitField';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { calculateLineTotal, formatMoney } from '@/domain/money';
+import { isSameProduct } from '@/domain/names';
+import { formatQuantity } from '@/domain/quantity';
+import { useListActions } from '@/hooks/useList';
+import { createStyles } from '@/hooks/useTheme';
+
+import type { ItemDraft } from './itemDraft';
+
+const amountFields = { ...measureFields, pricePaid: priceFieldSchema };
+const amountSchema = z.object(amountFields).transform(parseMeasureFields);
+const formSchema = z
+  .object({ ...amountFields, name: itemNameFieldSchema })
+  .transform(parseMeasureFields);
+
+interface AddToCartSheetProps {
+  draft: ItemDraft;
+  onSubmit: (values: z.output<typeof formSchema>) => void;
+  /** Also called before `onSubmit`, which may navigate. */
+  onClose: () => void;
+}
+
+/** Asks for the price and quantity. The quantity starts at what the list plans for the product. */
+export function AddToCartSheet({ draft, onSubmit, onClose }: AddToCartSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { getItems } = useListActions();
+  const plannedItem = getItems().find((item) => !item.inCart && isSameProduct(item, draft));
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      name: draft.name,
+      pricePaid: '',
+      quantity: formatQuantity(plannedItem?.quantity ?? '1'),
+      unit: plannedItem?.unit ?? 'un',
+    },
+  });
+  const values = useWatch({ control });
+  const amounts = amountSchema.safeParse(values).data;
+  const lineTotal = amounts ? calculateLineTotal(amounts) : null;
+  const needsName = draft.name === '';
+
+  const submitItem = handleSubmit((item) => {
+    onClose();
+    onSubmit(item);
+  });
+
+  return (
+    <Sheet
+      visible
+      title={needsName ? t('product.addToCart') : draft.name}
+      onClose={onClose}
+      footer={<Button icon={ShoppingCart} label={t('product.confirmAdd')} onPress={submitItem} />}
+    >
+      {needsName && (
+        <FormTextField control={control} name="name" label={t('product.nameLabel')} autoFocus />
+      )}
+      <View style={styles.amounts}>
+        <PriceField
+          control={control}
+          name="pricePaid"
+          unit={values.unit}
+          autoFocus={!needsName}
+          style={styles.price}
+          onSubmitEditing={() => submitItem()}
+        />
+        <QuantityField
+          control={control}
+          name="quantity"
+          unit={values.unit}
+          style={styles.quantity}
+        />
+      </View>
+      <UnitField control={control} name="unit" />
+      <ValueRow label={t('product.lineTotal')} value={lineTotal ? formatMoney(lineTotal) : '—'} />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  price: { flexGrow: 1, flexBasis: 120 },
+  quantity: { flexGrow: 1, flexBasis: 156 },
+}));

@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { ALLERGENS } from '@/domain/product';
+import {
+  useAvoidances,
+  useHasAnsweredAvoidances,
+  usePreferenceActions,
+} from '@/hooks/usePreferences';
+import { createStyles } from '@/hooks/useTheme';
+
+import { ALLERGEN_ICONS } from './allergenAppearance';
+
+const PREFERENCE_KEYS = { gluten: 'avoidGluten', lactose: 'avoidLactose' } as const;
+
+/** Asked on the first Product sheet only. A choice applies at once, so leaving cannot lose it. */
+export function AvoidanceQuestion() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const avoidances = useAvoidances();
+  const hasAnswered = useHasAnsweredAvoidances();
+  const { setAvoidances } = usePreferenceActions();
+  const [isOpen, setIsOpen] = useState(!hasAnswered);
+
+  // Ignoring the question counts as skipping it.
+  useEffect(() => {
+    if (!hasAnswered) setAvoidances({});
+  }, [hasAnswered, setAvoidances]);
+
+  if (!isOpen) return null;
+  const hasChoice = avoidances.avoidGluten || avoidances.avoidLactose;
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="rowTitle" accessibilityRole="header">
+        {t('allergens.question.title')}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {t('allergens.question.message')}
+      </Text>
+      <View style={styles.choices}>
+        {ALLERGENS.map((allergen) => {
+          const key = PREFERENCE_KEYS[allergen];
+          return (
+            <Chip
+              key={allergen}
+              label={t(`allergens.name.${allergen}`)}
+              icon={avoidances[key] ? Check : ALLERGEN_ICONS[allergen]}
+              selected={avoidances[key]}
+              onPress={() => setAvoidances({ [key]: !avoidances[key] })}
+            />
+          );
+        })}
+        <Button
+          variant="text"
+          size="small"
+          label={t(hasChoice ? 'allergens.question.done' : 'allergens.question.skip')}
+          style={styles.dismiss}
+          onPress={() => setIsOpen(false)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: spacing.xs },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  dismiss: { marginLeft: 'auto', marginRight: -spacing.md },
+}));

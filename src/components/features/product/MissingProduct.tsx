@@ -1,0 +1,64 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { createStyles } from '@/hooks/useTheme';
+
+import { AvoidanceBanners } from './AvoidanceBanners';
+import { ListStatusPills } from './ListStatusPills';
+
+const APPEARANCE = {
+  notFound: { icon: PackageSearch, tone: 'accent' },
+  unavailable: { icon: CloudOff, tone: 'warning' },
+  storeLabel: { icon: Scale, tone: 'accent' },
+  invalid: { icon: ScanBarcode, tone: 'warning' },
+} as const;
+
+export type MissingProductReason = keyof typeof APPEARANCE;
+
+interface MissingProductProps {
+  reason: MissingProductReason;
+  barcode?: string;
+  isRateLimited?: boolean;
+  onRetry?: () => void;
+}
+
+/** Says why a code has no product data. The item can still be added by name. */
+export function MissingProduct({ reason, barcode, isRateLimited, onRetry }: MissingProductProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <>
+      <AvoidanceBanners product={null} />
+      <EmptyState
+        {...APPEARANCE[reason]}
+        title={t(`product.missing.${reason}.title`)}
+        message={t(isRateLimited ? 'product.rateLimited' : `product.missing.${reason}.message`)}
+      >
+        {barcode && (
+          <View style={styles.identity}>
+            <Text variant="caption" tone="muted" align="center" tabular selectable>
+              {t('product.barcode', { barcode })}
+            </Text>
+            <ListStatusPills barcode={barcode} />
+          </View>
+        )}
+        {onRetry && (
+          <Button variant="tonal" icon={RefreshCw} label={t('common.retry')} onPress={onRetry} />
+        )}
+      </EmptyState>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  identity: { alignItems: 'center', gap: spacing.sm },
+}));

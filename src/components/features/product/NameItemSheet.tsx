@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { itemNameFieldSchema } from '@/components/ui/fieldSchemas';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+
+const formSchema = z.object({ name: itemNameFieldSchema });
+
+interface NameItemSheetProps {
+  title: string;
+  message?: string;
+  submitLabel: string;
+  onSubmit: (name: string) => void;
+  /** Also called before `onSubmit`, which may navigate. */
+  onClose: () => void;
+}
+
+/** Asks for the name of a scanned item that has none. */
+export function NameItemSheet({
+  title,
+  message,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: NameItemSheetProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: '' },
+  });
+
+  const submitName = handleSubmit(({ name }) => {
+    onClose();
+    onSubmit(name);
+  });
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<Button label={submitLabel} onPress={submitName} />}
+    >
+      {message && <Text tone="secondary">{message}</Text>}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('product.nameLabel')}
+        returnKeyType="done"
+        autoFocus
+        onSubmitEditing={() => submitName()}
+      />
+    </Sheet>
+  );
+}

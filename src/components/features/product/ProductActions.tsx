@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { useToast } from '@/components/ui/Toast';
+import { createStyles } from '@/hooks/useTheme';
+
+import { AddToCartSheet } from './AddToCartSheet';
+import type { ItemDraft } from './itemDraft';
+import { NameItemSheet } from './NameItemSheet';
+import { useAddListItem } from './useAddListItem';
+
+/** Works in every state of the look-up: while there is no name, it asks for one. */
+export function ProductActions({ draft }: { draft: ItemDraft }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const showToast = useToast();
+  // The draft is captured on opening, so a look-up that ends meanwhile does not alter the form.
+  const [prompt, setPrompt] = useState<{ kind: 'name' | 'cart'; draft: ItemDraft } | null>(null);
+
+  const addListItem = useAddListItem(({ item, undo }) => {
+    const messageKey = item.inCart ? 'product.addedToCart' : 'product.addedToList';
+    triggerHaptic('tick');
+    showToast({ message: t(messageKey, { name: item.name }), onUndo: undo });
+  });
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        label={t('product.addToList')}
+        style={styles.action}
+        onPress={() => (draft.name ? addListItem(draft) : setPrompt({ kind: 'name', draft }))}
+      />
+      <Button
+        label={t('product.addToCart')}
+        style={styles.action}
+        onPress={() => setPrompt({ kind: 'cart', draft })}
+      />
+      {prompt?.kind === 'name' && (
+        <NameItemSheet
+          title={t('product.addToList')}
+          submitLabel={t('product.confirmAdd')}
+          onSubmit={(name) => addListItem({ ...draft, name })}
+          onClose={() => setPrompt(null)}
+        />
+      )}
+      {prompt?.kind === 'cart' && (
+        <AddToCartSheet
+          draft={prompt.draft}
+          onSubmit={(values) => addListItem({ ...draft, ...values, inCart: true })}
+          onClose={() => setPrompt(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,32 @@
+import { FadeIn } from '@/components/ui/FadeIn';
+import type { Product } from '@/domain/product';
+
+import { AllergenCards } from './AllergenCards';
+import { AvoidanceBanners } from './AvoidanceBanners';
+import { AvoidanceQuestion } from './AvoidanceQuestion';
+import { HighInCard } from './HighInCard';
+import { IngredientsCard } from './IngredientsCard';
+import { NutritionTable } from './NutritionTable';
+import { ProductCredit } from './ProductCredit';
+import { ProductHero } from './ProductHero';
+
+export function ProductDetails({ product }: { product: Product }) {
+  return (
+    <>
+      <AvoidanceQuestion />
+      <AvoidanceBanners product={product} />
+      <FadeIn>
+        <ProductHero product={product} />
+      </FadeIn>
+      <FadeIn index={1}>
+        <AllergenCards product={product} />
+      </FadeIn>
+      <FadeIn index={2}>
+        <HighInCard product={product} />
+      </FadeIn>
+      <IngredientsCard product={product} />
+      <NutritionTable product={product} />
+      <ProductCredit barcode={product.barcode} />
+    </>
+  );
+}

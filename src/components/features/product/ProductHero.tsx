@@ -1,0 +1,64 @@
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import type { Product } from '@/domain/product';
+import { createStyles } from '@/hooks/useTheme';
+
+import { ListStatusPills } from './ListStatusPills';
+import { ProductImage } from './ProductImage';
+import { ScoreCaveats } from './ScoreCaveats';
+import { ScoreSummary } from './ScoreSummary';
+
+export function ProductHero({ product }: { product: Product }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const overline = [product.brand, product.quantityText].filter(Boolean).join(' · ');
+
+  return (
+    <Card variant="main">
+      <View style={styles.identity}>
+        <ProductImage product={product} />
+        <View style={styles.names}>
+          {overline !== '' && (
+            <Text variant="label" tone="muted" numberOfLines={2}>
+              {overline}
+            </Text>
+          )}
+          <Text variant="heading" accessibilityRole="header" numberOfLines={5}>
+            {product.name ?? t('product.unnamed')}
+          </Text>
+          <View style={styles.pills}>
+            <ListStatusPills barcode={product.barcode} />
+          </View>
+        </View>
+      </View>
+      <Divider />
+      <ScoreSummary product={product} />
+      {product.highIn.length > 0 && (
+        <View style={styles.pills}>
+          {/* Black with a magnifying glass, like the front-of-pack label that shoppers know. */}
+          {product.highIn.map((nutrient) => (
+            <Pill
+              key={nutrient}
+              tone="inverse"
+              icon={Search}
+              label={t(`nutrition.highIn.${nutrient}`)}
+            />
+          ))}
+        </View>
+      )}
+      <ScoreCaveats product={product} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1, gap: 2 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+}));

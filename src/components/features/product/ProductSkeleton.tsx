@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { radii } from '@/constants/theme';
+import { createStyles } from '@/hooks/useTheme';
+
+import { IMAGE_SIZE } from './ProductImage';
+import { RING_SIZE } from './ScoreRing';
+
+export function ProductSkeleton() {
+  const styles = useStyles();
+  return (
+    <>
+      <Card variant="main">
+        <View style={styles.row}>
+          <Skeleton width={IMAGE_SIZE} height={IMAGE_SIZE} radius={radii.field} />
+          <View style={styles.lines}>
+            <Skeleton width="40%" height={11} />
+            <Skeleton width="85%" height={18} />
+          </View>
+        </View>
+        <Divider />
+        <View style={styles.row}>
+          <Skeleton width={RING_SIZE} height={RING_SIZE} radius={radii.full} />
+          <View style={styles.lines}>
+            <Skeleton width="50%" height={22} />
+            <Skeleton width="80%" height={16} />
+            <Skeleton width="65%" height={14} />
+          </View>
+        </View>
+      </Card>
+      <SkeletonRows count={4} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  lines: { flex: 1, gap: spacing.sm },
+}));

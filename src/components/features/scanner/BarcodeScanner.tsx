@@ -1,0 +1,87 @@
+import type { BarcodeType, ScanningResult } from 'expo-camera';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { triggerHaptic } from '@/components/ui/haptics';
+import { parseBarcode } from '@/domain/barcode';
+
+import { BarcodeEntrySheet } from './BarcodeEntrySheet';
+import { createScanGate } from './scanGate';
+import { ScannerView } from './ScannerView';
+
+const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e'];
+
+export interface BarcodeScan {
+  /** The normalized barcode, or the digits of a store's weighing label. */
+  code: string;
+  isStoreLabel: boolean;
+}
+
+interface BarcodeScannerProps {
+  title: string;
+  /** Ignores the camera, for example while a sheet covers it. */
+  isPaused?: boolean;
+  /** Called once for each physical scan or typed code. */
+  onScan: (scan: BarcodeScan) => void;
+  children?: ReactNode;
+}
+
+function toBarcodeScan(text: string, scannerType?: string): BarcodeScan | null {
+  const parsed = parseBarcode(text, scannerType);
+  if (parsed.kind === 'invalid') return null;
+  return parsed.kind === 'product'
+    ? { code: parsed.barcode, isStoreLabel: false }
+    : { code: text.replace(/\D/g, ''), isStoreLabel: true };
+}
+
+/** Reads product barcodes from the camera or the keyboard. */
+export function BarcodeScanner({ title, isPaused = false, onScan, children }: BarcodeScannerProps) {
+  const { t } = useTranslation();
+  const [gate] = useState(createScanGate);
+  const [isTyping, setIsTyping] = useState(false);
+
+  function handleCameraScan({ data, type }: ScanningResult) {
+    // Despite its type, an event can lack `data`.
+    const scan = data ? toBarcodeScan(data, type) : null;
+    if (!scan) return;
+    if (isPaused || isTyping) {
+      gate.holdCode(scan.code);
+    } else if (gate.admitCode(scan.code)) {
+      triggerHaptic('scan');
+      onScan(scan);
+    }
+  }
+
+  function handleTypedCode(text: string) {
+    const scan = toBarcodeScan(text);
+    if (!scan) return;
+    // The package may be in front of the camera, which must not count it a second time.
+    gate.admitCode(scan.code);
+    onScan(scan);
+  }
+
+  return (
+    <>
+      <ScannerView
+        title={title}
+        hint={t('scanner.hint')}
+        barcodeTypes={BARCODE_TYPES}
+        frameShape="wide"
+        manualEntry={{
+          label: t('scanner.manualEntry.open'),
+          icon: Keyboard,
+          onPress: () => setIsTyping(true),
+        }}
+        onScan={handleCameraScan}
+      >
+        {children}
+      </ScannerView>
+      <BarcodeEntrySheet
+        visible={isTyping}
+        onSubmit={handleTypedCode}
+        onClose={() => setIsTyping(false)}
+      />
+    </>
+  );
+}

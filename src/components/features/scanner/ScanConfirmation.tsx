@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FadeIn } from '@/components/ui/FadeIn';
+import type { IconComponent } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { createStyles } from '@/hooks/useTheme';
+
+interface ScanConfirmationProps {
+  icon: IconComponent;
+  message: string;
+  barcode: string | null;
+  onUndo: () => void;
+}
+
+/** Confirms the last addition. It carries the warning, because this path skips the Product sheet. */
+export function ScanConfirmation({ icon, message, barcode, onUndo }: ScanConfirmationProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  return (
+    <FadeIn>
+      <Card style={styles.card}>
+        <IconTile icon={icon} tone="brand" />
+        <View style={styles.details}>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {message}
+          </Text>
+          <View style={styles.badges}>
+            <AvoidanceBadge barcode={barcode} isScanned />
+          </View>
+        </View>
+        <Button variant="text" size="small" label={t('common.undo')} onPress={onUndo} />
+      </Card>
+    </FadeIn>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  details: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+}));
