@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { createRuntime } from '@/runtime/createRuntime';
+import { deviceServices } from '@/runtime/deviceServices';
+import { RuntimeProvider } from '@/runtime/RuntimeProvider';
+
+import { API_URL, OPEN_FOOD_FACTS_URL } from './addresses';
+import { DevMenu } from './DevMenu';
+
+const runtime = createRuntime({
+  ...deviceServices,
+  // A browser has no keychain, so ordinary storage stands in for it.
+  secureStorage: Platform.OS === 'web' ? deviceServices.storage : deviceServices.secureStorage,
+  apiUrl: API_URL,
+  openFoodFactsUrl: OPEN_FOOD_FACTS_URL,
+});
+const routes = require.context('../src/app');
+
+function DevApp(): ReactNode {
+  return (
+    <RuntimeProvider runtime={runtime}>
+      <ExpoRoot context={routes} />
+      <DevMenu />
+    </RuntimeProvider>
+  );
+}
+
+registerRootComponent(DevApp);

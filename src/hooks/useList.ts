@@ -1,0 +1,51 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { useRuntime } from '@/runtime/RuntimeProvider';
+import type { ListActions } from '@/stores/listActions';
+import {
+  type ListSection,
+  type ListSummary,
+  selectListItems,
+  selectListSummary,
+} from '@/stores/listSelectors';
+import type { ListItem } from '@/types/api';
+
+import { useUserData } from './useUserData';
+
+/** An unnamed list has the name ''. */
+export function useListName(): string {
+  return useUserData((state) => state.listName);
+}
+
+/** Anything but 'ready' occurs only while this phone has nothing to show yet. */
+export function useListStatus(): 'loading' | 'error' | 'ready' {
+  return useUserData((state) => {
+    if (state.hasSnapshot || state.pendingOperations.length > 0) return 'ready';
+    return state.syncErrorCode === null ? 'loading' : 'error';
+  });
+}
+
+/** Re-renders only when membership or order changes. Rows read themselves with `useListItem`. */
+export function useListItemIds(section?: ListSection): string[] {
+  return useUserData(useShallow((state) => selectListItems(state, section).map(({ id }) => id)));
+}
+
+export function useListItem(itemId: string): ListItem | undefined {
+  return useUserData((state) => state.listItems[itemId]);
+}
+
+export function useListItems(): ListItem[] {
+  return useUserData((state) => selectListItems(state));
+}
+
+export function useCartItems(): ListItem[] {
+  return useUserData((state) => selectListItems(state, 'inCart'));
+}
+
+export function useListSummary(): ListSummary {
+  return useUserData(useShallow(selectListSummary));
+}
+
+export function useListActions(): ListActions {
+  return useRuntime().list;
+}

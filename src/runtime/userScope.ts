@@ -1,0 +1,74 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { type ApiClient, createApiClient, type SessionEndReason } from '@/services/api/apiClient';
+import { cacheConfirmedPurchases } from '@/services/queries/purchaseQueries';
+import { persistQueries, removePersistedQueries } from '@/services/queries/queryCache';
+import { createUserStorage } from '@/services/storage/userStorage';
+import { loadReplica, removeOutbox, removeSections } from '@/services/sync/replicaStorage';
+import { startSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
+import { SIGNED_OUT_DATA, type UserDataStore } from '@/stores/userDataStore';
+import type { Credentials } from '@/types/api';
+
+import type { RuntimeOptions } from './types';
+
+export interface UserScopeOptions extends RuntimeOptions {
+  userData: UserDataStore;
+  queryClient: QueryClient;
+  isOnline(): boolean;
+}
+
+/** What stays in storage when a scope closes. */
+export type Retention = 'everything' | 'unsentEdits' | 'nothing';
+
+/** The services that exist only while one user is signed in. */
+export interface UserScope {
+  api: ApiClient;
+  engine: SyncEngine;
+  close(retention: Retention): Promise<void>;
+}
+
+export async function openUserScope(
+  options: UserScopeOptions,
+  { token, user }: Credentials,
+  onSessionEnd: (reason: SessionEndReason) => void,
+): Promise<UserScope> {
+  const { userData, queryClient } = options;
+  const storage = createUserStorage(options.storage, user.id);
+  const requests = new AbortController();
+  const api = createApiClient(options.apiUrl, { token, onSessionEnd, signal: requests.signal });
+
+  const [{ replica, saveReplica }, stopPersistingQueries] = await Promise.all([
+    loadReplica(storage, options.generateId),
+    persistQueries(queryClient, storage, options.appVersion),
+  ]);
+  const engine = startSyncEngine({
+    replica,
+    saveReplica,
+    api,
+    getTimeMs: options.getTimeMs,
+    isOnline: options.isOnline,
+    onChange: userData.setState,
+    onSnapshot: (snapshot, state) => cacheConfirmedPurchases(queryClient, snapshot, state),
+  });
+
+  async function close(retention: Retention): Promise<void> {
+    const engineStop = engine.stop();
+    requests.abort();
+    stopPersistingQueries();
+    queryClient.clear();
+    userData.setState(SIGNED_OUT_DATA);
+    await engineStop;
+    if (retention === 'everything') return;
+
+    storage.disableWrites();
+    const keepsOutbox =
+      retention === 'unsentEdits' && replica.getOutbox().pendingOperations.length > 0;
+    await Promise.allSettled([
+      removeSections(storage),
+      removePersistedQueries(storage),
+      keepsOutbox ? null : removeOutbox(storage),
+    ]);
+  }
+
+  return { api, engine, close };
+}

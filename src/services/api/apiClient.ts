@@ -1,0 +1,96 @@
+import { create as createAxios } from 'axios';
+
+import { AppError, classifyError } from '@/services/errors';
+import type { paths } from '@/types/api.generated';
+
+const API_TIMEOUT_MS = 10_000;
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+type Json<Body> = { content: { 'application/json': Body } };
+
+type PathWith<M extends Method> = {
+  [Path in keyof paths]: paths[Path] extends Record<M, object> ? Path : never;
+}[keyof paths];
+
+type RequestInput<Endpoint> = (Endpoint extends { parameters: infer Parameters }
+  ? Omit<Parameters, 'header' | 'cookie'>
+  : never) &
+  (Endpoint extends { requestBody?: never }
+    ? { body?: never }
+    : Endpoint extends { requestBody?: Json<infer Body> }
+      ? { body: Body }
+      : never);
+
+type ResponseBody<Endpoint> = Endpoint extends { responses: infer Responses }
+  ? Responses[keyof Responses & (200 | 201 | 202 | 204)] extends Json<infer Body>
+    ? Body
+    : void
+  : never;
+
+/** A request function whose paths, parameters and bodies come from the OpenAPI file. */
+type TypedRequest<M extends Method> = <Path extends PathWith<M>>(
+  path: Path,
+  input: RequestInput<paths[Path][M]>,
+) => Promise<ResponseBody<paths[Path][M]>>;
+
+export type ApiClient = { [M in Method]: TypedRequest<M> };
+
+export type SessionEndReason = 'session_expired' | 'account_deleted';
+
+export interface Authentication {
+  token: string;
+  onSessionEnd?(reason: SessionEndReason): void;
+  /** Aborts every request of the client. */
+  signal?: AbortSignal;
+}
+
+interface UntypedInput {
+  path?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+function fillPath(template: string, parameters: Record<string, string> = {}): string {
+  return Object.entries(parameters).reduce(
+    (path, [name, value]) => path.replace(`{${name}}`, encodeURIComponent(value)),
+    template,
+  );
+}
+
+/** A client is bound to one token, so a request can never be sent as another user. */
+export function createApiClient(apiUrl: string, authentication?: Authentication): ApiClient {
+  const http = createAxios({
+    baseURL: apiUrl,
+    timeout: API_TIMEOUT_MS,
+    signal: authentication?.signal,
+    headers: authentication && { Authorization: `Bearer ${authentication.token}` },
+  });
+
+  async function sendRequest(method: Method, template: string, input: UntypedInput) {
+    const url = fillPath(template, input.path);
+    try {
+      const response = await http.request({ method, url, params: input.query, data: input.body });
+      if (typeof response.data === 'string' && response.data.trim() !== '') {
+        throw new AppError('server_unavailable', `${method} ${template} did not return JSON`);
+      }
+      return response.data;
+    } catch (error) {
+      const code = classifyError(error);
+      if (code === 'session_expired' || code === 'account_deleted') {
+        authentication?.onSessionEnd?.(code);
+      }
+      throw error;
+    }
+  }
+
+  const bindMethod = (method: Method) => (template: string, input: object) =>
+    sendRequest(method, template, input);
+
+  return {
+    get: bindMethod('get'),
+    post: bindMethod('post'),
+    put: bindMethod('put'),
+    patch: bindMethod('patch'),
+    delete: bindMethod('delete'),
+  };
+}

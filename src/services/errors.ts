@@ -1,0 +1,28 @@
+import { isAxiosError } from 'axios';
+
+import type { ApiErrorBody, ApiErrorCode } from '@/types/api';
+
+export type ErrorCode =
+  ApiErrorCode | 'offline' | 'timeout' | 'server_unavailable' | 'storage_failed' | 'unknown';
+
+/** The outcome of a local action, which a limit or a rule can refuse. */
+export type ActionResult<Success> = ({ ok: true } & Success) | { ok: false; code: ErrorCode };
+
+export class AppError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'AppError';
+    this.code = code;
+  }
+}
+
+export function classifyError(error: unknown): ErrorCode {
+  if (error instanceof AppError) return error.code;
+  if (!isAxiosError<Partial<ApiErrorBody> | null>(error)) return 'unknown';
+  if (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT') return 'timeout';
+  if (error.response === undefined) return 'offline';
+  // A reply without a code came from a proxy or a captive portal, not from the API.
+  return error.response.data?.code ?? 'server_unavailable';
+}

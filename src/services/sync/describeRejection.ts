@@ -1,0 +1,21 @@
+import type { ErrorCode } from '@/services/errors';
+import type { Operation } from '@/types/api';
+
+import type { RejectedEdit, UserData } from './types';
+
+function getSubjectName(operation: Operation, data: UserData): string | null {
+  if ('item' in operation) return operation.item.name;
+  if ('store' in operation) return operation.store.name;
+  if ('itemId' in operation) return data.listItems[operation.itemId]?.name ?? null;
+  return null;
+}
+
+/** `data` must still include the operation, so that the item can be named. */
+export function describeRejection(
+  operation: Operation,
+  code: ErrorCode,
+  data: UserData,
+): RejectedEdit {
+  const { sequence, type } = operation;
+  return { sequence, code, type, name: getSubjectName(operation, data) };
+}

@@ -1,0 +1,81 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import type { ListItem, Snapshot } from '@/types/api';
+
+import { applyOperation, buildUserData } from './applyOperation';
+import { describeRejection } from './describeRejection';
+import type { Edit, Outbox, PendingOperation, ReplicaState, Sections } from './types';
+
+/** One user's data on this phone, in memory: the server's sections and the outbox over them. */
+export interface Replica {
+  getState(): ReplicaState;
+  getOutbox(): Outbox;
+  getSections(): Sections;
+  enqueueEdit(edit: Edit, editedAt: Date, restoredItem?: ListItem): void;
+  applySnapshot(snapshot: Snapshot): void;
+  dismissRejection(sequence: number): void;
+}
+
+export function createReplica(storedOutbox: Outbox, storedSections: Sections): Replica {
+  let outbox = storedOutbox;
+  let sections = storedSections;
+  let data = buildUserData(sections, outbox.pendingOperations);
+
+  function settleOperations({ lastAppliedSequence, rejections }: Snapshot): Outbox {
+    const newRejections = rejections.flatMap(({ sequence, code }) =>
+      outbox.pendingOperations
+        .filter(({ operation }) => operation.sequence === sequence)
+        .map(({ operation }) => describeRejection(operation, code, data)),
+    );
+    return {
+      ...outbox,
+      pendingOperations: outbox.pendingOperations.filter(
+        ({ operation }) => operation.sequence > lastAppliedSequence,
+      ),
+      rejections:
+        newRejections.length > 0 ? [...outbox.rejections, ...newRejections] : outbox.rejections,
+    };
+  }
+
+  return {
+    getState: () => ({
+      ...data,
+      pendingOperations: outbox.pendingOperations,
+      rejections: outbox.rejections,
+      hasSnapshot: sections.list !== null,
+    }),
+    getOutbox: () => outbox,
+    getSections: () => sections,
+
+    enqueueEdit(edit, editedAt, restoredItem) {
+      const pending: PendingOperation = {
+        operation: { ...edit, sequence: outbox.nextSequence, editedAt: editedAt.toISOString() },
+        restoredItem,
+      };
+      outbox = {
+        ...outbox,
+        nextSequence: outbox.nextSequence + 1,
+        pendingOperations: [...outbox.pendingOperations, pending],
+      };
+      data = applyOperation(data, pending);
+    },
+
+    applySnapshot(snapshot) {
+      const isStale = outbox.revision !== null && snapshot.revision < outbox.revision;
+      if (isStale) return;
+
+      outbox = { ...settleOperations(snapshot), revision: snapshot.revision };
+      sections = {
+        list: snapshot.list ?? sections.list,
+        stores: snapshot.stores ?? sections.stores,
+      };
+      // Unchanged items keep their identity, so a reply re-renders only the rows that differ.
+      data = replaceEqualDeep(data, buildUserData(sections, outbox.pendingOperations));
+    },
+
+    dismissRejection(sequence) {
+      const rejections = outbox.rejections.filter((rejection) => rejection.sequence !== sequence);
+      outbox = { ...outbox, rejections };
+    },
+  };
+}

@@ -1,0 +1,92 @@
+/** Validators for stored data. Each is checked against the generated API type that it describes. */
+import { z } from 'zod';
+
+import { UNITS } from '@/domain/quantity';
+import type { ErrorCode } from '@/services/errors';
+import type { ListItem, Operation, ShoppingList, Store } from '@/types/api';
+
+import type { Outbox } from './types';
+
+/** An array that keeps its valid elements, so that one damaged element loses nothing else. */
+function createLenientArray<Element>(schema: z.ZodType<Element>): z.ZodType<Element[]> {
+  return z.array(z.unknown()).transform((elements) =>
+    elements.flatMap((element) => {
+      const result = schema.safeParse(element);
+      return result.success ? [result.data] : [];
+    }),
+  );
+}
+
+const id = z.string();
+const decimal = z.string().regex(/^\d+(\.\d+)?$/);
+const categoryTags = z.array(z.string()).optional();
+
+const itemFields = z.object({
+  name: z.string(),
+  barcode: z.string().nullable(),
+  quantity: decimal,
+  unit: z.enum(UNITS),
+  pricePaid: decimal.nullable(),
+  lineTotal: decimal.nullable(),
+});
+const listItem = itemFields.extend({
+  id,
+  inCart: z.boolean(),
+  position: z.int(),
+}) satisfies z.ZodType<ListItem>;
+const newStore = z.object({ id, name: z.string(), city: z.string().nullable() });
+
+function defineOperation<Type extends Operation['type'], Shape extends z.ZodRawShape>(
+  type: Type,
+  shape: Shape,
+) {
+  return z.object({ sequence: z.int(), editedAt: z.string(), type: z.literal(type), ...shape });
+}
+
+/** Keyed by type, so that a new operation does not compile until it can be read back. */
+const OPERATION_SCHEMAS = {
+  addListItem: defineOperation('addListItem', { item: listItem.extend({ categoryTags }) }),
+  updateListItem: defineOperation('updateListItem', {
+    itemId: id,
+    changes: listItem.omit({ id: true, position: true }).partial().extend({ categoryTags }),
+  }),
+  moveListItem: defineOperation('moveListItem', { itemId: id, position: z.int() }),
+  deleteListItem: defineOperation('deleteListItem', { itemId: id }),
+  restoreListItem: defineOperation('restoreListItem', { itemId: id }),
+  renameList: defineOperation('renameList', { name: z.string() }),
+  createStore: defineOperation('createStore', { store: newStore }),
+  checkout: defineOperation('checkout', {
+    purchaseId: id,
+    storeId: id,
+    items: z.array(itemFields.extend({ listItemId: id })),
+  }),
+} satisfies { [Type in Operation['type']]: z.ZodType<Extract<Operation, { type: Type }>> };
+
+const pendingOperation = z.object({
+  operation: z.union(Object.values(OPERATION_SCHEMAS)),
+  restoredItem: listItem.optional(),
+});
+
+const rejectedEdit = z.object({
+  sequence: z.int(),
+  code: z.custom<ErrorCode>((code) => typeof code === 'string'),
+  type: z.keyof(z.object(OPERATION_SCHEMAS)),
+  name: z.string().nullable(),
+});
+
+export const outboxSchema: z.ZodType<Outbox> = z.object({
+  deviceId: id,
+  nextSequence: z.int().positive(),
+  revision: z.int().nullable(),
+  pendingOperations: createLenientArray(pendingOperation),
+  rejections: createLenientArray(rejectedEdit),
+});
+
+export const listSchema: z.ZodType<ShoppingList> = z.object({
+  name: z.string(),
+  items: z.array(listItem),
+});
+
+export const storesSchema: z.ZodType<Store[]> = z.array(
+  newStore.extend({ cnpj: z.string().nullable() }),
+);

@@ -1,0 +1,36 @@
+import type { ActionResult } from '@/services/errors';
+
+import { selectListItems, selectListSummary } from './listSelectors';
+import type { ActionContext } from './userDataStore';
+
+export interface CheckoutActions {
+  /** Buys what is in the cart. The purchase is pending until the server confirms it. */
+  finishPurchase(storeId: string): ActionResult<{ purchaseId: string }>;
+}
+
+export function createCheckoutActions(context: ActionContext): CheckoutActions {
+  return {
+    finishPurchase(storeId) {
+      const data = context.getData();
+      const { cartCount, unpricedCount } = selectListSummary(data);
+      if (cartCount === unpricedCount) return { ok: false, code: 'no_priced_item' };
+      if (!data.stores.some(({ id }) => id === storeId))
+        return { ok: false, code: 'store_not_found' };
+
+      const items = selectListItems(data, 'inCart').map(
+        ({ id, name, barcode, quantity, unit, pricePaid, lineTotal }) => ({
+          listItemId: id,
+          name,
+          barcode,
+          quantity,
+          unit,
+          pricePaid,
+          lineTotal,
+        }),
+      );
+      const purchaseId = context.generateId();
+      context.enqueueEdit({ type: 'checkout', purchaseId, storeId, items });
+      return { ok: true, purchaseId };
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { calculateLineTotal, sumAmounts } from '@/domain/money';
+import type { UserData } from '@/services/sync/types';
+import type { ListItem } from '@/types/api';
+
+export type ListSection = 'toBuy' | 'inCart';
+
+export interface ListSummary {
+  /** The sum of the line totals in the cart. */
+  total: string;
+  itemCount: number;
+  cartCount: number;
+  /** Items in the cart that have no price. */
+  unpricedCount: number;
+}
+
+type ListItems = UserData['listItems'];
+
+/** State is immutable, so a result holds for as long as its input object lives. */
+function memoizeByIdentity<Input extends object, Result>(
+  compute: (input: Input) => Result,
+): (input: Input) => Result {
+  const results = new WeakMap<Input, { value: Result }>();
+  return (input) => {
+    const result = results.get(input) ?? { value: compute(input) };
+    results.set(input, result);
+    return result.value;
+  };
+}
+
+const getLineTotal = memoizeByIdentity((item: ListItem) => calculateLineTotal(item));
+
+// Two phones can choose the same position; the id orders such items alike on both.
+const sortItems = memoizeByIdentity((items: ListItems) =>
+  Object.values(items).sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1)),
+);
+
+const groupItems = memoizeByIdentity((items: ListItems) => ({
+  toBuy: sortItems(items).filter((item) => !item.inCart),
+  inCart: sortItems(items).filter((item) => item.inCart),
+}));
+
+const summarizeItems = memoizeByIdentity((items: ListItems): ListSummary => {
+  const lineTotals = groupItems(items).inCart.map(getLineTotal);
+  return {
+    total: sumAmounts(lineTotals),
+    itemCount: sortItems(items).length,
+    cartCount: lineTotals.length,
+    unpricedCount: lineTotals.filter((lineTotal) => lineTotal === null).length,
+  };
+});
+
+export function selectListItems({ listItems }: UserData, section?: ListSection): ListItem[] {
+  return section === undefined ? sortItems(listItems) : groupItems(listItems)[section];
+}
+
+export function selectListSummary({ listItems }: UserData): ListSummary {
+  return summarizeItems(listItems);
+}

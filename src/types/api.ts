@@ -1,0 +1,28 @@
+/** Short names for the types that are generated from the server's OpenAPI file. */
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type ApiErrorBody = Schemas['ErrorResponse'];
+export type ApiErrorCode = ApiErrorBody['code'];
+
+export type Credentials = Schemas['Session'];
+export type Language = Schemas['CodeRequest']['language'];
+export type User = Schemas['User'];
+
+export type Snapshot = Schemas['Snapshot'];
+export type Operation = Schemas['SyncRequest']['operations'][number];
+
+type OperationOf<Type extends Operation['type']> = Extract<Operation, { type: Type }>;
+
+export type ShoppingList = NonNullable<Snapshot['list']>;
+export type ListItem = ShoppingList['items'][number];
+export type NewListItem = OperationOf<'addListItem'>['item'];
+export type ListItemChanges = OperationOf<'updateListItem'>['changes'];
+export type Unit = ListItem['unit'];
+
+export type Store = NonNullable<Snapshot['stores']>[number];
+
+export type CheckoutOperation = OperationOf<'checkout'>;
+export type Purchase = Schemas['Purchase'];
+export type PurchaseItem = Purchase['items'][number];
