@@ -3,6 +3,7 @@ export type Tone = 'neutral' | 'brand' | 'accent' | 'good' | 'warning' | 'error'
 
 export const lightColors = {
   page: '#F2F4F2',
+  transparentPage: 'rgba(242, 244, 242, 0)',
   card: '#FFFFFF',
   inset: '#F5F8F5',
   border: '#DDE8DC',
@@ -36,6 +37,7 @@ export type TextTone = Tone | 'text' | 'secondary' | 'muted' | 'onBrand' | 'card
 
 export const darkColors: Colors = {
   page: '#050A06',
+  transparentPage: 'rgba(5, 10, 6, 0)',
   card: '#101713',
   inset: '#18211C',
   border: '#222E27',

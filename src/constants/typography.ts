@@ -11,7 +11,9 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400', letterSpacing: 0 },
   chip: { fontSize: 14, lineHeight: 18, fontWeight: '700', letterSpacing: 0 },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500', letterSpacing: 0 },
+  fine: { fontSize: 12, lineHeight: 17, fontWeight: '400', letterSpacing: 0 },
   pill: { fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0 },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '700', letterSpacing: 0 },
   label: {
     fontSize: 11,
     lineHeight: 15,

@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+
+import { CalloutCard } from '@/components/ui/CalloutCard';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { TitleHeader } from '@/components/ui/TitleHeader';
+import { useSession } from '@/hooks/useSession';
+
+import { AvoidanceToggles } from './AvoidanceToggles';
+import { SignOutRow } from './SignOutRow';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { user } = useSession();
+  return (
+    <Screen
+      header={
+        <TitleHeader title={t('account.title')} subtitle={user?.email ?? t('account.visitor')} />
+      }
+    >
+      {!user && (
+        <CalloutCard
+          icon={Mail}
+          title={t('common.signIn')}
+          message={t('account.signInMessage')}
+          onPress={() => router.navigate('/sign-in')}
+        />
+      )}
+      <Section title={t('account.avoidances')}>
+        <AvoidanceToggles />
+      </Section>
+      {user && (
+        <RowGroup>
+          <SignOutRow />
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Row } from '@/components/ui/Row';
+import { useToast } from '@/components/ui/Toast';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useSessionActions } from '@/hooks/useSession';
+import { classifyError } from '@/services/errors';
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { signOut } = useSessionActions();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmSignOut() {
+    setIsConfirming(false);
+    signOut().catch((error: unknown) =>
+      showToast({ message: getErrorMessage(classifyError(error)), tone: 'error' }),
+    );
+  }
+
+  return (
+    <>
+      <Row
+        icon={LogOut}
+        iconTone="neutral"
+        title={t('account.signOut')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('account.signOutTitle')}
+        message={t('account.signOutMessage')}
+        confirmLabel={t('account.confirmSignOut')}
+        onConfirm={confirmSignOut}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

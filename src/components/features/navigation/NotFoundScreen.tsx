@@ -1,0 +1,23 @@
+import { useRouter } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Screen>
+      <EmptyState
+        icon={Compass}
+        title={t('navigation.notFoundTitle')}
+        message={t('navigation.notFoundMessage')}
+      >
+        <Button label={t('navigation.openList')} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

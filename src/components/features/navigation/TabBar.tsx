@@ -1,0 +1,59 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { createStyles, useTheme } from '@/hooks/useTheme';
+
+import { ScanButton } from './ScanButton';
+import { TabButton } from './TabButton';
+import { TABS } from './tabs';
+
+/** The bar, the part of the scan button that rises above it, and a gap. */
+export const TAB_BAR_CLEARANCE = sizes.tabBar + 18;
+
+export function TabBar({ state }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const clearanceStyle = { paddingBottom: useBottomClearance() };
+  const selectedRouteName = state.routes[state.index]?.name;
+  const buttons = TABS.map((tab) => (
+    <TabButton key={tab.routeName} tab={tab} isSelected={tab.routeName === selectedRouteName} />
+  ));
+
+  return (
+    <View style={[styles.dock, clearanceStyle]}>
+      <LinearGradient
+        colors={[colors.transparentPage, colors.page, colors.page]}
+        style={StyleSheet.absoluteFill}
+      />
+      <View accessibilityRole="tablist" style={styles.bar}>
+        {buttons.slice(0, TABS.length / 2)}
+        <ScanButton />
+        {buttons.slice(TABS.length / 2)}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 10,
+  },
+  bar: {
+    flexDirection: 'row',
+    height: sizes.tabBar,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,31 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSession } from '@/hooks/useSession';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+
+/** Returns to the screen that opened it, which can then finish the action that needed an account. */
+export function SignInScreen() {
+  const { status } = useSession();
+  const goBack = useGoBack();
+  const [email, setEmail] = useState('');
+  const [step, setStep] = useState<'email' | 'code'>('email');
+  const showEmailStep = useCallback(() => setStep('email'), []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (status === 'signedIn') goBack();
+    }, [status, goBack]),
+  );
+
+  function showCodeStep(address: string) {
+    setEmail(address);
+    setStep('code');
+  }
+
+  if (step === 'code') return <CodeStep email={email} onBack={showEmailStep} />;
+  return <EmailStep initialEmail={email} onCodeSent={showCodeStep} />;
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+/** A quiet line under a card or a form. */
+export function Footnote({ icon, text }: { icon: IconComponent; text: string }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={icon} tone="muted" size={14} />
+      </View>
+      <Text variant="caption" tone="muted" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.xs },
+  icon: { paddingTop: 2 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import '@/i18n';
+
+import { Button } from './Button';
+import { type ToastOptions, ToastProvider, useToast } from './Toast';
+import { ToastOutlet } from './ToastOutlet';
+
+function ToastTrigger({ toast }: { toast: ToastOptions }) {
+  const showToast = useToast();
+  return <Button label="Show" onPress={() => showToast(toast)} />;
+}
+
+async function renderToast(toast: ToastOptions) {
+  await render(
+    <ToastProvider>
+      <ToastTrigger toast={toast} />
+      <ToastOutlet />
+    </ToastProvider>,
+  );
+  await fireEvent.press(screen.getByText('Show'));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('Undo runs the callback and dismisses the toast', async () => {
+  const onUndo = jest.fn();
+  await renderToast({ message: 'Rice deleted', onUndo });
+
+  await fireEvent.press(screen.getByText('Undo'));
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Rice deleted')).toBeNull();
+});
+
+test('a plain toast disappears within five seconds', async () => {
+  await renderToast({ message: 'Saved' });
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTime(5_000));
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a toast with Undo stays longer', async () => {
+  await renderToast({ message: 'Rice deleted', onUndo: jest.fn() });
+
+  await act(() => jest.advanceTimersByTime(5_000));
+
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+});
