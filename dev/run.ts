@@ -10,8 +10,6 @@ import { spawn, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import concurrently from 'concurrently';
-
 import { PYTHON_EXECUTABLE, SERVER_DIRECTORY } from './serverPaths';
 
 const LIVE_ENVIRONMENT = { EXPO_PUBLIC_OPEN_FOOD_FACTS_URL: 'https://world.openfoodfacts.org' };
@@ -38,12 +36,18 @@ function prepareBackend() {
   if (status !== 0) process.exit(1);
 }
 
-function startBackendProcesses() {
+async function startBackendProcesses() {
+  // An ES module that breaks when tsx converts a static import to CommonJS.
+  const { concurrently } = await import('concurrently');
   const runModule = `"${PYTHON_EXECUTABLE}" -m`;
   // All interfaces, so that a phone on the same network reaches the API; hence no debugger.
   const flaskOptions = `--host 0.0.0.0 --port ${process.env.API_PORT} --reload --no-debugger`;
   const commands = [
     { name: 'api', command: `${runModule} flask --app dev.app:create_dev_app run ${flaskOptions}` },
+    {
+      name: 'jobs',
+      command: `${runModule} celery --quiet --app dev.worker:celery_app worker --beat --concurrency 2`,
+    },
     { name: 'stubs', command: `${runModule} dev.stubs` },
   ];
   return concurrently(commands, {
@@ -61,7 +65,7 @@ async function runDevelopmentStack() {
   loadEnvironment(options.live);
   prepareBackend();
 
-  const backend = startBackendProcesses();
+  const backend = await startBackendProcesses();
   // Expo needs the terminal itself for its QR code and keyboard commands.
   const expo = options['no-expo']
     ? undefined
