@@ -1,0 +1,10 @@
+"""gunicorn settings of the HTTP processes. Set WEB_CONCURRENCY to the number of cores."""
+
+import os
+
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+# Threads cover waits on PostgreSQL and SMTP, and keep connections alive.
+worker_class = "gthread"
+threads = 4
+# Longer than the usual 60 s idle timeout of a load balancer, which must close first.
+keepalive = 75
