@@ -42,27 +42,32 @@ export function PriceField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const inputProps = useInputProps();
   const [isFocused, setIsFocused] = useState(false);
+  const [inputError, setInputError] = useState<string | null>(null);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const { maskInputProps, errorMessage, clearError } = usePriceInput(value, (text) =>
-    onChange(text),
-  );
+  const maskInputProps = usePriceInput(value, {
+    onChange: (text) => {
+      setInputError(null);
+      onChange(text);
+    },
+    onError: setInputError,
+  });
   const fieldLabel = label ?? t(`fields.priceLabel.${getPricingUnit(unit)}`);
 
   function endEditing() {
     const parsed = parsePrice(value);
     if (parsed.ok) onChange(formatPriceText(parsed.value));
     setIsFocused(false);
-    clearError();
+    setInputError(null);
     onBlur();
   }
 
   return (
     <FieldFrame
       label={fieldLabel}
-      error={errorMessage ?? fieldState.error?.message}
+      error={inputError ?? fieldState.error?.message}
       hint={hint}
       isFocused={isFocused}
       style={style}

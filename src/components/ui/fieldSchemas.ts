@@ -1,9 +1,9 @@
-import { t } from 'i18next';
 import { z } from 'zod';
 
 import { parsePrice } from '@/domain/money';
 import { cleanName, MAX_ITEM_NAME_LENGTH } from '@/domain/names';
 import { type Measure, parseQuantity, type Unit, UNITS } from '@/domain/quantity';
+import { i18n } from '@/i18n';
 
 // Each schema takes the text as typed, and translates its message when it validates.
 
@@ -13,8 +13,8 @@ export const itemNameFieldSchema = z
   .pipe(
     z
       .string()
-      .min(1, { error: () => t('fields.nameError.empty') })
-      .max(MAX_ITEM_NAME_LENGTH, { error: () => t('fields.nameError.tooLong') }),
+      .min(1, { error: () => i18n.t('fields.nameError.empty') })
+      .max(MAX_ITEM_NAME_LENGTH, { error: () => i18n.t('fields.nameError.tooLong') }),
   );
 
 /** Outputs a decimal string, or null for an empty field. */
@@ -22,7 +22,7 @@ export const priceFieldSchema = z.string().transform((text, context) => {
   const parsed = parsePrice(text);
   if (parsed.ok) return parsed.value;
   if (parsed.error === 'empty') return null;
-  context.addIssue(t(`fields.priceError.${parsed.error}`));
+  context.addIssue(i18n.t(`fields.priceError.${parsed.error}`));
   return z.NEVER;
 });
 
@@ -39,7 +39,7 @@ export function parseMeasureFields<T extends { quantity: string; unit: Unit }>(
   context.addIssue({
     code: 'custom',
     path: ['quantity'],
-    message: t(`fields.quantityError.${parsed.error}`),
+    message: i18n.t(`fields.quantityError.${parsed.error}`),
   });
   return z.NEVER;
 }

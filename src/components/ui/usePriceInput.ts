@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Mask, MaskInputProps } from 'react-native-mask-input';
 
-import type { DecimalError } from '@/domain/decimal';
 import { formatAmount, parsePrice } from '@/domain/money';
 
 const MAX_TEXT_LENGTH = 20;
@@ -15,26 +13,27 @@ export function formatPriceText(price: string | null): string {
   return price === null ? '' : formatAmount(price);
 }
 
-/**
- * Drives a `MaskInput` for a price. An edit that would make the text invalid is refused whole
- * and explained in `errorMessage`, so that a price is never truncated into a different one.
- */
-export function usePriceInput(
-  text: string,
-  onChange: (text: string, price: string | null) => void,
-) {
-  const { t } = useTranslation();
-  const [error, setError] = useState<DecimalError | null>(null);
+type PriceInputHandlers = {
+  onChange: (text: string, price: string | null) => void;
+  onError: (message: string) => void;
+};
 
-  function changeText(_maskedText: string, typedText: string) {
-    const nextText = typedText.replace(/^[.,]/, '0,');
+/**
+ * Returns the `MaskInput` props for a price. An edit that would make the text invalid is refused
+ * whole and reported to `onError`, so that a price is never truncated into a different one.
+ */
+export function usePriceInput(text: string, { onChange, onError }: PriceInputHandlers) {
+  const { t } = useTranslation();
+
+  function changeText(_maskedText: string, unmaskedText: string) {
+    const nextText = unmaskedText.replace(/^[.,]/, '0,');
     const parsed = parsePrice(nextText);
-    if (!parsed.ok && parsed.error !== 'empty') return setError(parsed.error);
-    setError(null);
-    onChange(nextText, parsed.ok ? parsed.value : null);
+    if (parsed.ok) onChange(nextText, parsed.value);
+    else if (parsed.error === 'empty') onChange('', null);
+    else onError(t(`fields.priceError.${parsed.error}`));
   }
 
-  const maskInputProps = {
+  return {
     mask: PRICE_MASK,
     value: text,
     onChangeText: changeText,
@@ -42,10 +41,4 @@ export function usePriceInput(
     returnKeyType: 'done',
     selectTextOnFocus: true,
   } satisfies MaskInputProps;
-
-  return {
-    maskInputProps,
-    errorMessage: error === null ? undefined : t(`fields.priceError.${error}`),
-    clearError: () => setError(null),
-  };
 }

@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+
+import { TotalLine } from '@/components/features/purchase/TotalLine';
+import { Button } from '@/components/ui/Button';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { useToast } from '@/components/ui/Toast';
+import { useCheckout } from '@/hooks/useCheckout';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useListSummary } from '@/hooks/useList';
+
+type CheckoutFooterProps = {
+  storeId: string | undefined;
+  onFinished: (purchaseId: string) => void;
+};
+
+export function CheckoutFooter({ storeId, onFinished }: CheckoutFooterProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const showToast = useToast();
+  const finishPurchase = useCheckout();
+  const { total, cartCount, unpricedCount } = useListSummary();
+
+  function showRefusal(message: string) {
+    triggerHaptic('warning');
+    showToast({ message, tone: 'warning' });
+  }
+
+  function finish() {
+    if (storeId === undefined) return showRefusal(t('checkout.storeRequired'));
+    if (unpricedCount === cartCount) return showRefusal(t('checkout.priceRequired'));
+    const result = finishPurchase(storeId);
+    if (!result.ok) return showRefusal(getErrorMessage(result.code));
+    triggerHaptic('success');
+    showToast({ message: t('checkout.finished'), tone: 'good' });
+    onFinished(result.purchaseId);
+  }
+
+  return (
+    <>
+      <TotalLine
+        label={t('checkout.total')}
+        amount={total}
+        warning={
+          unpricedCount > 0 ? t('checkout.unpricedCount', { count: unpricedCount }) : undefined
+        }
+      />
+      <Button label={t('checkout.finish')} icon={Check} onPress={finish} />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeItem } from '@/components/features/list/describeItem';
+import { ItemPriceInput } from '@/components/features/list/ItemPriceInput';
+import { describeLine } from '@/components/features/purchase/describeLine';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { calculateLineTotal, formatMoney } from '@/domain/money';
+import { useCartItems } from '@/hooks/useList';
+import { createStyles } from '@/hooks/useTheme';
+import type { ListItem } from '@/types/api';
+
+/** The cart, led by the items that still need a price. */
+export function CheckoutItems() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const items = useCartItems();
+  // The first keystroke already prices an item, which must not take its field away.
+  const [editedIds, setEditedIds] = useState<string[]>([]);
+  const hasPriceField = (item: ListItem) =>
+    calculateLineTotal(item) === null || editedIds.includes(item.id);
+  const editableItems = items.filter(hasPriceField);
+  const pricedItems = items.filter((item) => !hasPriceField(item));
+
+  return (
+    <>
+      {editableItems.length > 0 && (
+        <Section title={t('checkout.unpricedSection')}>
+          <RowGroup>
+            {editableItems.map((item) => (
+              <Row
+                key={item.id}
+                title={item.name}
+                subtitle={describeItem(item)}
+                trailing={
+                  <ItemPriceInput
+                    item={item}
+                    onFocus={() => setEditedIds([...editedIds, item.id])}
+                  />
+                }
+              />
+            ))}
+          </RowGroup>
+          <Text variant="caption" tone="muted" style={styles.note}>
+            {t('checkout.unpricedMessage')}
+          </Text>
+        </Section>
+      )}
+      {pricedItems.length > 0 && (
+        <Section title={t('common.itemCount', { count: pricedItems.length })}>
+          <RowGroup>
+            {pricedItems.map((item) => (
+              <Row
+                key={item.id}
+                accessible
+                title={item.name}
+                subtitle={describeLine(item, item.pricePaid)}
+                value={formatMoney(calculateLineTotal(item) ?? '0')}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ note: { paddingHorizontal: spacing.xs } }));

@@ -1,0 +1,66 @@
+import { Redirect } from 'expo-router';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@/components/features/list/OfflineBanner';
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { SignedOutState } from '@/components/ui/SignedOutState';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useListItemIds } from '@/hooks/useList';
+import { useSession } from '@/hooks/useSession';
+import { useStores } from '@/hooks/useStores';
+
+import { CheckoutFooter } from './CheckoutFooter';
+import { CheckoutItems } from './CheckoutItems';
+import { StorePicker } from './StorePicker';
+
+export function CheckoutScreen() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { status } = useSession();
+  const stores = useStores();
+  const isCartEmpty = useListItemIds('inCart').length === 0;
+  const [storeId, setStoreId] = useState(stores.length === 1 ? stores[0]?.id : undefined);
+  const [purchaseId, setPurchaseId] = useState<string | null>(null);
+  const header = <BackHeader title={t('checkout.title')} />;
+
+  if (purchaseId !== null) return <Redirect href={`/purchase/${purchaseId}`} />;
+  if (status !== 'signedIn') {
+    return (
+      <Screen header={header}>
+        <SignedOutState
+          icon={ShoppingCart}
+          title={t('checkout.signedOutTitle')}
+          message={t('checkout.signedOutMessage')}
+        />
+      </Screen>
+    );
+  }
+  if (isCartEmpty) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={ShoppingCart}
+          title={t('checkout.emptyTitle')}
+          message={t('checkout.emptyMessage')}
+        >
+          <Button variant="secondary" label={t('checkout.backToList')} onPress={goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={<CheckoutFooter storeId={storeId} onFinished={setPurchaseId} />}
+    >
+      <OfflineBanner message={t('checkout.offlineMessage')} />
+      <StorePicker stores={stores} selectedStoreId={storeId} onSelect={setStoreId} />
+      <CheckoutItems />
+    </Screen>
+  );
+}

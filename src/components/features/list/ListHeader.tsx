@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { TitleHeader } from '@/components/ui/TitleHeader';
+import { useListName, useListStatus, useListSummary } from '@/hooks/useList';
+
+export function ListHeader() {
+  const { t } = useTranslation();
+  const name = useListName();
+  const status = useListStatus();
+  const { itemCount, cartCount } = useListSummary();
+  const subtitle =
+    itemCount === 0
+      ? t('common.itemCount', { count: 0 })
+      : t('list.progress', { cartCount, itemCount });
+
+  return (
+    <>
+      <TitleHeader
+        title={name || t('list.title')}
+        subtitle={status === 'ready' ? subtitle : undefined}
+      />
+      {itemCount > 0 && <ProgressBar progress={cartCount / itemCount} />}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Screen } from '@/components/ui/Screen';
+import { SignedOutState } from '@/components/ui/SignedOutState';
+import { useSession } from '@/hooks/useSession';
+
+import { PurchaseContent } from './PurchaseContent';
+
+export function PurchaseScreen({ purchaseId }: { purchaseId: string }) {
+  const { t } = useTranslation();
+  const { status } = useSession();
+  return (
+    <Screen header={<BackHeader title={t('purchase.title')} />}>
+      {status === 'signedIn' ? (
+        <PurchaseContent purchaseId={purchaseId} />
+      ) : (
+        <SignedOutState
+          icon={ReceiptText}
+          title={t('purchase.signedOutTitle')}
+          message={t('purchase.signedOutMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
