@@ -3,11 +3,11 @@
 import os
 from collections.abc import Mapping
 
-from cesta_clara.app import create_app
-from cesta_clara.settings import load_settings
 from flask import Flask
 from flask_cors import CORS
 
+from cesta_clara.app import create_app
+from cesta_clara.settings import load_settings
 from dev.environment import DevEnvironment
 from dev.server_variables import create_server_variables
 

@@ -5,10 +5,11 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import psycopg
-from cesta_clara.migration import upgrade_database
 from psycopg import sql
 from psycopg.rows import TupleRow
 from sqlalchemy import make_url
+
+from cesta_clara.migration import upgrade_database
 
 CONNECT_TIMEOUT_SECONDS = 3
 

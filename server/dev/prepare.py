@@ -1,7 +1,6 @@
 """Bring the development database up to date before the stack starts."""
 
 from cesta_clara.migration import upgrade_database
-
 from dev.database import create_database_if_missing
 from dev.environment import DevEnvironment
 from dev.prerequisites import check_prerequisites
