@@ -11,7 +11,7 @@ from cesta_clara.settings import Settings
 
 
 def init_celery(app: Flask, settings: Settings) -> None:
-    class AppContextTask(Task):
+    class AppContextTask(Task[..., object]):
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)

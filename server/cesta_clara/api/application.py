@@ -11,13 +11,7 @@ MAX_REQUEST_BYTES = 1024 * 1024
 
 
 def create_api() -> APIFlask:
-    app = APIFlask(
-        "cesta_clara",
-        title="Cesta Clara API",
-        version="1",
-        enable_openapi=False,
-        static_folder=None,
-    )
+    app = APIFlask("cesta_clara", title="Cesta Clara API", version="1", enable_openapi=False)
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
     app.json = ApiJsonProvider(app)
     register_error_handlers(app)

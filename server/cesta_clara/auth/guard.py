@@ -5,6 +5,7 @@ from typing import Any, TypeVar
 
 from flask import Flask, current_app, g, request
 from flask_jwt_extended import JWTManager
+from jwt import Key
 
 from cesta_clara.auth.sessions import CurrentUser, authenticate_token
 from cesta_clara.settings import Settings
@@ -30,7 +31,7 @@ def get_current_user() -> CurrentUser:
 
 
 def init_authentication(app: Flask, settings: Settings) -> None:
-    app.config["JWT_SECRET_KEY"] = settings.jwt_secret.get_secret_value()
+    app.config["JWT_SECRET_KEY"] = Key.load(settings.jwt_secret.get_secret_value(), "HS256")
     app.config["JWT_DECODE_LEEWAY"] = MAX_CLOCK_SKEW_SECONDS
     JWTManager(app)
     app.before_request(_authenticate_request)

@@ -45,7 +45,8 @@ def sign_in(body: SessionRequest) -> Session:
 
 @blueprint.delete("/auth/sessions/current")
 @blueprint.output(EmptySchema, status_code=204)
-def sign_out() -> None:
+def sign_out() -> str:
     """Revoke the request's session."""
     revoke_session(get_current_user())
     db.session.commit()
+    return ""

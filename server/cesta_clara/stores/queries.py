@@ -4,7 +4,9 @@ from sqlalchemy import JSON, bindparam, func, select
 
 from cesta_clara.stores.models import Store
 
-STORE_JSON = func.row_to_json(Store.__table__.table_valued(), type_=JSON)
+STORE_JSON = func.json_build_object(
+    "id", Store.id, "name", Store.name, "city", Store.city, "cnpj", Store.cnpj, type_=JSON
+)
 
 SELECT_STORES = (
     select(Store.id, Store.name, Store.city, Store.cnpj)

@@ -1,0 +1,17 @@
+from contextlib import contextmanager
+
+from sqlalchemy import event
+
+
+@contextmanager
+def record_queries(engine):
+    statements = []
+
+    def record_statement(statement, **_):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)

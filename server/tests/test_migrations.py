@@ -1,0 +1,24 @@
+from alembic import command
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+
+from cesta_clara.database import Base
+from cesta_clara.migration import build_alembic_config
+from tests.support.databases import create_temporary_database
+
+
+def test_migrations_build_the_schema_of_the_models(engine):
+    with engine.connect() as connection:
+        context = MigrationContext.configure(connection, opts={"compare_server_default": True})
+
+        assert compare_metadata(context, Base.metadata) == []
+
+
+def test_migrations_apply_again_after_a_full_downgrade():
+    with create_temporary_database() as database_url:
+        config = build_alembic_config(database_url)
+        command.upgrade(config, "head")
+        command.downgrade(config, "base")
+        command.upgrade(config, "head")
+
+        assert command.check(config) is None
