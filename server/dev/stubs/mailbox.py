@@ -24,7 +24,7 @@ class Mailbox:
     def get_latest_code(self, address: str) -> str | None:
         return self._codes_by_address.get(address.strip().lower())
 
-    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802 (aiosmtpd's hook name)
+    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:
         code = find_code(envelope.original_content or b"")
         if code is None:
             return "554 Message contains no six-digit code"
