@@ -9,8 +9,6 @@ from psycopg import sql
 from psycopg.rows import TupleRow
 from sqlalchemy import make_url
 
-from cesta_clara.migration import upgrade_database
-
 CONNECT_TIMEOUT_SECONDS = 3
 
 
@@ -37,12 +35,11 @@ def create_database_if_missing(database_url: str) -> None:
 
 @contextmanager
 def create_temporary_database(server_url: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+    """Yield the URL of a new, empty database, and drop it afterwards."""
     name = f"cesta_clara_temporary_{secrets.token_hex(6)}"
     database_url = replace_database_name(server_url, name)
     create_database_if_missing(database_url)
     try:
-        upgrade_database(database_url)
         yield database_url
     finally:
         with connect_to_server(server_url) as connection:

@@ -11,6 +11,7 @@ import redis
 from flask import Flask
 from werkzeug.serving import make_server
 
+from cesta_clara.migration import upgrade_database
 from dev.database import create_temporary_database
 from dev.environment import DevEnvironment
 from dev.prerequisites import check_prerequisites
@@ -36,6 +37,7 @@ def start_isolated_services() -> Iterator[IsolatedServices]:
         create_temporary_key_prefix(defaults.redis_url) as key_prefix,
         serve_in_thread(create_stub_app(mailbox)) as stub_port,
     ):
+        upgrade_database(database_url)
         environment = DevEnvironment(
             database_url=database_url, stub_port=stub_port, smtp_port=start_smtp_sink(mailbox, 0)
         )
