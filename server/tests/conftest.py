@@ -1,6 +1,5 @@
 """Fixtures for tests on real PostgreSQL, Redis and SMTP. Each run has its own database."""
 
-import os
 from uuid import uuid4
 
 import pytest
@@ -12,7 +11,8 @@ from cesta_clara.common.clock import get_current_time
 from cesta_clara.database import Base, db
 from cesta_clara.migration import upgrade_database
 from cesta_clara.settings import Settings
-from tests.support.databases import create_temporary_database
+from dev.database import create_temporary_database
+from dev.environment import DevEnvironment
 from tests.support.mailbox import start_mailbox
 from tests.support.phone import sign_in_phone
 from tests.support.query_log import record_queries
@@ -23,7 +23,7 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    with create_temporary_database() as url:
+    with create_temporary_database(DevEnvironment().database_url) as url:
         upgrade_database(url)
         yield url
 
@@ -44,7 +44,7 @@ def mailbox(smtp_server):
 def settings(database_url, smtp_server):
     return Settings(
         database_url=database_url,
-        redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379/0"),
+        redis_url=DevEnvironment().redis_url,
         redis_key_prefix=f"cesta-clara-test-{uuid4().hex}",
         jwt_secret=uuid4().hex,
         smtp_host="127.0.0.1",

@@ -4,7 +4,8 @@ from alembic.migration import MigrationContext
 
 from cesta_clara.database import Base
 from cesta_clara.migration import build_alembic_config
-from tests.support.databases import create_temporary_database
+from dev.database import create_temporary_database
+from dev.environment import DevEnvironment
 
 
 def test_migrations_build_the_schema_of_the_models(engine):
@@ -15,7 +16,7 @@ def test_migrations_build_the_schema_of_the_models(engine):
 
 
 def test_migrations_apply_again_after_a_full_downgrade():
-    with create_temporary_database() as database_url:
+    with create_temporary_database(DevEnvironment().database_url) as database_url:
         config = build_alembic_config(database_url)
         command.upgrade(config, "head")
         command.downgrade(config, "base")
