@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '@/components/ui/Toast';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import type { ListItemInput } from '@/stores/listActions';
@@ -12,7 +11,7 @@ export interface ListAddition {
 
 /** Returns a function that adds an item, after sign-in for a visitor, and reports a refusal. */
 export function useAddListItem(onAdded: (addition: ListAddition) => void) {
-  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const { addItem } = useListActions();
   const requireSignIn = useRequireSignIn();
   const showToast = useToast();
@@ -21,6 +20,6 @@ export function useAddListItem(onAdded: (addition: ListAddition) => void) {
     requireSignIn(() => {
       const result = addItem(item);
       if (result.ok) onAdded({ item, undo: result.undo });
-      else showToast({ tone: 'error', message: t(`errors.${result.code}`) });
+      else showToast({ tone: 'error', message: getErrorMessage(result.code) });
     });
 }
