@@ -7,7 +7,7 @@ import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 
 import { API_URL, createEmailAddress, STUB_URL } from './addresses';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
-import { readSignInCode } from './signInCode';
+import { signIn } from './signIn';
 
 export interface AppOptions {
   /** The route that the app opens on. */
@@ -21,11 +21,6 @@ export interface AppOptions {
 export function createTestRuntime(device: FakeDevice, options: AppOptions = {}) {
   const { apiUrl = API_URL, openFoodFactsUrl = STUB_URL } = options;
   return createRuntime({ apiUrl, openFoodFactsUrl, ...device.services });
-}
-
-export async function signIn(runtime: Runtime, email: string) {
-  await runtime.session.requestCode(email, 'en');
-  await runtime.session.verifyCode(email, await readSignInCode(STUB_URL, email));
 }
 
 /** Renders the real routes against the real server. */
