@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, typePrice } from '../support/listSteps';
+import { renderSignedInApp, setOnline } from '../support/renderApp';
+
+const PRICED_ITEM = { name: 'Leite', quantity: '3', pricePaid: '2.00' };
+const UNPRICED_ITEM = { name: 'Sal', inCart: true };
+
+async function openCheckout(items, storeNames = ['Mercado Ipê']) {
+  const app = await renderSignedInApp({
+    prepare: ({ list, stores }) => {
+      items.forEach(list.addItem);
+      storeNames.forEach((name) => stores.createStore({ name }));
+    },
+  });
+  await pressButton('Check out');
+  return app;
+}
+
+test('an empty cart explains what to do', async () => {
+  await openCheckout([{ name: 'Leite' }]);
+
+  expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
+});
+
+test('finishing needs a store', async () => {
+  await openCheckout([PRICED_ITEM], ['Mercado Ipê', 'Atacado Buriti']);
+
+  await pressButton('Finish');
+
+  expect(await screen.findByText('Choose the store to finish.')).toBeOnTheScreen();
+});
+
+test('finishing needs one priced item', async () => {
+  await openCheckout([UNPRICED_ITEM]);
+
+  await pressButton('Finish');
+
+  expect(await screen.findByText('Enter the price of at least one item.')).toBeOnTheScreen();
+});
+
+test('a new store needs a name', async () => {
+  await openCheckout([PRICED_ITEM], []);
+
+  await pressButton('New store');
+  await pressButton('Save store');
+
+  expect(await screen.findByText('Type the name of the store.')).toBeOnTheScreen();
+});
+
+test('an unpriced item can be priced at checkout', async () => {
+  await openCheckout([PRICED_ITEM, UNPRICED_ITEM]);
+  await screen.findByText('1 item has no price');
+
+  await typePrice('Sal', '3,25');
+
+  expect(screen.getByText('R$ 9,25')).toBeOnTheScreen();
+  expect(screen.queryByText('1 item has no price')).toBeNull();
+});
+
+test('an item left unpriced is saved without a price', async () => {
+  await openCheckout([PRICED_ITEM, UNPRICED_ITEM]);
+
+  await pressButton('Finish');
+
+  expect(await screen.findByText('No price')).toBeOnTheScreen();
+});
+
+test('finishing keeps only the items still to buy on the list', async () => {
+  await openCheckout([PRICED_ITEM, { name: 'Café' }]);
+
+  await pressButton('Finish');
+  await screen.findByText('Total paid');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('checkbox', { name: 'Café' })).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox', { name: 'Leite' })).toBeNull();
+});
+
+test('a purchase finished offline shows as pending', async () => {
+  const { device } = await openCheckout([PRICED_ITEM]);
+  await setOnline(device, false);
+
+  await pressButton('Finish');
+
+  expect(await screen.findByText('Waiting to be sent')).toBeOnTheScreen();
+});
+
+test('a purchase that does not exist shows an error', async () => {
+  await renderSignedInApp({ url: '/purchase/3f0c1c52-8a54-4c0e-9d56-0d6a1b7e2c11' });
+
+  expect(await screen.findByText('The purchase could not be opened')).toBeOnTheScreen();
+});
