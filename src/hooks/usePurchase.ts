@@ -17,8 +17,7 @@ export type PurchaseState =
 /** Purchases that were finished on this phone and that the server has not confirmed yet. */
 export function usePendingPurchases(): Purchase[] {
   const operations = useUserData((state) => state.pendingOperations);
-  const stores = useUserData((state) => state.stores);
-  return useMemo(() => listPendingPurchases(operations, stores), [operations, stores]);
+  return useMemo(() => listPendingPurchases(operations), [operations]);
 }
 
 export function usePurchase(purchaseId: string): PurchaseState {

@@ -47,7 +47,7 @@ export function createRuntime(options: RuntimeOptions) {
 
   const actionContext: ActionContext = {
     getData: userData.getState,
-    enqueueEdit: (edit, restoredItem) => session.getScope()?.engine.enqueueEdit(edit, restoredItem),
+    enqueueEdit: (edit, details) => session.getScope()?.engine.enqueueEdit(edit, details),
     generateId: options.generateId,
   };
 

@@ -14,8 +14,8 @@ export function createCheckoutActions(context: ActionContext): CheckoutActions {
       const data = context.getData();
       const { cartCount, unpricedCount } = selectListSummary(data);
       if (cartCount === unpricedCount) return { ok: false, code: 'no_priced_item' };
-      if (!data.stores.some(({ id }) => id === storeId))
-        return { ok: false, code: 'store_not_found' };
+      const store = data.stores.find(({ id }) => id === storeId);
+      if (store === undefined) return { ok: false, code: 'store_not_found' };
 
       const items = selectListItems(data, 'inCart').map(
         ({ id, name, barcode, quantity, unit, pricePaid, lineTotal }) => ({
@@ -29,7 +29,7 @@ export function createCheckoutActions(context: ActionContext): CheckoutActions {
         }),
       );
       const purchaseId = context.generateId();
-      context.enqueueEdit({ type: 'checkout', purchaseId, storeId, items });
+      context.enqueueEdit({ type: 'checkout', purchaseId, storeId, items }, { store });
       return { ok: true, purchaseId };
     },
   };

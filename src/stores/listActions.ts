@@ -63,7 +63,7 @@ export function createListActions({
   function deleteItem(itemId: string): () => void {
     const item = getData().listItems[itemId];
     if (item !== undefined) enqueueEdit({ type: 'deleteListItem', itemId });
-    return () => item && enqueueEdit({ type: 'restoreListItem', itemId }, item);
+    return () => item && enqueueEdit({ type: 'restoreListItem', itemId }, { restoredItem: item });
   }
 
   function addItem(input: ListItemInput): AddItemResult {

@@ -31,7 +31,7 @@ export function cacheConfirmedPurchases(
       sequence <= snapshot.lastAppliedSequence &&
       !snapshot.rejections.some((rejection) => rejection.sequence === sequence),
   );
-  const purchases = listPendingPurchases(confirmedOperations, state.stores);
+  const purchases = listPendingPurchases(confirmedOperations);
   for (const purchase of purchases) {
     queryClient.setQueryData(getPurchaseQueryKey(purchase.id), purchase);
   }

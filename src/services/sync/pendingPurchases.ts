@@ -23,13 +23,8 @@ function buildPurchase(checkout: CheckoutOperation, store: Store): Purchase {
 }
 
 /** Predicts the purchases that the pending checkouts will create, oldest first. */
-export function listPendingPurchases(
-  pendingOperations: readonly PendingOperation[],
-  stores: readonly Store[],
-): Purchase[] {
-  return pendingOperations.flatMap(({ operation }) => {
-    if (operation.type !== 'checkout') return [];
-    const store = stores.find(({ id }) => id === operation.storeId);
-    return store === undefined ? [] : [buildPurchase(operation, store)];
-  });
+export function listPendingPurchases(pendingOperations: readonly PendingOperation[]): Purchase[] {
+  return pendingOperations.flatMap(({ operation, store }) =>
+    operation.type === 'checkout' && store !== undefined ? [buildPurchase(operation, store)] : [],
+  );
 }

@@ -1,17 +1,17 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { ListItem, Snapshot } from '@/types/api';
+import type { Snapshot } from '@/types/api';
 
 import { applyOperation, buildUserData } from './applyOperation';
 import { describeRejection } from './describeRejection';
-import type { Edit, Outbox, PendingOperation, ReplicaState, Sections } from './types';
+import type { Edit, LocalDetails, Outbox, PendingOperation, ReplicaState, Sections } from './types';
 
 /** One user's data on this phone, in memory: the server's sections and the outbox over them. */
 export interface Replica {
   getState(): ReplicaState;
   getOutbox(): Outbox;
   getSections(): Sections;
-  enqueueEdit(edit: Edit, editedAt: Date, restoredItem?: ListItem): void;
+  enqueueEdit(edit: Edit, editedAt: Date, details?: LocalDetails): void;
   applySnapshot(snapshot: Snapshot): void;
   dismissRejection(sequence: number): void;
 }
@@ -47,10 +47,10 @@ export function createReplica(storedOutbox: Outbox, storedSections: Sections): R
     getOutbox: () => outbox,
     getSections: () => sections,
 
-    enqueueEdit(edit, editedAt, restoredItem) {
+    enqueueEdit(edit, editedAt, details) {
       const pending: PendingOperation = {
         operation: { ...edit, sequence: outbox.nextSequence, editedAt: editedAt.toISOString() },
-        restoredItem,
+        ...details,
       };
       outbox = {
         ...outbox,

@@ -35,6 +35,7 @@ const listItem = itemFields.extend({
   position: z.int(),
 }) satisfies z.ZodType<ListItem>;
 const newStore = z.object({ id, name: z.string(), city: z.string().nullable() });
+const store = newStore.extend({ cnpj: z.string().nullable() });
 
 function defineOperation<Type extends Operation['type'], Shape extends z.ZodRawShape>(
   type: Type,
@@ -65,6 +66,7 @@ const OPERATION_SCHEMAS = {
 const pendingOperation = z.object({
   operation: z.union(Object.values(OPERATION_SCHEMAS)),
   restoredItem: listItem.optional(),
+  store: store.optional(),
 });
 
 const rejectedEdit = z.object({
@@ -87,6 +89,4 @@ export const listSchema: z.ZodType<ShoppingList> = z.object({
   items: z.array(listItem),
 });
 
-export const storesSchema: z.ZodType<Store[]> = z.array(
-  newStore.extend({ cnpj: z.string().nullable() }),
-);
+export const storesSchema: z.ZodType<Store[]> = z.array(store);

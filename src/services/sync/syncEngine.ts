@@ -1,11 +1,11 @@
 import type { ApiClient } from '@/services/api/apiClient';
 import { AppError, classifyError, type ErrorCode } from '@/services/errors';
-import type { ListItem, Snapshot } from '@/types/api';
+import type { Snapshot } from '@/types/api';
 
 import { exchangeSnapshot } from './exchangeSnapshot';
 import type { StoredReplica } from './replicaStorage';
 import { createSyncScheduler } from './syncScheduler';
-import type { Edit, ReplicaState } from './types';
+import type { Edit, LocalDetails, ReplicaState } from './types';
 
 export interface SyncState extends ReplicaState {
   syncErrorCode: ErrorCode | null;
@@ -21,7 +21,7 @@ interface EngineOptions extends StoredReplica {
 }
 
 export interface SyncEngine {
-  enqueueEdit(edit: Edit, restoredItem?: ListItem): void;
+  enqueueEdit(edit: Edit, details?: LocalDetails): void;
   dismissRejection(sequence: number): void;
   /** Resolves when the outbox is sent or the attempt has failed. Never rejects. */
   syncNow(): Promise<void>;
@@ -85,8 +85,8 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
 
   publishState();
   return {
-    enqueueEdit(edit, restoredItem) {
-      replica.enqueueEdit(edit, new Date(getTimeMs()), restoredItem);
+    enqueueEdit(edit, details) {
+      replica.enqueueEdit(edit, new Date(getTimeMs()), details);
       commitLocalChange();
       scheduler.runSoon();
     },

@@ -6,10 +6,16 @@ type WithoutEnvelope<T> = T extends unknown ? Omit<T, 'sequence' | 'editedAt'> :
 /** An operation before the outbox has numbered and dated it. */
 export type Edit = WithoutEnvelope<Operation>;
 
-export interface PendingOperation {
-  operation: Operation;
-  /** What a restore operation shows until it is confirmed; snapshots omit deleted items. */
+/** What an operation needs in order to be shown, but a snapshot may lack. It is never sent. */
+export interface LocalDetails {
+  /** For a restore: snapshots omit deleted items. */
   restoredItem?: ListItem;
+  /** For a checkout: its store may be merged into another while it is pending. */
+  store?: Store;
+}
+
+export interface PendingOperation extends LocalDetails {
+  operation: Operation;
 }
 
 export interface RejectedEdit {

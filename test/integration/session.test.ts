@@ -1,0 +1,79 @@
+import { createEmailAddress } from '../support/addresses';
+import { startLocalServer } from '../support/localServer';
+import { type Phone, startPhone, startSignedInPhone } from '../support/phones';
+import { signIn } from '../support/signIn';
+
+const getStatus = (phone: Phone) => phone.session.store.getState().status;
+
+async function expireSessionWithUnsentEdit() {
+  const phone = await startSignedInPhone();
+  await phone.getApi().delete('/api/v1/auth/sessions/current', {});
+  phone.list.addItem({ name: 'Arroz' });
+  await phone.syncNow();
+  return phone;
+}
+
+test('a session resumes after a restart', async () => {
+  const phone = await startSignedInPhone();
+  await phone.stop();
+
+  expect(getStatus(await startPhone({ device: phone.device }))).toBe('signedIn');
+});
+
+test('a visitor is still a visitor after a restart', async () => {
+  const phone = await startPhone();
+  phone.session.continueAsVisitor();
+  await phone.stop();
+
+  expect(getStatus(await startPhone({ device: phone.device }))).toBe('visitor');
+});
+
+test("a proxy's 401 page signs nobody out", async () => {
+  const phone = await startSignedInPhone();
+  await phone.stop();
+  const proxy = await startLocalServer((_request, response) => response.writeHead(401).end('<p>'));
+
+  const restarted = await startPhone({ device: phone.device, apiUrl: proxy.url });
+  await restarted.syncNow();
+  await proxy.stop();
+
+  expect(getStatus(restarted)).toBe('signedIn');
+});
+
+test("sign-out removes the user's data from the phone", async () => {
+  const phone = await startSignedInPhone();
+  phone.list.addItem({ name: 'Arroz' });
+  await phone.syncNow();
+
+  await phone.session.signOut();
+
+  const { storage, secureStorage } = phone.device.services;
+  expect([...storage.entries.keys(), ...secureStorage.entries.keys()]).toEqual([]);
+});
+
+describe('an expired session', () => {
+  test('signs the phone out and says why', async () => {
+    const phone = await expireSessionWithUnsentEdit();
+
+    expect(phone.session.store.getState()).toMatchObject({
+      status: 'signedOut',
+      endReason: 'session_expired',
+    });
+  });
+
+  test('keeps unsent edits for the same user', async () => {
+    const phone = await expireSessionWithUnsentEdit();
+
+    await signIn(phone, phone.email);
+
+    expect((await startSignedInPhone(phone.email)).getItemNames()).toEqual(['Arroz']);
+  });
+
+  test('never sends them as another user', async () => {
+    const phone = await expireSessionWithUnsentEdit();
+
+    await signIn(phone, createEmailAddress());
+
+    expect(phone.getItemNames()).toEqual([]);
+  });
+});

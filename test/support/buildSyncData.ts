@@ -1,0 +1,50 @@
+import { createReplica } from '@/services/sync/replica';
+import type { ActionContext } from '@/stores/userDataStore';
+import type { ListItem, Snapshot, Store } from '@/types/api';
+
+export function buildListItem(overrides: Partial<ListItem> = {}): ListItem {
+  return {
+    id: 'rice',
+    name: 'Arroz',
+    barcode: null,
+    quantity: '1',
+    unit: 'un',
+    inCart: false,
+    pricePaid: null,
+    lineTotal: null,
+    position: 1000,
+    ...overrides,
+  };
+}
+
+export function buildSnapshot(overrides: Partial<Snapshot> = {}): Snapshot {
+  return {
+    revision: 1,
+    lastAppliedSequence: 0,
+    rejections: [],
+    user: { id: 'user', email: 'shopper@example.com' },
+    list: null,
+    stores: null,
+    ...overrides,
+  };
+}
+
+export function buildReplica(items: ListItem[] = [], stores: Store[] = []) {
+  return createReplica(
+    { deviceId: 'device', nextSequence: 1, revision: 1, pendingOperations: [], rejections: [] },
+    { list: { name: '', items }, stores },
+  );
+}
+
+/** Lets actions edit a replica that is neither stored nor sent. */
+export function buildActionContext(items: ListItem[] = [], stores: Store[] = []) {
+  const replica = buildReplica(items, stores);
+  let idCount = 0;
+  const context: ActionContext = {
+    getData: () => ({ ...replica.getState(), syncErrorCode: null }),
+    enqueueEdit: (edit, details) => replica.enqueueEdit(edit, new Date(), details),
+    generateId: () => `id-${++idCount}`,
+  };
+  const getOperations = () => replica.getOutbox().pendingOperations.map((entry) => entry.operation);
+  return { ...context, getOperations };
+}
