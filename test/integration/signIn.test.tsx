@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createEmailAddress, STUB_URL } from '../support/addresses';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
@@ -66,12 +67,13 @@ test('an incomplete address is reported beside the field', async () => {
   expect(await screen.findByText(/Enter a full e-mail address/)).toBeOnTheScreen();
 });
 
-test('"Scan without an account" opens the camera', async () => {
+test('"Scan without an account" opens the camera above the List', async () => {
   await renderApp();
 
   await fireEvent.press(await screen.findByText('Scan without an account'));
 
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(true);
 });
 
 test('signing out returns to Welcome', async () => {

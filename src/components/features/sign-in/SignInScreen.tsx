@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useGoBack } from '@/hooks/useGoBack';
@@ -10,6 +10,8 @@ import { EmailStep } from './EmailStep';
 /** Returns to the screen that opened it, which can then finish the action that needed an account. */
 export function SignInScreen() {
   const { status } = useSession();
+  const { from } = useLocalSearchParams<{ from?: 'welcome' }>();
+  const router = useRouter();
   const goBack = useGoBack();
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<'email' | 'code'>('email');
@@ -17,8 +19,11 @@ export function SignInScreen() {
 
   useFocusEffect(
     useCallback(() => {
-      if (status === 'signedIn') goBack();
-    }, [status, goBack]),
+      if (status !== 'signedIn') return;
+      // Signing in removes Welcome from the stack, which leaves nothing to go back to.
+      if (from === 'welcome') router.replace('/');
+      else goBack();
+    }, [status, from, router, goBack]),
   );
 
   function showCodeStep(address: string) {

@@ -90,7 +90,7 @@ export function WelcomeScreen() {
         <Button
           icon={Mail}
           label={t('common.signIn')}
-          onPress={() => router.navigate('/sign-in')}
+          onPress={() => router.navigate('/sign-in?from=welcome')}
         />
         <Button variant="text" label={t('welcome.scanWithoutAccount')} onPress={scanAsVisitor} />
       </View>

@@ -1,0 +1,45 @@
+import { expect, test } from '../browser/fixtures';
+import { openSignedInApp } from '../browser/shopper';
+import { createEmailAddress } from '../support/addresses';
+
+test('welcome and sign-in', async ({ page, t, capture }) => {
+  await page.goto('/');
+  await expect(page.getByText(t('welcome.scanTitle'))).toBeVisible();
+  await capture('welcome');
+
+  await page.getByRole('button', { name: t('common.signIn') }).click();
+  const emailField = page.getByLabel(t('signIn.emailLabel'), { exact: true });
+  await emailField.fill('voce@example');
+  await emailField.press('Enter');
+  await capture('sign-in-invalid-email');
+
+  await emailField.fill(createEmailAddress());
+  await emailField.press('Enter');
+  await page.getByLabel(t('signIn.codeLabel')).fill('481');
+  await capture('sign-in-code');
+
+  await page.getByLabel(t('signIn.codeLabel')).fill('481000');
+  await expect(page.getByText(t('errors.invalid_code'))).toBeVisible();
+  await capture('sign-in-wrong-code');
+});
+
+test('account', async ({ page, t, capture }) => {
+  await openSignedInApp(page, { url: '/account' });
+  await page.getByRole('switch', { name: t('account.gluten') }).click();
+  await capture('account');
+
+  await page.getByRole('button', { name: t('account.signOut'), exact: true }).click();
+  await capture('account-sign-out');
+
+  await page.getByRole('button', { name: t('account.confirmSignOut') }).click();
+  await page.getByRole('button', { name: t('welcome.scanWithoutAccount') }).click();
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('tab', { name: t('navigation.account') }).click();
+  await capture('account-visitor');
+});
+
+test('unknown link', async ({ page, t, capture }) => {
+  await page.goto('/unknown');
+  await expect(page.getByText(t('navigation.notFoundTitle'))).toBeVisible();
+  await capture('not-found');
+});
