@@ -11,12 +11,16 @@ import { formatMoney } from '@/domain/money';
 import { useListSummary } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 
+/** From R$ 1.000,00 on, a small phone has no room for both the total and the button's icon. */
+const MAX_TOTAL_LENGTH_WITH_ICON = 'R$ 999,99'.length;
+
 export function CartTotalBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const router = useRouter();
   const { total, itemCount } = useListSummary();
   if (itemCount === 0) return null;
+  const totalText = formatMoney(total);
 
   return (
     <FadeIn>
@@ -26,12 +30,12 @@ export function CartTotalBar() {
             {t('list.cartTotal')}
           </Text>
           <Text variant="subtitle" tabular numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(total)}
+            {totalText}
           </Text>
         </View>
         <Button
           label={t('list.finish')}
-          icon={ShoppingCart}
+          icon={totalText.length > MAX_TOTAL_LENGTH_WITH_ICON ? undefined : ShoppingCart}
           onPress={() => router.push('/checkout')}
         />
       </Card>

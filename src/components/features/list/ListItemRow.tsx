@@ -57,7 +57,7 @@ export const ListItemRow = memo(function ListItemRow({
             {item.name}
           </Text>
           <View style={styles.details}>
-            <Text variant="caption" tone="muted" tabular>
+            <Text variant="caption" tone="muted" tabular style={styles.amounts}>
               {describeItem(item)}
             </Text>
             <AvoidanceBadge barcode={item.barcode} />
@@ -80,6 +80,7 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   inline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stacked: { flex: 1, paddingBottom: spacing.md },
   fill: { flex: 1 },
+  amounts: { flexShrink: 1 },
   texts: {
     justifyContent: 'center',
     minHeight: sizes.row,

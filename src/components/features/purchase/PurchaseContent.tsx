@@ -4,30 +4,19 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { radii } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePurchase } from '@/hooks/usePurchase';
 
 import { PurchaseItemRow } from './PurchaseItemRow';
+import { PurchaseSkeleton } from './PurchaseSkeleton';
 import { PurchaseSummaryCard } from './PurchaseSummaryCard';
-
-const SUMMARY_CARD_HEIGHT = 208;
 
 export function PurchaseContent({ purchaseId }: { purchaseId: string }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const result = usePurchase(purchaseId);
 
-  if (result.status === 'loading') {
-    return (
-      <>
-        <Skeleton height={SUMMARY_CARD_HEIGHT} radius={radii.mainCard} />
-        <SkeletonRows count={4} />
-      </>
-    );
-  }
+  if (result.status === 'loading') return <PurchaseSkeleton />;
   if (result.status === 'error') {
     return (
       <ErrorState

@@ -1,0 +1,15 @@
+import type { Runtime } from '@/runtime/createRuntime';
+
+import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
+
+export function fillSampleList({ list, stores, preferences }: Runtime) {
+  preferences.setAvoidances({ avoidGluten: true });
+  stores.createStore({ name: 'Atacado Central', city: 'Cuiabá' });
+  stores.createStore({ name: 'Mercado do Bairro', city: 'Várzea Grande' });
+  list.addItem({ name: 'Arroz branco 5 kg' });
+  list.addItem({ name: 'Tomate', quantity: '1.5', unit: 'kg' });
+  list.addItem({ name: 'Biscoito recheado', quantity: '2', barcode: SAMPLE_BARCODES.glutenTag });
+  list.addItem({ name: 'Café torrado 500 g' });
+  list.addItem({ name: 'Leite integral 1 L', quantity: '3', pricePaid: '5.49' });
+  list.addItem({ name: 'Feijão carioca 1 kg', pricePaid: '8.90' });
+}
