@@ -20,6 +20,8 @@ function loadEnvironment(isLive: boolean) {
   Object.assign(process.env, isLive && LIVE_ENVIRONMENT, {
     EXPO_PUBLIC_API_PORT: process.env.API_PORT,
     EXPO_PUBLIC_STUB_PORT: process.env.STUB_PORT,
+    // Metro cannot serve lazy chunks from node_modules, which lies outside the dev/ project.
+    EXPO_NO_METRO_LAZY: '1',
     PYTHONUNBUFFERED: '1',
   });
 }
