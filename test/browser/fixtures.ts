@@ -66,6 +66,8 @@ export const test = base.extend<Fixtures>({
       timezoneId,
     });
     await routeOutsideRequests(context);
+    // Fast Refresh would reload the page whenever a source file is saved during a test.
+    await context.routeWebSocket(/\/hot$/, () => {});
     await provide(context);
     await browser.close();
   },

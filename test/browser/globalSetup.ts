@@ -23,6 +23,7 @@ function startExpo(port: number, backend: Backend) {
       ...process.env,
       CI: '1',
       EXPO_OFFLINE: '1',
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_API_PORT: new URL(backend.apiUrl).port,
       EXPO_PUBLIC_STUB_PORT: new URL(backend.stubUrl).port,
     },
