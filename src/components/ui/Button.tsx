@@ -45,6 +45,7 @@ export function Button({
   const { colors } = useTheme();
   const tone = disabled ? 'muted' : LABEL_TONES[variant];
   const isSmall = size === 'small';
+  const hasBorder = !disabled && (variant === 'secondary' || variant === 'tonal');
   const iconSize = isSmall ? 16 : 20;
   const Surface = variant === 'primary' && !disabled ? BrandGradient : View;
 
@@ -57,7 +58,7 @@ export function Button({
         aria-busy={loading}
         disabled={disabled || loading}
         onPress={() => onPress()}
-        style={[styles.content, styles[size]]}
+        style={[styles.content, styles[size], hasBorder && styles.overBorder]}
       >
         {loading ? (
           <ActivityIndicator aria-hidden color={colors[tone]} size={iconSize} />
@@ -84,6 +85,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   regular: { minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: 18 },
   small: { minHeight: 44, gap: 6, paddingHorizontal: 14 },
+  // Keeps buttons with and without a border the same height.
+  overBorder: { margin: -1 },
   label: { flexShrink: 1 },
   primary: {},
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },

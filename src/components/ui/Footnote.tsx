@@ -21,6 +21,6 @@ export function Footnote({ icon, text }: { icon: IconComponent; text: string }) 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.xs },
-  icon: { paddingTop: 2 },
+  icon: { paddingTop: 1 },
   text: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme';
 import { FloatingBarsHeightContext, useBottomClearance } from '@/hooks/useBottomClearance';
 import { createStyles } from '@/hooks/useTheme';
 
+import { BottomFade } from './BottomFade';
 import { ScreenScrollView, type ScreenScrollViewProps } from './ScreenScrollView';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -69,6 +70,7 @@ export function Screen({
           children
         )}
       </FloatingBarsHeightContext>
+      {tabBarHeight > 0 && <BottomFade height={clearance + barHeight} />}
       {Boolean(floatingFooter) && (
         <View onLayout={measureBar} style={[styles.floating, floatingFooterPosition]}>
           {floatingFooter}

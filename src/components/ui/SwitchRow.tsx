@@ -44,8 +44,8 @@ export function SwitchRow({ checked, onChange, ...rowProps }: SwitchRowProps) {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  track: { width: 50, padding: 4, borderRadius: radii.full, backgroundColor: colors.border },
+  track: { width: 50, padding: 4, borderRadius: radii.full, backgroundColor: colors.switchTrack },
   checkedTrack: { backgroundColor: colors.brand },
-  thumb: { width: 22, height: 22, borderRadius: radii.full, backgroundColor: colors.muted },
+  thumb: { width: 22, height: 22, borderRadius: radii.full, backgroundColor: colors.switchThumb },
   checkedThumb: { backgroundColor: colors.onBrand },
 }));

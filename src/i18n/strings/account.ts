@@ -4,7 +4,7 @@ export const account = defineStrings({
   'pt-BR': {
     title: 'Conta',
     visitor: 'Você está sem conta',
-    signInMessage: 'Para guardar sua lista, suas compras e seu estoque.',
+    signInMessage: 'Guarde lista, compras e estoque.',
     avoidances: 'O que você evita',
     gluten: 'Glúten',
     lactose: 'Lactose',
@@ -18,7 +18,7 @@ export const account = defineStrings({
   en: {
     title: 'Account',
     visitor: 'You are not signed in',
-    signInMessage: 'To save your list, your purchases and your stock.',
+    signInMessage: 'Save your list, purchases and stock.',
     avoidances: 'What you avoid',
     gluten: 'Gluten',
     lactose: 'Lactose',

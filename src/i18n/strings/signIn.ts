@@ -4,7 +4,7 @@ export const signIn = defineStrings({
   'pt-BR': {
     emailTitle: 'Qual é o seu e-mail?',
     emailMessage:
-      'Vamos enviar um código para você entrar, sem senha. Se for a primeira vez, sua conta é criada na hora.',
+      'Você entra com um código, sem senha. Na primeira vez, sua conta é criada na hora.',
     emailLabel: 'E-mail',
     emailPlaceholder: 'voce@example.com',
     emailInvalid: 'Digite um e-mail completo, como voce@example.com.',
@@ -23,7 +23,7 @@ export const signIn = defineStrings({
   en: {
     emailTitle: 'What is your e-mail?',
     emailMessage:
-      'We will send you a code to sign in, with no password. If this is your first time, your account is created right away.',
+      'You sign in with a code, not a password. The first time, this creates your account.',
     emailLabel: 'E-mail',
     emailPlaceholder: 'you@example.com',
     emailInvalid: 'Enter a full e-mail address, such as you@example.com.',

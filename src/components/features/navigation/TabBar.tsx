@@ -1,10 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { sizes } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
-import { createStyles, useTheme } from '@/hooks/useTheme';
+import { createStyles } from '@/hooks/useTheme';
 
 import { ScanButton } from './ScanButton';
 import { TabButton } from './TabButton';
@@ -15,7 +14,6 @@ export const TAB_BAR_CLEARANCE = sizes.tabBar + 18;
 
 export function TabBar({ state }: BottomTabBarProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const clearanceStyle = { paddingBottom: useBottomClearance() };
   const selectedRouteName = state.routes[state.index]?.name;
   const buttons = TABS.map((tab) => (
@@ -24,10 +22,6 @@ export function TabBar({ state }: BottomTabBarProps) {
 
   return (
     <View style={[styles.dock, clearanceStyle]}>
-      <LinearGradient
-        colors={[colors.transparentPage, colors.page, colors.page]}
-        style={StyleSheet.absoluteFill}
-      />
       <View accessibilityRole="tablist" style={styles.bar}>
         {buttons.slice(0, TABS.length / 2)}
         <ScanButton />
