@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '@/components/ui/Toast';
 import { paperThemes } from '@/constants/paperTheme';
@@ -28,16 +29,18 @@ export function AppProviders({ children }: { children: ReactNode }) {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <KeyboardProvider>
-        <ThemeContext value={themes[scheme]}>
-          <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>
-            <PaperProvider theme={paperThemes[scheme]}>
-              <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-              <ToastProvider>{children}</ToastProvider>
-            </PaperProvider>
-          </NavigationThemeProvider>
-        </ThemeContext>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeContext value={themes[scheme]}>
+            <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>
+              <PaperProvider theme={paperThemes[scheme]}>
+                <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+                <ToastProvider>{children}</ToastProvider>
+              </PaperProvider>
+            </NavigationThemeProvider>
+          </ThemeContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
