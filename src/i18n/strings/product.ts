@@ -16,8 +16,9 @@ export const product = defineStrings({
         message: 'Ninguém cadastrou este produto ainda. Dê um nome a ele para adicionar.',
       },
       unavailable: {
-        title: 'Offline, produto não salvo',
-        message: 'Não deu para consultar agora. Você ainda pode adicionar pelo nome.',
+        title: 'Sem conexão com a base de produtos',
+        message:
+          'Este produto ainda não foi visto neste aparelho. Você ainda pode adicionar pelo nome.',
       },
       storeLabel: {
         title: 'Etiqueta da balança',

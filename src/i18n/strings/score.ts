@@ -14,6 +14,12 @@ export const score = defineStrings({
     prepared: 'Calculada para o produto depois do preparo.',
     explanation: {
       title: 'Como calculamos',
+      headings: {
+        formula: 'A conta',
+        bands: 'As faixas',
+        flags: 'Os alertas',
+        otherScales: 'Outras escalas',
+      },
       base: 'Ponto de partida',
       energy: 'Calorias',
       fiber: 'Fibras',
@@ -41,6 +47,12 @@ export const score = defineStrings({
     prepared: 'Calculated for the product as prepared.',
     explanation: {
       title: 'How we calculate',
+      headings: {
+        formula: 'The formula',
+        bands: 'The bands',
+        flags: 'The flags',
+        otherScales: 'Other scales',
+      },
       base: 'Starting point',
       energy: 'Calories',
       fiber: 'Fibre',

@@ -60,5 +60,5 @@ export function MissingProduct({ reason, barcode, isRateLimited, onRetry }: Miss
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  identity: { alignItems: 'center', gap: spacing.sm },
+  identity: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
 }));

@@ -7,7 +7,6 @@ import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { radii } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
-import { IMAGE_SIZE } from './ProductImage';
 import { RING_SIZE } from './ScoreRing';
 
 export function ProductSkeleton() {
@@ -16,7 +15,7 @@ export function ProductSkeleton() {
     <>
       <Card variant="main">
         <View style={styles.row}>
-          <Skeleton width={IMAGE_SIZE} height={IMAGE_SIZE} radius={radii.field} />
+          <Skeleton width={68} height={68} radius={radii.card} />
           <View style={styles.lines}>
             <Skeleton width="40%" height={11} />
             <Skeleton width="85%" height={18} />

@@ -15,6 +15,8 @@ import { ScoreExplanationSheet } from './ScoreExplanationSheet';
 import { ScoreRing } from './ScoreRing';
 
 const BAND_TONES = { good: 'good', fair: 'warning', poor: 'error' } as const;
+const NUTRI_SCORE_TONES = { a: 'good', b: 'good', c: 'neutral', d: 'warning', e: 'error' } as const;
+const NOVA_TONES = { 1: 'good', 2: 'neutral', 3: 'neutral', 4: 'warning' } as const;
 
 export function ScoreSummary({ product }: { product: Product }) {
   const { t } = useTranslation();
@@ -38,8 +40,13 @@ export function ScoreSummary({ product }: { product: Product }) {
         )}
         {(nutriScore ?? novaGroup) !== null && (
           <View style={styles.scales}>
-            {nutriScore && <Pill label={`Nutri-Score ${nutriScore.toUpperCase()}`} />}
-            {novaGroup && <Pill label={`NOVA ${novaGroup}`} />}
+            {nutriScore && (
+              <Pill
+                tone={NUTRI_SCORE_TONES[nutriScore]}
+                label={`Nutri-Score ${nutriScore.toUpperCase()}`}
+              />
+            )}
+            {novaGroup && <Pill tone={NOVA_TONES[novaGroup]} label={`NOVA ${novaGroup}`} />}
           </View>
         )}
         <Touchable style={styles.link} onPress={() => setIsExplaining(true)}>

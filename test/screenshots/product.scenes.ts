@@ -1,0 +1,65 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../browser/fixtures';
+import { openSignedInApp } from '../browser/shopper';
+import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
+
+function openProduct(page: Page, sample: keyof typeof SAMPLE_BARCODES) {
+  return openSignedInApp(page, {
+    url: `/product/${SAMPLE_BARCODES[sample]}`,
+    prepare: (runtime) => runtime.preferences.setAvoidances({ avoidGluten: true }),
+  });
+}
+
+test('product sheet', async ({ page, t, capture }) => {
+  await openProduct(page, 'glutenTag');
+  await expect(page.getByText(t('allergens.warning.gluten.contains')).first()).toBeVisible();
+  await capture('product-warning');
+
+  await page.getByRole('button', { name: t('score.explanation.title') }).click();
+  await capture('product-score-explanation');
+  await page.getByRole('button', { name: t('common.close') }).click();
+
+  await page.getByRole('button', { name: t('product.addToCart') }).click();
+  await page.getByLabel(t('fields.priceLabel.un')).fill('3,79');
+  await capture('product-add-to-cart');
+  await page.getByRole('button', { name: t('product.confirmAdd') }).click();
+  await capture('product-added');
+
+  await page.getByRole('button', { name: t('common.undo') }).click();
+  await page.getByText(t('product.openSource')).scrollIntoViewIfNeeded();
+  await capture('product-nutrition');
+});
+
+test('first product', async ({ page, t, capture }) => {
+  await openSignedInApp(page, { url: `/product/${SAMPLE_BARCODES.traces}` });
+  await expect(page.getByText(t('allergens.question.title'))).toBeVisible();
+  await capture('product-avoidance-question');
+});
+
+test('product data variants', async ({ page, t, capture }) => {
+  await openProduct(page, 'noFlags');
+  for (const sample of ['lactoseFree', 'estimatedSugar', 'incomplete', 'poorScore'] as const) {
+    await page.goto(`/product/${SAMPLE_BARCODES[sample]}`);
+    await expect(page.getByText(t('score.explanation.title'))).toBeVisible();
+    await capture(`product-${sample.replace(/[A-Z]/g, '-$&').toLowerCase()}`);
+  }
+});
+
+test('product without data', async ({ page, t, capture }) => {
+  await openProduct(page, 'unknown');
+  await expect(page.getByText(t('product.missing.notFound.title'))).toBeVisible();
+  await capture('product-not-found');
+  await page.getByRole('button', { name: t('product.addToCart') }).click();
+  await capture('product-add-by-name');
+
+  await page.route('**/api/v2/product/**', (route) => route.abort());
+  await page.goto(`/product/${SAMPLE_BARCODES.rice}`);
+  await expect(page.getByText(t('product.missing.unavailable.title'))).toBeVisible();
+  await capture('product-offline');
+
+  // A request that is never answered keeps the skeleton on screen.
+  await page.route('**/api/v2/product/**', () => {});
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await capture('product-loading');
+});
