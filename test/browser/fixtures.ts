@@ -93,6 +93,7 @@ export const test = base.extend<Fixtures>({
   capture: async ({ page }, provide, { project }) => {
     const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? project.outputDir;
     await provide(async (name) => {
+      await page.mouse.move(0, 0);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
         path: path.join(outputDirectory, `${name}.${project.name}.png`),
