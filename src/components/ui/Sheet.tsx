@@ -22,7 +22,10 @@ type SheetProps = {
   footer?: ReactNode;
 };
 
-/** A modal bottom sheet. iOS presents one modal at a time, so close it before opening another. */
+/**
+ * A modal bottom sheet. iOS refuses to present a modal while another is still animating out, so
+ * the native transition is off and only the panel animates.
+ */
 export function Sheet({ visible, title, onClose, children, footer }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -35,7 +38,7 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType="none"
       visible={visible}
       onRequestClose={onClose}
     >
