@@ -8,7 +8,7 @@ export const product = defineStrings({
     barcode: 'Código {{barcode}}',
     ingredients: 'Ingredientes',
     noIngredients: 'Os ingredientes ainda não foram cadastrados. Confira o rótulo.',
-    credit: 'Dados: Open Food Facts (ODbL). Imagens: CC BY-SA.',
+    credit: 'Dados: Open Food Facts (ODbL).\nImagens: CC BY-SA.',
     openSource: 'Ver no Open Food Facts',
     missing: {
       notFound: {
@@ -51,7 +51,7 @@ export const product = defineStrings({
     barcode: 'Barcode {{barcode}}',
     ingredients: 'Ingredients',
     noIngredients: 'The ingredients have not been entered yet. Check the label.',
-    credit: 'Data: Open Food Facts (ODbL). Images: CC BY-SA.',
+    credit: 'Data: Open Food Facts (ODbL).\nImages: CC BY-SA.',
     openSource: 'View on Open Food Facts',
     missing: {
       notFound: {

@@ -38,9 +38,18 @@ export function AvoidanceQuestion() {
 
   return (
     <Card style={styles.card}>
-      <Text variant="rowTitle" accessibilityRole="header">
-        {t('allergens.question.title')}
-      </Text>
+      <View style={styles.header}>
+        <Text variant="rowTitle" accessibilityRole="header" style={styles.title}>
+          {t('allergens.question.title')}
+        </Text>{' '}
+        <Button
+          variant="text"
+          size="small"
+          label={t(hasChoice ? 'allergens.question.done' : 'allergens.question.skip')}
+          style={styles.dismiss}
+          onPress={() => setIsOpen(false)}
+        />
+      </View>
       <Text variant="caption" tone="muted">
         {t('allergens.question.message')}
       </Text>
@@ -57,13 +66,6 @@ export function AvoidanceQuestion() {
             />
           );
         })}
-        <Button
-          variant="text"
-          size="small"
-          label={t(hasChoice ? 'allergens.question.done' : 'allergens.question.skip')}
-          style={styles.dismiss}
-          onPress={() => setIsOpen(false)}
-        />
       </View>
     </Card>
   );
@@ -71,6 +73,9 @@ export function AvoidanceQuestion() {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  dismiss: { marginVertical: -spacing.md, marginRight: -spacing.md },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -78,5 +83,4 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.sm,
     marginTop: spacing.xs,
   },
-  dismiss: { marginLeft: 'auto', marginRight: -spacing.md },
 }));

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { getScoreBand } from '@/domain/score';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
-export const RING_SIZE = 108;
+export const RING_SIZE = 104;
 const STROKE_WIDTH = 10;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;

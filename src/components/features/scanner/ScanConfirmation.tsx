@@ -30,14 +30,22 @@ export function ScanConfirmation({ icon, message, barcode, onUndo }: ScanConfirm
       <Card style={styles.card}>
         <IconTile icon={icon} tone="brand" />
         <View style={styles.details}>
-          <Text variant="rowTitle" numberOfLines={3}>
-            {message}
-          </Text>
+          <View style={styles.headline}>
+            <Text variant="rowTitle" numberOfLines={3} style={styles.message}>
+              {message}
+            </Text>
+            <Button
+              variant="text"
+              size="small"
+              label={t('common.undo')}
+              style={styles.undo}
+              onPress={onUndo}
+            />
+          </View>
           <View style={styles.badges}>
             <AvoidanceBadge barcode={barcode} isScanned />
           </View>
         </View>
-        <Button variant="text" size="small" label={t('common.undo')} onPress={onUndo} />
       </Card>
     </FadeIn>
   );
@@ -51,6 +59,9 @@ const useStyles = createStyles(({ spacing }) => ({
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
-  details: { flex: 1, gap: 2 },
+  details: { flex: 1, gap: spacing.xs },
+  headline: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1 },
+  undo: { marginVertical: -spacing.md },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 }));
