@@ -99,5 +99,5 @@ export function AddToCartSheet({ draft, onSubmit, onClose }: AddToCartSheetProps
 const useStyles = createStyles(({ spacing }) => ({
   amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   price: { flexGrow: 1, flexBasis: 124 },
-  quantity: { flexGrow: 1, flexBasis: 148 },
+  quantity: { flexGrow: 1, flexBasis: 164 },
 }));

@@ -41,7 +41,7 @@ export function AvoidanceQuestion() {
       <View style={styles.header}>
         <Text variant="rowTitle" accessibilityRole="header" style={styles.title}>
           {t('allergens.question.title')}
-        </Text>{' '}
+        </Text>
         <Button
           variant="text"
           size="small"
