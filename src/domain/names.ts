@@ -30,3 +30,8 @@ export function isSameProduct(first: ProductIdentity, second: ProductIdentity): 
   if (first.barcode !== null && second.barcode !== null) return first.barcode === second.barcode;
   return normalizeName(first.name) === normalizeName(second.name);
 }
+
+/** Returns the normalized words of a name, without punctuation. */
+export function splitNameWords(name: string): string[] {
+  return normalizeName(name).match(/[\p{L}\d]+/gu) ?? [];
+}
