@@ -34,7 +34,7 @@ function readNumber(text: string): { numeral: string; rest: string; needsUnit: b
   if (digits) {
     const rest = text.slice(digits.length);
     // A number that touches a word is part of it ("3M"), unless that word is a unit ("500g").
-    const needsUnit = /^\p{L}{1,3}(?!\p{L})/u.test(rest);
+    const needsUnit = /^\p{L}{1,2}(?!\p{L})/u.test(rest);
     return { numeral: digits, rest: rest.trimStart(), needsUnit };
   }
   const [word, rest] = splitFirstWord(text);
