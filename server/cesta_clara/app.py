@@ -9,6 +9,7 @@ from cesta_clara.auth.guard import init_authentication
 from cesta_clara.database import init_database
 from cesta_clara.domains import import_domain_modules
 from cesta_clara.jobs import init_celery
+from cesta_clara.live.publisher import init_publisher
 from cesta_clara.settings import Settings
 
 
@@ -22,4 +23,5 @@ def create_app(settings: Settings) -> APIFlask:
     init_rate_limits(app, settings)
     init_authentication(app, settings)
     init_celery(app, settings)
+    init_publisher(app, settings)
     return app

@@ -10,6 +10,7 @@ DOMAIN_NAMES = (
     "lists",
     "purchases",
     "stores",
+    "suggestions",
     "sync",
     "users",
 )

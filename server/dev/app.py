@@ -7,6 +7,7 @@ from flask import Flask
 from flask_cors import CORS
 
 from cesta_clara.app import create_app
+from cesta_clara.live.sockets import init_sockets
 from cesta_clara.settings import load_settings
 from dev.environment import DevEnvironment
 from dev.server_variables import create_server_variables
@@ -19,4 +20,5 @@ def create_dev_app(variables: Mapping[str, str] | None = None) -> Flask:
     app = create_app(load_settings())
     # Only the browser preview needs CORS; phones send no Origin header.
     CORS(app, expose_headers=["Retry-After"], max_age=PREFLIGHT_MAX_AGE_SECONDS)
+    init_sockets(app, async_mode="threading")
     return app

@@ -26,3 +26,5 @@ class UserSession(Base):
     user_id: Mapped[OwnerKey]
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     last_used_at: Mapped[datetime]
+    # The latest WebSocket, so that revoking the session can close it from any process.
+    socket_id: Mapped[str | None]

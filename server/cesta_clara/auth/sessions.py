@@ -15,6 +15,7 @@ from cesta_clara.auth.models import UserSession
 from cesta_clara.auth.schemas import Session
 from cesta_clara.common.clock import get_current_time
 from cesta_clara.database import db, execute
+from cesta_clara.live.publisher import close_sockets
 from cesta_clara.users.models import User
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
@@ -72,5 +73,16 @@ def authenticate_token(token: str) -> CurrentUser:
     return CurrentUser(id=row.id, session_id=key["session"])
 
 
+def attach_socket(user: CurrentUser, socket_id: str) -> None:
+    """Make `socket_id` the session's only socket."""
+    key = {"user": user.id, "session": user.session_id}
+    session = execute(select(UserSession).where(_IS_SESSION).with_for_update(), key).first()
+    if session is None:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "the session has just ended")
+    execute(update(UserSession).where(_IS_SESSION).values(socket_id=socket_id), key)
+    close_sockets([session.socket_id])
+
+
 def revoke_session(user: CurrentUser) -> None:
-    execute(delete(UserSession).where(_IS_SESSION), {"user": user.id, "session": user.session_id})
+    statement = delete(UserSession).where(_IS_SESSION).returning(UserSession.socket_id)
+    close_sockets(execute(statement, {"user": user.id, "session": user.session_id}).scalars())

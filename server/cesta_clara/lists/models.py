@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, Text, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKeyConstraint, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -29,11 +29,20 @@ class ListItem(Base):
         CheckConstraint("deleted_at IS NOT NULL OR NOT is_purchased", name="purchased_is_deleted"),
         build_enum_constraint("unit", Unit),
         Index(None, "user_id", "position", postgresql_where=text("deleted_at IS NULL")),
+        Index(
+            None, "user_id", "merged_into_id", postgresql_where=text("merged_into_id IS NOT NULL")
+        ),
+        ForeignKeyConstraint(
+            ["user_id", "merged_into_id"],
+            ["list_items.user_id", "list_items.id"],
+            ondelete="CASCADE",
+        ),
     )
 
     user_id: Mapped[OwnerKey]
     id: Mapped[UUID] = mapped_column(primary_key=True)
     name: Mapped[str]
+    name_key: Mapped[str]
     barcode: Mapped[str | None]
     category_tags: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     quantity: Mapped[QuantityColumn]
@@ -49,3 +58,8 @@ class ListItem(Base):
     # A deleted item stays as a tombstone. Only one that was not purchased can be restored.
     deleted_at: Mapped[datetime | None]
     is_purchased: Mapped[bool] = mapped_column(server_default="false")
+
+    # The phone that added the item, and the merge that hides it; see `merging`.
+    device_id: Mapped[UUID]
+    merged_into_id: Mapped[UUID | None]
+    merged_revision: Mapped[int | None] = mapped_column(BigInteger)

@@ -8,6 +8,7 @@ from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.common.money import calculate_line_total, calculate_unit_price
 from cesta_clara.common.units import get_pricing_quantity, get_pricing_unit
 from cesta_clara.database import execute
+from cesta_clara.lists.merging import separate_merged_items
 from cesta_clara.lists.models import ListItem
 from cesta_clara.lists.service import mark_items_purchased
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
@@ -34,6 +35,11 @@ _SELECT_PURCHASED_IDS = union(
 
 
 def apply_checkout(context: OperationContext, operation: CheckoutOperation) -> None:
+    with separate_merged_items(context, [item.list_item_id for item in operation.items]):
+        _buy_items(context, operation)
+
+
+def _buy_items(context: OperationContext, operation: CheckoutOperation) -> None:
     user_id = context.user_id
     if execute(_SELECT_PURCHASE_ID, {"user": user_id, "purchase": operation.purchase_id}).first():
         return

@@ -3,10 +3,12 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from cesta_clara.api.errors import ApiError, ErrorCode
+from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.json_queries import select_json_array
 from cesta_clara.database import execute
 from cesta_clara.purchases import schemas
 from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.stores.models import Store
 from cesta_clara.stores.queries import STORE_JSON
 
@@ -36,12 +38,13 @@ _SELECT_PURCHASE = (
         select_json_array(_SELECT_ITEMS).label("items"),
     )
     .join_from(Purchase, Store)
-    .where(Purchase.user_id == bindparam("user"), Purchase.id == bindparam("purchase"))
+    .where(IS_VISIBLE_PURCHASE, Purchase.id == bindparam("purchase"))
 )
 
 
-def read_purchase(user_id: UUID, purchase_id: UUID) -> schemas.Purchase:
-    row = execute(_SELECT_PURCHASE, {"user": user_id, "purchase": purchase_id}).first()
+def read_purchase(user: CurrentUser, purchase_id: UUID) -> schemas.Purchase:
+    parameters = {**build_visibility_parameters(user), "purchase": purchase_id}
+    row = execute(_SELECT_PURCHASE, parameters).first()
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"no purchase has id {purchase_id}")
     return schemas.Purchase.model_validate(row)

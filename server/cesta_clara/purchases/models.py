@@ -60,6 +60,7 @@ class PurchaseItem(Base):
     purchase_id: Mapped[UUID]
     position: Mapped[int]
     name: Mapped[str]
+    name_key: Mapped[str]
     barcode: Mapped[str | None]
     # Three more decimals than a list item has, so that g and ml convert exactly.
     quantity: Mapped[Decimal] = mapped_column(Numeric(12, 7))

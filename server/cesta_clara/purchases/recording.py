@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import insert
 
+from cesta_clara.common.names import normalize_name
 from cesta_clara.common.units import Unit
 from cesta_clara.database import execute
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
@@ -42,5 +43,8 @@ def record_purchase(purchase: NewPurchase, items: Sequence[NewPurchaseItem]) -> 
     parent_key = {"user_id": purchase.user_id, "purchase_id": purchase.id}
     execute(
         _INSERT_ITEM,
-        [{**vars(item), **parent_key, "position": index} for index, item in enumerate(items)],
+        [
+            {**vars(item), **parent_key, "position": index, "name_key": normalize_name(item.name)}
+            for index, item in enumerate(items)
+        ],
     )

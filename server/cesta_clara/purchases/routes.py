@@ -13,4 +13,4 @@ blueprint = APIBlueprint("purchases", __name__)
 @blueprint.output(Purchase)
 def get_purchase(purchase_id: UUID) -> Purchase:
     """Read one purchase with its items."""
-    return read_purchase(get_current_user().id, purchase_id)
+    return read_purchase(get_current_user(), purchase_id)

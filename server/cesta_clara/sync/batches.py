@@ -18,7 +18,7 @@ MAX_EDIT_AGE = timedelta(days=3650)
 def apply_batch(user_id: UUID, batch: SyncRequest) -> None:
     # Read before waiting for the lock, so that the wait does not count as clock offset.
     received_at = get_current_time()
-    lock_user(user_id)
+    revision = lock_user(user_id) + 1
     progress = load_progress(user_id, batch.device_id)
     operations: list[SequencedOperation] = sorted(batch.operations, key=attrgetter("sequence"))
     if not operations or operations[-1].sequence <= progress.last_applied_sequence:
@@ -37,10 +37,16 @@ def apply_batch(user_id: UUID, batch: SyncRequest) -> None:
         occurred_at = _convert_to_server_time(operation.edited_at, batch.sent_at, received_at)
         progress.last_edited_at = max(progress.last_edited_at, occurred_at)
         handler = HANDLER_BY_OPERATION[type(operation)]
+        context = OperationContext(
+            user_id=user_id,
+            device_id=batch.device_id,
+            known_revision=batch.known_revision or 0,
+            revision=revision,
+            occurred_at=occurred_at,
+            edited_at=progress.last_edited_at,
+        )
         try:
-            handler.apply(
-                OperationContext(user_id, occurred_at, progress.last_edited_at), operation
-            )
+            handler.apply(context, operation)
             changed_sections |= handler.changed_sections
         except ApiError as error:
             _reject_operation(progress, operation, error.code)

@@ -22,6 +22,10 @@ class BaseOperation(SequencedOperation):
 @dataclass(frozen=True, slots=True)
 class OperationContext:
     user_id: UUID
+    device_id: UUID
+    # The revision that the phone had read, and the one that this batch creates.
+    known_revision: int
+    revision: int
     # When the shopper acted, on the server's clock.
     occurred_at: datetime
     # The time that decides conflicts: `occurred_at`, but never before the phone's previous edit.

@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, case, select, update
 
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.database import execute
+from cesta_clara.live.publisher import announce_change
 from cesta_clara.users.models import User
 
 
@@ -18,7 +19,9 @@ class Section(StrEnum):
     STORES = "stores_revision"
 
 
-_LOCK_USER = select(User.id).where(User.id == bindparam("user")).with_for_update(key_share=True)
+_LOCK_USER = (
+    select(User.revision).where(User.id == bindparam("user")).with_for_update(key_share=True)
+)
 
 _INCREMENT_REVISIONS = (
     update(User)
@@ -32,16 +35,23 @@ _INCREMENT_REVISIONS = (
             for section in Section
         }
     )
+    .returning(User.revision)
 )
 
 
-def lock_user(user_id: UUID) -> None:
-    """Block the user's other writes until the transaction ends. Call it before any write."""
-    if execute(_LOCK_USER, {"user": user_id}).first() is None:
+def lock_user(user_id: UUID) -> int:
+    """Block the user's other writes until the transaction ends, and return the user's revision.
+
+    Call it before any write.
+    """
+    revision: int | None = execute(_LOCK_USER, {"user": user_id}).scalar()
+    if revision is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED, "the user no longer exists")
+    return revision
 
 
 def record_change(user_id: UUID, sections: Collection[Section] = ()) -> None:
     """Increment the user's revision, so that their phones read `sections` again."""
     is_changed_by_name = {section.name: section in sections for section in Section}
-    execute(_INCREMENT_REVISIONS, {"user": user_id, **is_changed_by_name})
+    revision = execute(_INCREMENT_REVISIONS, {"user": user_id, **is_changed_by_name}).scalar_one()
+    announce_change(user_id, revision)

@@ -1,0 +1,41 @@
+from sqlalchemy import func, select
+
+from cesta_clara.auth.sessions import CurrentUser
+from cesta_clara.database import execute
+from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
+from cesta_clara.suggestions.schemas import Suggestions
+
+MAX_SUGGESTIONS = 2000
+
+_LATEST_ITEMS = (
+    select(
+        PurchaseItem.name,
+        PurchaseItem.barcode,
+        PurchaseItem.unit,
+        Purchase.purchased_at,
+        func.count().over(partition_by=PurchaseItem.name_key).label("purchase_count"),
+        func.row_number()
+        .over(partition_by=PurchaseItem.name_key, order_by=Purchase.purchased_at.desc())
+        .label("recency_rank"),
+    )
+    .join_from(PurchaseItem, Purchase)
+    .where(IS_VISIBLE_PURCHASE)
+    .subquery()
+)
+_SELECT_SUGGESTIONS = (
+    select(
+        _LATEST_ITEMS.c.name,
+        _LATEST_ITEMS.c.barcode,
+        _LATEST_ITEMS.c.unit,
+        _LATEST_ITEMS.c.purchase_count.label("count"),
+    )
+    .where(_LATEST_ITEMS.c.recency_rank == 1)
+    .order_by(_LATEST_ITEMS.c.purchase_count.desc(), _LATEST_ITEMS.c.purchased_at.desc())
+    .limit(MAX_SUGGESTIONS)
+)
+
+
+def read_suggestions(user: CurrentUser) -> Suggestions:
+    rows = execute(_SELECT_SUGGESTIONS, build_visibility_parameters(user)).mappings().all()
+    return Suggestions.model_validate({"items": rows})
