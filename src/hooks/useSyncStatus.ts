@@ -16,7 +16,7 @@ export interface SyncStatus {
 }
 
 export function useIsOnline(): boolean {
-  return useStore(useRuntime().connectivity, (state) => state.isOnline);
+  return useStore(useRuntime().deviceState, (state) => state.isOnline);
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -4,12 +4,15 @@ import { AppError } from '@/services/errors';
 import { createOpenFoodFactsClient } from '@/services/products/openFoodFactsClient';
 import { createQueryClient } from '@/services/queries/queryCache';
 import { createCheckoutActions } from '@/stores/checkoutActions';
+import { createDeviceStateStore, type DeviceState } from '@/stores/deviceStateStore';
 import { createListActions } from '@/stores/listActions';
 import { createPreferences } from '@/stores/preferencesStore';
 import { createProducts } from '@/stores/productsStore';
+import { createRecentItemsStore } from '@/stores/recentItemsStore';
 import { createStoreActions } from '@/stores/storeActions';
-import { type ActionContext, SIGNED_OUT_DATA } from '@/stores/userDataStore';
+import { SIGNED_OUT_DATA } from '@/stores/userDataStore';
 
+import { createActionContext } from './actionContext';
 import { createLifecycle } from './lifecycle';
 import { startPrefetchingProducts } from './prefetchProducts';
 import { createSession } from './session';
@@ -19,9 +22,9 @@ import type { UserScope } from './userScope';
 /** Builds the app's stores and services. They share no module state, so two can run side by side. */
 export function createRuntime(options: RuntimeOptions) {
   const { storage, getTimeMs } = options;
-  const connectivity = createStore(() => ({ isOnline: true }));
-  const isOnline = () => connectivity.getState().isOnline;
+  const deviceState = createDeviceStateStore();
   const userData = createStore(() => SIGNED_OUT_DATA);
+  const recentItems = createRecentItemsStore();
   const queryClient = createQueryClient();
   const preferences = createPreferences(storage, options.secureStorage);
 
@@ -29,7 +32,7 @@ export function createRuntime(options: RuntimeOptions) {
     baseUrl: options.openFoodFactsUrl,
     userAgent: `CestaClara/${options.appVersion} (${options.operatorContact ?? options.apiUrl})`,
     getTimeMs,
-    isOnline,
+    isOnline: () => deviceState.getState().isOnline,
   });
   const products = createProducts({ client, storage, getTimeMs });
 
@@ -37,7 +40,14 @@ export function createRuntime(options: RuntimeOptions) {
     preferences.reset();
     await products.clear();
   }
-  const session = createSession({ ...options, userData, queryClient, isOnline, clearDeviceData });
+  const session = createSession({
+    ...options,
+    userData,
+    recentItems,
+    deviceState,
+    queryClient,
+    clearDeviceData,
+  });
 
   function requireScope(): UserScope {
     const scope = session.getScope();
@@ -45,11 +55,7 @@ export function createRuntime(options: RuntimeOptions) {
     return scope;
   }
 
-  const actionContext: ActionContext = {
-    getData: userData.getState,
-    enqueueEdit: (edit, details) => session.getScope()?.engine.enqueueEdit(edit, details),
-    generateId: options.generateId,
-  };
+  const actionContext = createActionContext(options, session, recentItems);
 
   async function syncNow(): Promise<void> {
     await session.getScope()?.engine.syncNow();
@@ -61,25 +67,24 @@ export function createRuntime(options: RuntimeOptions) {
     products.prefetcher.retryNow();
   }
 
-  function handleConnectivity(isNowOnline: boolean): void {
-    const hasReconnected = isNowOnline && !isOnline();
-    connectivity.setState({ isOnline: isNowOnline });
-    if (hasReconnected) refreshAll();
-  }
-
-  function handleAppState(isActive: boolean): void {
-    if (isActive) refreshAll();
+  function handleDeviceState(state: DeviceState, previous: DeviceState): void {
+    const hasReconnected = state.isOnline && !previous.isOnline;
+    const hasPendingEdits = userData.getState().pendingOperations.length > 0;
+    if (hasReconnected || (state.isActive && !previous.isActive)) refreshAll();
     // Timers pause in the background, so edits that are waiting for their batch go now.
-    else if (userData.getState().pendingOperations.length > 0) void syncNow();
+    else if (hasPendingEdits) void syncNow();
   }
 
   async function startServices(): Promise<() => Promise<void>> {
-    await Promise.all([preferences.load(), session.load()]);
     const cleanups = [
-      options.subscribeToConnectivity(handleConnectivity),
-      options.subscribeToAppState(handleAppState),
-      startPrefetchingProducts(userData, products.prefetcher),
+      options.subscribeToConnectivity((isOnline) => deviceState.setState({ isOnline })),
+      options.subscribeToAppState((isActive) => deviceState.setState({ isActive })),
     ];
+    await Promise.all([preferences.load(), session.load()]);
+    cleanups.push(
+      deviceState.subscribe(handleDeviceState),
+      startPrefetchingProducts(userData, products.prefetcher),
+    );
     void syncNow();
 
     return async () => {
@@ -90,7 +95,8 @@ export function createRuntime(options: RuntimeOptions) {
   }
 
   return {
-    connectivity,
+    deviceState,
+    recentItems,
     userData,
     queryClient,
     preferences,

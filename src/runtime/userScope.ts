@@ -4,8 +4,12 @@ import { type ApiClient, createApiClient, type SessionEndReason } from '@/servic
 import { cacheConfirmedPurchases } from '@/services/queries/purchaseQueries';
 import { persistQueries, removePersistedQueries } from '@/services/queries/queryCache';
 import { createUserStorage } from '@/services/storage/userStorage';
+import { RECENT_ITEMS_ENTRY } from '@/services/suggestions/recentItems';
+import { createLiveUpdates } from '@/services/sync/liveUpdates';
 import { loadReplica, removeOutbox, removeSections } from '@/services/sync/replicaStorage';
 import { startSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
+import type { DeviceState, DeviceStateStore } from '@/stores/deviceStateStore';
+import { persistRecentItems, type RecentItemsStore } from '@/stores/recentItemsStore';
 import { SIGNED_OUT_DATA, type UserDataStore } from '@/stores/userDataStore';
 import type { Credentials } from '@/types/api';
 
@@ -13,8 +17,9 @@ import type { RuntimeOptions } from './types';
 
 export interface UserScopeOptions extends RuntimeOptions {
   userData: UserDataStore;
+  recentItems: RecentItemsStore;
+  deviceState: DeviceStateStore;
   queryClient: QueryClient;
-  isOnline(): boolean;
 }
 
 /** What stays in storage when a scope closes. */
@@ -32,28 +37,43 @@ export async function openUserScope(
   { token, user }: Credentials,
   onSessionEnd: (reason: SessionEndReason) => void,
 ): Promise<UserScope> {
-  const { userData, queryClient } = options;
+  const { apiUrl, userData, deviceState, queryClient } = options;
   const storage = createUserStorage(options.storage, user.id);
   const requests = new AbortController();
-  const api = createApiClient(options.apiUrl, { token, onSessionEnd, signal: requests.signal });
+  const api = createApiClient(apiUrl, { token, onSessionEnd, signal: requests.signal });
 
-  const [{ replica, saveReplica }, stopPersistingQueries] = await Promise.all([
+  const [{ replica, saveReplica }, stopPersistingQueries, unloadRecentItems] = await Promise.all([
     loadReplica(storage, options.generateId),
     persistQueries(queryClient, storage, options.appVersion),
+    persistRecentItems(options.recentItems, storage),
   ]);
   const engine = startSyncEngine({
     replica,
     saveReplica,
     api,
     getTimeMs: options.getTimeMs,
-    isOnline: options.isOnline,
+    isOnline: () => deviceState.getState().isOnline,
     onChange: userData.setState,
     onSnapshot: (snapshot, state) => cacheConfirmedPurchases(queryClient, snapshot, state),
   });
 
+  const liveUpdates = createLiveUpdates({
+    apiUrl,
+    token,
+    onChange: (revision) =>
+      void (revision === null ? engine.syncNow() : engine.syncToRevision(revision)),
+  });
+  const updateSocket = ({ isOnline, isActive }: DeviceState) =>
+    liveUpdates.setEnabled(isOnline && isActive);
+  updateSocket(deviceState.getState());
+  const unsubscribeFromDevice = deviceState.subscribe(updateSocket);
+
   async function close(retention: Retention): Promise<void> {
     const engineStop = engine.stop();
     requests.abort();
+    unsubscribeFromDevice();
+    liveUpdates.setEnabled(false);
+    unloadRecentItems();
     stopPersistingQueries();
     queryClient.clear();
     userData.setState(SIGNED_OUT_DATA);
@@ -66,6 +86,7 @@ export async function openUserScope(
     await Promise.allSettled([
       removeSections(storage),
       removePersistedQueries(storage),
+      storage.removeItem(RECENT_ITEMS_ENTRY.key),
       keepsOutbox ? null : removeOutbox(storage),
     ]);
   }

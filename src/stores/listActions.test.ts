@@ -124,3 +124,60 @@ test('undoing deleteItem restores the item at its position', () => {
 
   expect(list.getItems()).toMatchObject([{ id: 'first' }, { id: 'second' }]);
 });
+
+test('addItem prefers the row with the same barcode to one with the same name', () => {
+  const barcode = '7890000000017';
+  const { list } = setUp({ id: 'typed', position: 1 }, { id: 'scanned', barcode, position: 2 });
+
+  expect(list.addItem({ name: 'Arroz', barcode })).toMatchObject({ itemId: 'scanned' });
+});
+
+describe('addItems', () => {
+  test('merges repeated lines', () => {
+    const { list } = setUp();
+
+    list.addItems([{ name: 'Leite' }, { name: 'Sal' }, { name: 'leite', quantity: '2' }]);
+
+    expect(list.getItems()).toMatchObject([{ name: 'Leite', quantity: '3' }, { name: 'Sal' }]);
+  });
+
+  test('one undo reverts every addition and merge', () => {
+    const { list } = setUp({ name: 'Arroz' });
+
+    list.addItems([{ name: 'Arroz' }, { name: 'Sal' }, { name: 'Arroz' }, { name: 'Sal' }]).undo();
+
+    expect(list.getItems()).toEqual([buildListItem()]);
+  });
+
+  test('returns the lines that do not fit', () => {
+    const { list } = setUp();
+    const inputs = Array.from({ length: MAX_LIST_ITEMS + 1 }, (_, i) => ({ name: `Item ${i}` }));
+
+    expect(list.addItems(inputs)).toMatchObject({
+      addedCount: MAX_LIST_ITEMS,
+      refusedInputs: [inputs.at(-1)],
+    });
+  });
+});
+
+describe('attachProduct', () => {
+  const product = { barcode: '7890000000017', name: 'Arroz agulhinha', categoryTags: [] };
+
+  test("takes the product's barcode and name, and keeps the quantity", () => {
+    const { list } = setUp({ quantity: '3' });
+
+    list.attachProduct('rice', product);
+
+    expect(list.getItems()).toMatchObject([
+      { barcode: product.barcode, name: product.name, quantity: '3' },
+    ]);
+  });
+
+  test('can be undone', () => {
+    const { list } = setUp({});
+
+    list.attachProduct('rice', product)();
+
+    expect(list.getItems()).toEqual([buildListItem()]);
+  });
+});

@@ -1,8 +1,10 @@
 import { getAppendPosition, planMove } from '@/domain/listPosition';
-import { cleanName, isSameProduct } from '@/domain/names';
+import { cleanName, truncateItemName } from '@/domain/names';
+import type { Product } from '@/domain/product';
 import type { ActionResult } from '@/services/errors';
 import type { ListItem, ListItemChanges, NewListItem } from '@/types/api';
 
+import { findSameProducts } from './findSameProducts';
 import { getEffectiveChanges, getInverseChanges, getMergeChanges } from './listItemChanges';
 import { selectListItems } from './listSelectors';
 import type { ActionContext } from './userDataStore';
@@ -14,10 +16,23 @@ export type ListItemInput = Pick<NewListItem, 'name'> &
 
 export type AddItemResult = ActionResult<{ itemId: string; isMerged: boolean; undo(): void }>;
 
+export interface AddItemsResult {
+  addedCount: number;
+  /** The inputs that did not fit within `MAX_LIST_ITEMS`. */
+  refusedInputs: ListItemInput[];
+  undo(): void;
+}
+
 export interface ListActions {
   getItems(): ListItem[];
   /** Merges into the same product if it is still to buy. An item with a price goes in the cart. */
   addItem(input: ListItemInput): AddItemResult;
+  addItems(inputs: readonly ListItemInput[]): AddItemsResult;
+  /** Gives a typed row a product's barcode and name. Returns a function that reverts the edit. */
+  attachProduct(
+    itemId: string,
+    product: Pick<Product, 'barcode' | 'name' | 'categoryTags'>,
+  ): () => void;
   /** Returns a function that reverts the edit. */
   updateItem(itemId: string, changes: ListItemChanges): () => void;
   setInCart(itemId: string, inCart: boolean): void;
@@ -33,6 +48,7 @@ export interface ListActions {
 export function createListActions({
   getData,
   enqueueEdit,
+  batchEdits,
   generateId,
 }: ActionContext): ListActions {
   const getItems = () => selectListItems(getData());
@@ -68,8 +84,8 @@ export function createListActions({
 
   function addItem(input: ListItemInput): AddItemResult {
     const item = buildItem(input);
-    for (const candidate of selectListItems(getData(), 'toBuy')) {
-      const changes = isSameProduct(candidate, item) ? getMergeChanges(candidate, item) : null;
+    for (const candidate of findSameProducts(selectListItems(getData(), 'toBuy'), item)) {
+      const changes = getMergeChanges(candidate, item);
       if (changes === null) continue;
       const undo = updateItem(candidate.id, changes);
       return { ok: true, itemId: candidate.id, isMerged: true, undo };
@@ -77,12 +93,29 @@ export function createListActions({
 
     if (getItems().length >= MAX_LIST_ITEMS) return { ok: false, code: 'list_full' };
     enqueueEdit({ type: 'addListItem', item });
-    return { ok: true, itemId: item.id, isMerged: false, undo: () => void deleteItem(item.id) };
+    // The server may merge the item into another phone's row. Its id then still undoes this share.
+    const undo = () => enqueueEdit({ type: 'deleteListItem', itemId: item.id });
+    return { ok: true, itemId: item.id, isMerged: false, undo };
+  }
+
+  function addItems(inputs: readonly ListItemInput[]): AddItemsResult {
+    const results = batchEdits(() => inputs.map(addItem));
+    const undosNewestFirst = results
+      .flatMap((result) => (result.ok ? [result.undo] : []))
+      .reverse();
+    return {
+      addedCount: undosNewestFirst.length,
+      refusedInputs: inputs.filter((_input, index) => !results[index]?.ok),
+      undo: () => batchEdits(() => undosNewestFirst.forEach((undo) => undo())),
+    };
   }
 
   return {
     getItems,
     addItem,
+    addItems,
+    attachProduct: (itemId, { barcode, name, categoryTags }) =>
+      updateItem(itemId, { barcode, categoryTags, ...(name && { name: truncateItemName(name) }) }),
     updateItem,
     deleteItem,
     setInCart: (itemId, inCart) => void updateItem(itemId, { inCart }),
@@ -90,9 +123,11 @@ export function createListActions({
       updateItem(itemId, pricePaid === null ? { pricePaid } : { pricePaid, inCart: true });
     },
     moveItem(itemId, previousItemId) {
-      for (const { id, position } of planMove(getItems(), itemId, previousItemId)) {
-        enqueueEdit({ type: 'moveListItem', itemId: id, position });
-      }
+      batchEdits(() => {
+        for (const { id, position } of planMove(getItems(), itemId, previousItemId)) {
+          enqueueEdit({ type: 'moveListItem', itemId: id, position });
+        }
+      });
     },
     renameList: (name) => enqueueEdit({ type: 'renameList', name: cleanName(name) }),
   };

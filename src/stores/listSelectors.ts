@@ -2,6 +2,8 @@ import { calculateLineTotal, sumAmounts } from '@/domain/money';
 import type { UserData } from '@/services/sync/types';
 import type { ListItem } from '@/types/api';
 
+import { memoizeByIdentity } from './memoizeByIdentity';
+
 export type ListSection = 'toBuy' | 'inCart';
 
 export interface ListSummary {
@@ -14,18 +16,6 @@ export interface ListSummary {
 }
 
 type ListItems = UserData['listItems'];
-
-/** State is immutable, so a result holds for as long as its input object lives. */
-function memoizeByIdentity<Input extends object, Result>(
-  compute: (input: Input) => Result,
-): (input: Input) => Result {
-  const results = new WeakMap<Input, { value: Result }>();
-  return (input) => {
-    const result = results.get(input) ?? { value: compute(input) };
-    results.set(input, result);
-    return result.value;
-  };
-}
 
 const getLineTotal = memoizeByIdentity((item: ListItem) => calculateLineTotal(item));
 

@@ -20,5 +20,6 @@ export const SIGNED_OUT_DATA: UserDataState = {
 export interface ActionContext {
   getData(): UserDataState;
   enqueueEdit: SyncEngine['enqueueEdit'];
+  batchEdits: SyncEngine['batchEdits'];
   generateId(): string;
 }

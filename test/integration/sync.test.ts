@@ -78,3 +78,32 @@ test('a cart that another phone has already bought is rejected', async () => {
 
   expect(second.userData.getState().rejections).toMatchObject([{ code: 'already_purchased' }]);
 });
+
+describe('two phones that add the same product offline', () => {
+  async function addOnBothPhones() {
+    const first = await startSignedInPhone();
+    const second = await startSignedInPhone(first.email);
+    second.device.setOnline(false);
+    first.list.addItem({ name: 'Leite', quantity: '2' });
+    const addition = second.list.addItems([{ name: 'leite', quantity: '3' }]);
+    await first.syncNow();
+    second.device.setOnline(true);
+    await second.syncNow();
+    return { second, addition };
+  }
+
+  test('end with one row and the summed quantity', async () => {
+    const { second } = await addOnBothPhones();
+
+    expect(second.list.getItems()).toMatchObject([{ name: 'Leite', quantity: '5' }]);
+  });
+
+  test('can each undo only their own share', async () => {
+    const { second, addition } = await addOnBothPhones();
+
+    addition.undo();
+    await second.syncNow();
+
+    expect(second.list.getItems()).toMatchObject([{ name: 'Leite', quantity: '2' }]);
+  });
+});

@@ -43,6 +43,7 @@ export function buildActionContext(items: ListItem[] = [], stores: Store[] = [])
   const context: ActionContext = {
     getData: () => ({ ...replica.getState(), syncErrorCode: null }),
     enqueueEdit: (edit, details) => replica.enqueueEdit(edit, new Date(), details),
+    batchEdits: (makeEdits) => makeEdits(),
     generateId: () => `id-${++idCount}`,
   };
   const getOperations = () => replica.getOutbox().pendingOperations.map((entry) => entry.operation);

@@ -7,12 +7,13 @@ function setUp() {
   const post = jest.fn(async (_path, { body }) =>
     buildSnapshot({ lastAppliedSequence: body.operations.at(-1).sequence }),
   );
+  const get = jest.fn();
   const saveReplica = jest.fn(async () => {});
   const onChange = jest.fn();
   const engine = startSyncEngine({
     replica: buildReplica(),
     saveReplica,
-    api: { post } as unknown as ApiClient,
+    api: { get, post } as unknown as ApiClient,
     getTimeMs: Date.now,
     isOnline: () => true,
     onChange,
@@ -20,7 +21,9 @@ function setUp() {
   });
   return {
     engine,
+    get,
     post,
+    onChange,
     saveReplica,
     getState: () => onChange.mock.lastCall[0],
     getBatchSizes: () => post.mock.calls.map(([, { body }]) => body.operations.length),
@@ -118,4 +121,26 @@ test('a stopped engine sends nothing', async () => {
   await jest.runAllTimersAsync();
 
   expect(post).not.toHaveBeenCalled();
+});
+
+test("the announcement of this phone's own edit causes no read", async () => {
+  const { engine, renameList, post, get } = setUp();
+  post.mockImplementation(async () => {
+    void engine.syncToRevision(2);
+    return buildSnapshot({ revision: 2, lastAppliedSequence: 1 });
+  });
+
+  renameList();
+  await jest.runAllTimersAsync();
+
+  expect(get).not.toHaveBeenCalled();
+});
+
+test('batched edits are published once', () => {
+  const { engine, renameList, onChange } = setUp();
+  onChange.mockClear();
+
+  engine.batchEdits(() => ['F', 'Fe'].forEach((name) => renameList(name)));
+
+  expect(onChange).toHaveBeenCalledTimes(1);
 });

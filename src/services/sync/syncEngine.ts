@@ -21,8 +21,13 @@ interface EngineOptions extends StoredReplica {
 }
 
 export interface SyncEngine {
+  getState(): SyncState;
   enqueueEdit(edit: Edit, details?: LocalDetails): void;
+  /** Publishes the edits that `makeEdits` enqueues as one change. */
+  batchEdits<Result>(makeEdits: () => Result): Result;
   dismissRejection(sequence: number): void;
+  /** Reads `revision`, unless this phone has it already, as it does after its own edit. */
+  syncToRevision(revision: number): Promise<void>;
   /** Resolves when the outbox is sent or the attempt has failed. Never rejects. */
   syncNow(): Promise<void>;
   /** Stops sending and publishing, and resolves once storage is written. */
@@ -33,12 +38,16 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
   const { replica, saveReplica, api, getTimeMs } = options;
   let syncErrorCode: ErrorCode | null = null;
   let isStopped = false;
+  let batchDepth = 0;
+
+  const getState = (): SyncState => ({ ...replica.getState(), syncErrorCode });
 
   function publishState(): void {
-    if (!isStopped) options.onChange({ ...replica.getState(), syncErrorCode });
+    if (!isStopped) options.onChange(getState());
   }
 
   function commitLocalChange(): void {
+    if (batchDepth > 0) return;
     publishState();
     saveReplica().catch((error: unknown) => {
       syncErrorCode = classifyError(error);
@@ -85,10 +94,24 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
 
   publishState();
   return {
+    getState,
     enqueueEdit(edit, details) {
       replica.enqueueEdit(edit, new Date(getTimeMs()), details);
       commitLocalChange();
       scheduler.runSoon();
+    },
+    batchEdits(makeEdits) {
+      batchDepth += 1;
+      try {
+        return makeEdits();
+      } finally {
+        batchDepth -= 1;
+        commitLocalChange();
+      }
+    },
+    async syncToRevision(revision) {
+      await scheduler.waitForAttempt();
+      if (revision > (replica.getOutbox().revision ?? -1)) await scheduler.runNow();
     },
     dismissRejection(sequence) {
       replica.dismissRejection(sequence);

@@ -8,6 +8,8 @@ const MAX_RETRY_DELAY_MS = 60_000;
 export interface SyncScheduler {
   /** Runs as soon as any running attempt ends, without waiting for the backoff. */
   runNow(): Promise<void>;
+  /** Resolves when the attempt that is running now, if any, has ended. */
+  waitForAttempt(): Promise<unknown>;
   /** Runs shortly, unless a run or a retry is already scheduled. */
   runSoon(): void;
   stop(): void;
@@ -16,6 +18,7 @@ export interface SyncScheduler {
 /** Runs one attempt at a time, and retries with backoff while `attemptSync` resolves to false. */
 export function createSyncScheduler(attemptSync: () => Promise<boolean>): SyncScheduler {
   let timer: ReturnType<typeof setTimeout> | null = null;
+  let latestAttempt = Promise.resolve(true);
   let failureCount = 0;
   let isStopped = false;
 
@@ -37,7 +40,8 @@ export function createSyncScheduler(attemptSync: () => Promise<boolean>): SyncSc
   const runNow = coalesceRuns(async () => {
     cancelTimer();
     if (isStopped) return;
-    if (await attemptSync()) {
+    latestAttempt = attemptSync();
+    if (await latestAttempt) {
       failureCount = 0;
       return;
     }
@@ -48,6 +52,7 @@ export function createSyncScheduler(attemptSync: () => Promise<boolean>): SyncSc
 
   return {
     runNow,
+    waitForAttempt: () => latestAttempt,
     runSoon: () => scheduleRun(EDIT_BATCH_DELAY_MS),
     stop() {
       isStopped = true;
