@@ -45,6 +45,16 @@ export function addSameProductOnBothPhones(context: StepContext): void {
   context.journal.sharedQuantities.set(name, 4);
 }
 
+export function toggleSharedProduct(context: StepContext): void {
+  const { phone, timeMs, random, journal } = context;
+  const { list } = phone.runtime;
+  const items = list.getItems().filter(({ name }) => journal.sharedQuantities.has(name));
+  if (items.length === 0) return addSameProductOnBothPhones(context);
+  const { id, name, inCart } = random.pickElement(items);
+  phone.editAt(timeMs, () => (inCart ? list.setInCart(id, false) : list.setPrice(id, '3.99')));
+  journal.toggledSharedNames.add(name);
+}
+
 export function toggleItem(context: StepContext): void {
   updateRandomItem(context, (item) => ({ inCart: !item.inCart }));
 }

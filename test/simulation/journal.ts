@@ -27,10 +27,18 @@ export interface Journal {
   listName: string;
   /** The summed quantity, by name, of the products that both phones added. */
   sharedQuantities: Map<string, number>;
+  /** The shared products that a phone has put in the cart or taken out of it. */
+  toggledSharedNames: Set<string>;
 }
 
 export function createJournal(): Journal {
-  return { edits: [], checkouts: [], listName: '', sharedQuantities: new Map() };
+  return {
+    edits: [],
+    checkouts: [],
+    listName: '',
+    sharedQuantities: new Map(),
+    toggledSharedNames: new Set(),
+  };
 }
 
 export function acknowledgeEdits(journal: Journal, phoneName: string, timeMs: number): void {

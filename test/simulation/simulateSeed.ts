@@ -9,6 +9,7 @@ import { acknowledgeEdits, createJournal } from './journal';
 import { checkConvergence } from './oracle/convergence';
 import { checkEdits } from './oracle/edits';
 import { checkPurchases } from './oracle/purchases';
+import { checkSharedProducts } from './oracle/sharedProducts';
 import { collectOutcome } from './outcome';
 import { createRandom } from './random';
 import { SimulatedPhone } from './simulatedPhone';
@@ -94,6 +95,7 @@ export async function simulateSeed(seed: number, options: SimulationOptions) {
       ...phones.flatMap(({ network }) => network.serverErrors),
       ...checkConvergence(outcome),
       ...checkEdits(outcome, journal),
+      ...checkSharedProducts(outcome, journal),
       ...checkPurchases(outcome, journal),
     ];
     return { violations, trace, journal, outcome };

@@ -1,4 +1,4 @@
-import type { Purchase } from '@/types/api';
+import type { ListItem, Purchase } from '@/types/api';
 
 import type { CheckoutRecord, Journal } from '../journal';
 import type { Outcome } from '../outcome';
@@ -26,6 +26,9 @@ function* checkContents(purchase: Purchase, checkout: CheckoutRecord): Generator
 /** A checkout is saved or reported as rejected, and a list item is bought at most once. */
 export function* checkPurchases(outcome: Outcome, journal: Journal): Generator<string> {
   const purchasedIds: string[] = [];
+  // The server merges the ids of shared products; checkSharedProducts covers those.
+  const omitShared = (items: ListItem[]) =>
+    items.filter(({ name }) => !journal.sharedQuantities.has(name));
 
   for (const checkout of journal.checkouts) {
     const purchase = outcome.purchases.find(({ id }) => id === checkout.purchaseId);
@@ -38,7 +41,7 @@ export function* checkPurchases(outcome: Outcome, journal: Journal): Generator<s
 
     yield* checkContents(purchase, checkout);
     // By name, which is unique within a cart, so that the check does not rely on the server's ids.
-    for (const { id, name } of checkout.cart) {
+    for (const { id, name } of omitShared(checkout.cart)) {
       if (!purchase.items.some((item) => item.name === name)) continue;
       if (purchasedIds.includes(id)) yield `Duplicate purchase: ${name} was bought twice`;
       purchasedIds.push(id);
@@ -48,7 +51,9 @@ export function* checkPurchases(outcome: Outcome, journal: Journal): Generator<s
   for (const { cart, purchaseId } of journal.checkouts) {
     const isSaved = outcome.purchases.some(({ id }) => id === purchaseId);
     // A checkout whose priced items were all bought already is rejected with its unpriced ones.
-    for (const { id, name } of cart.filter((item) => isSaved || item.pricePaid !== null)) {
+    for (const { id, name } of omitShared(cart).filter(
+      (item) => isSaved || item.pricePaid !== null,
+    )) {
       if (!purchasedIds.includes(id)) yield `Lost purchase: ${name} is in no purchase`;
     }
   }
