@@ -144,6 +144,20 @@ describe('adding', () => {
     expect(runtime.list.getItems()).toMatchObject([{ barcode: SAMPLE_BARCODES.unknown }]);
   });
 
+  test('an attached product goes in the cart with the quantity of the typed row', async () => {
+    const { runtime } = await renderSignedInApp({
+      url: `/product/${SAMPLE_BARCODES.milk}`,
+      prepare: ({ list }) => list.addItem({ name: 'leite', quantity: '3' }),
+    });
+
+    await pressButton('Attach');
+    await pressButton('Add to cart');
+    await pressButton('Add');
+
+    await screen.findByText('3 un in the cart');
+    expect(runtime.list.getItems()).toMatchObject([{ name: 'Leite integral' }]);
+  });
+
   test('a visitor is asked to sign in, and the addition then completes', async () => {
     const email = createEmailAddress();
     await renderApp();

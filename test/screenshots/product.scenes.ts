@@ -37,6 +37,18 @@ test('first product', async ({ page, t, capture }) => {
   await capture('product-avoidance-question');
 });
 
+test('product resembling a typed item', async ({ page, t, capture }) => {
+  await openSignedInApp(page, {
+    url: `/product/${SAMPLE_BARCODES.milk}`,
+    prepare: ({ list, preferences }) => {
+      list.addItem({ name: 'leite', quantity: '3' });
+      return preferences.setAvoidances({});
+    },
+  });
+  await expect(page.getByText(t('product.attach.question', { name: 'leite' }))).toBeVisible();
+  await capture('product-attach-offer');
+});
+
 test('product data variants', async ({ page, t, capture }) => {
   await openProduct(page, 'noFlags');
   for (const sample of ['lactoseFree', 'estimatedSugar', 'incomplete', 'poorScore'] as const) {

@@ -27,14 +27,23 @@ test.describe('from the list', () => {
   test('confirmation and naming', async ({ page, t, capture }) => {
     await openSignedInApp(page, {
       url: '/scanner?mode=list',
-      prepare: (runtime) => runtime.preferences.setAvoidances({ avoidGluten: true }),
+      prepare: ({ list, preferences }) => {
+        list.addItem({ name: 'geleia' });
+        return preferences.setAvoidances({ avoidGluten: true });
+      },
     });
     await expect(page.getByRole('button', { name: t('common.undo') })).toBeVisible();
+    await capture('scanner-attach-offer');
+    await page.getByRole('button', { name: t('product.attach.accept'), exact: true }).click();
     await capture('scanner-confirmation');
 
+    // A request that is never answered keeps the look-up in progress.
+    await page.route('**/api/v2/product/**', () => {});
     await page.getByRole('button', { name: t('scanner.manualEntry.open') }).click();
     await page.getByLabel(t('scanner.manualEntry.label')).fill(SAMPLE_BARCODES.unknown);
     await page.getByRole('button', { name: t('scanner.manualEntry.submit') }).click();
+    await capture('scanner-looking-up');
+    await page.getByRole('button', { name: t('scanner.nameNow') }).click();
     await expect(page.getByLabel(t('product.nameLabel'))).toBeVisible();
     await capture('scanner-name-item');
   });

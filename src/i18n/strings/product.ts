@@ -20,6 +20,10 @@ export const product = defineStrings({
         message:
           'Este produto ainda não foi visto neste aparelho. Você ainda pode adicionar pelo nome.',
       },
+      rateLimited: {
+        title: 'Muitas consultas seguidas',
+        message: 'Espere um minuto para consultar de novo, ou adicione pelo nome.',
+      },
       storeLabel: {
         title: 'Etiqueta da balança',
         message: 'Este código só vale dentro da loja. Dê um nome ao item para adicionar.',
@@ -33,7 +37,6 @@ export const product = defineStrings({
         message: 'O cadastro deste produto não tem nome. Dê um nome a ele para adicionar.',
       },
     },
-    rateLimited: 'Muitas consultas seguidas. Espere um minuto ou adicione pelo nome.',
     nameLabel: 'Nome do produto',
     addToList: 'Pôr na lista',
     addToCart: 'Pôr no carrinho',
@@ -43,6 +46,12 @@ export const product = defineStrings({
     onList: '{{measure}} na lista',
     inCart: '{{measure}} no carrinho',
     lineTotal: 'Total do item',
+    attach: {
+      question: 'É o item “{{name}}” da sua lista?',
+      accept: 'É este',
+      decline: 'Não é este',
+      done: '“{{typedName}}” agora é {{name}}',
+    },
   },
   en: {
     title: 'Product',
@@ -62,6 +71,10 @@ export const product = defineStrings({
         title: 'Offline, product not cached',
         message: 'We could not look it up right now. You can still add it by name.',
       },
+      rateLimited: {
+        title: 'Offline, product not cached',
+        message: 'Too many look-ups in a row. Wait a minute, or add it by name.',
+      },
       storeLabel: {
         title: 'Scale label',
         message: 'This code only works inside the store. Give the item a name to add it.',
@@ -75,7 +88,6 @@ export const product = defineStrings({
         message: 'The record of this product has no name. Give it one to add it.',
       },
     },
-    rateLimited: 'Too many look-ups in a row. Wait a minute, or add it by name.',
     nameLabel: 'Product name',
     addToList: 'Add to list',
     addToCart: 'Add to cart',
@@ -85,5 +97,11 @@ export const product = defineStrings({
     onList: '{{measure}} on the list',
     inCart: '{{measure}} in the cart',
     lineTotal: 'Item total',
+    attach: {
+      question: 'Is this the “{{name}}” on your list?',
+      accept: 'Attach',
+      decline: 'Not this one',
+      done: '“{{typedName}}” is now {{name}}',
+    },
   },
 });

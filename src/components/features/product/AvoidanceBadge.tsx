@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui/Pill';
-import { getAvoidanceWarnings } from '@/domain/avoidance';
-import { useAvoidances } from '@/hooks/usePreferences';
-import { useCachedProduct } from '@/hooks/useProduct';
 
 import { WARNING_APPEARANCE } from './allergenAppearance';
+import { useAvoidanceWarnings } from './useAvoidanceWarnings';
 
 interface AvoidanceBadgeProps {
   barcode: string | null;
@@ -13,14 +11,13 @@ interface AvoidanceBadgeProps {
   isScanned?: boolean;
 }
 
-/** One pill for each avoided substance. A product that is not cached is "not confirmed". */
+/** One pill for each avoided substance that the product is not known to be free of. */
 export function AvoidanceBadge({ barcode, isScanned = barcode !== null }: AvoidanceBadgeProps) {
   const { t } = useTranslation();
-  const avoidances = useAvoidances();
-  const product = useCachedProduct(barcode);
+  const warnings = useAvoidanceWarnings(barcode);
   if (!isScanned) return null;
 
-  return getAvoidanceWarnings(product ?? null, avoidances).map(({ allergen, level }) => (
+  return warnings.map(({ allergen, level }) => (
     <Pill
       key={allergen}
       label={t(`allergens.warning.${allergen}.${level}`).toLowerCase()}

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
@@ -13,25 +14,24 @@ import { createStyles } from '@/hooks/useTheme';
 
 import { AvoidanceBanners } from './AvoidanceBanners';
 import { ListStatusPills } from './ListStatusPills';
+import type { MissingProductReason } from './missingReason';
 
 const APPEARANCE = {
   notFound: { icon: PackageSearch, tone: 'accent' },
   unavailable: { icon: CloudOff, tone: 'warning' },
+  rateLimited: { icon: Hourglass, tone: 'warning' },
   storeLabel: { icon: Scale, tone: 'accent' },
   invalid: { icon: ScanBarcode, tone: 'warning' },
 } as const;
 
-export type MissingProductReason = keyof typeof APPEARANCE;
-
 interface MissingProductProps {
   reason: MissingProductReason;
   barcode?: string;
-  isRateLimited?: boolean;
   onRetry?: () => void;
 }
 
 /** Says why a code has no product data. The item can still be added by name. */
-export function MissingProduct({ reason, barcode, isRateLimited, onRetry }: MissingProductProps) {
+export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -41,7 +41,7 @@ export function MissingProduct({ reason, barcode, isRateLimited, onRetry }: Miss
       <EmptyState
         {...APPEARANCE[reason]}
         title={t(`product.missing.${reason}.title`)}
-        message={t(isRateLimited ? 'product.rateLimited' : `product.missing.${reason}.message`)}
+        message={t(`product.missing.${reason}.message`)}
       >
         {barcode && (
           <View style={styles.identity}>

@@ -14,20 +14,14 @@ const formSchema = z.object({ name: itemNameFieldSchema });
 interface NameItemSheetProps {
   title: string;
   message?: string;
-  submitLabel: string;
+  barcode: string | null;
   onSubmit: (name: string) => void;
   /** Also called before `onSubmit`, which may navigate. */
   onClose: () => void;
 }
 
 /** Asks for the name of a scanned item that has none. */
-export function NameItemSheet({
-  title,
-  message,
-  submitLabel,
-  onSubmit,
-  onClose,
-}: NameItemSheetProps) {
+export function NameItemSheet({ title, message, barcode, onSubmit, onClose }: NameItemSheetProps) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -44,13 +38,14 @@ export function NameItemSheet({
       visible
       title={title}
       onClose={onClose}
-      footer={<Button label={submitLabel} onPress={submitName} />}
+      footer={<Button label={t('product.confirmAdd')} onPress={submitName} />}
     >
       {message && <Text tone="secondary">{message}</Text>}
       <FormTextField
         control={control}
         name="name"
         label={t('product.nameLabel')}
+        hint={barcode ? t('product.barcode', { barcode }) : undefined}
         returnKeyType="done"
         autoFocus
         onSubmitEditing={() => submitName()}

@@ -42,7 +42,7 @@ export function ProductActions({ draft }: { draft: ItemDraft }) {
       {prompt?.kind === 'name' && (
         <NameItemSheet
           title={t('product.addToList')}
-          submitLabel={t('product.confirmAdd')}
+          barcode={draft.barcode}
           onSubmit={(name) => addListItem({ ...draft, name })}
           onClose={() => setPrompt(null)}
         />

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 
 import type { ItemDraft } from './itemDraft';
 import { ProductActions } from './ProductActions';
+import { ProductAttachOffer } from './ProductAttachOffer';
 
 /** Past this offset the name in the first card is usually out of view. */
 const TITLE_SWAP_OFFSET = 120;
@@ -32,7 +33,12 @@ export function ProductLayout({ draft, children }: { draft: ItemDraft; children:
           }
         />
       }
-      footer={<ProductActions draft={draft} />}
+      footer={
+        <>
+          <ProductAttachOffer draft={draft} />
+          <ProductActions draft={draft} />
+        </>
+      }
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > TITLE_SWAP_OFFSET)}
     >
       {children}

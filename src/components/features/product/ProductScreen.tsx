@@ -4,6 +4,7 @@ import { useProduct } from '@/hooks/useProduct';
 
 import { createItemDraft } from './itemDraft';
 import { MissingProduct } from './MissingProduct';
+import { getMissingReason } from './missingReason';
 import { ProductDetails } from './ProductDetails';
 import { ProductLayout } from './ProductLayout';
 import { ProductSkeleton } from './ProductSkeleton';
@@ -21,9 +22,8 @@ function ProductLookup({ barcode }: { barcode: string }) {
       {lookup.status === 'notFound' && <MissingProduct reason="notFound" barcode={barcode} />}
       {lookup.status === 'unavailable' && (
         <MissingProduct
-          reason="unavailable"
+          reason={getMissingReason(lookup)}
           barcode={barcode}
-          isRateLimited={lookup.reason === 'rateLimited'}
           onRetry={lookup.retry}
         />
       )}

@@ -4,8 +4,13 @@ import { useListActions } from '@/hooks/useList';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import type { ListItemInput } from '@/stores/listActions';
 
+import type { ItemDraft } from './itemDraft';
+
 export interface ListAddition {
-  item: ListItemInput;
+  item: ItemDraft & ListItemInput;
+  itemId: string;
+  /** Whether the quantity was added to a row that was already there. */
+  isMerged: boolean;
   undo: () => void;
 }
 
@@ -16,10 +21,10 @@ export function useAddListItem(onAdded: (addition: ListAddition) => void) {
   const requireSignIn = useRequireSignIn();
   const showToast = useToast();
 
-  return (item: ListItemInput) =>
+  return (item: ItemDraft & ListItemInput) =>
     requireSignIn(() => {
       const result = addItem(item);
-      if (result.ok) onAdded({ item, undo: result.undo });
+      if (result.ok) onAdded({ ...result, item });
       else showToast({ tone: 'error', message: getErrorMessage(result.code) });
     });
 }

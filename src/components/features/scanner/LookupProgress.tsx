@@ -1,24 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 
-export function LookupProgress() {
+export function LookupProgress({ count, onSkip }: { count: number; onSkip: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <ActivityIndicator size={20} />
-      <Text variant="rowTitle" tone="secondary" style={styles.message}>
-        {t('scanner.lookingUp')}
+      <ActivityIndicator aria-hidden size={20} />
+      <Text variant="chip" tone="secondary" style={styles.message}>
+        {t('scanner.lookingUp', { count })}
       </Text>
+      <Button variant="text" size="small" label={t('scanner.nameNow')} onPress={onSkip} />
     </Card>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  message: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+  message: { flex: 1, paddingLeft: spacing.xs },
 }));

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
+import { useAvoidanceWarnings } from '@/components/features/product/useAvoidanceWarnings';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { triggerHaptic } from '@/components/ui/haptics';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -22,8 +24,18 @@ interface ScanConfirmationProps {
 export function ScanConfirmation({ icon, message, barcode, onUndo }: ScanConfirmationProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const warnings = useAvoidanceWarnings(barcode);
+  const isUnsafe = warnings.some(({ level }) => level !== 'notConfirmed');
+  const announcement = [
+    message,
+    ...warnings.map(({ allergen, level }) => t(`allergens.warning.${allergen}.${level}`)),
+  ].join('. ');
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  // The shopper is looking at the shelf, not at the screen.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+    if (isUnsafe) triggerHaptic('warning');
+  }, [announcement, isUnsafe]);
 
   return (
     <FadeIn>

@@ -1,0 +1,55 @@
+import Link from 'lucide-react-native/icons/link-2';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { createStyles } from '@/hooks/useTheme';
+
+interface AttachOfferProps {
+  /** The name of the typed list item that the product resembles. */
+  itemName: string;
+  onAccept: () => void;
+  onDecline: () => void;
+}
+
+export function AttachOffer({ itemName, onAccept, onDecline }: AttachOfferProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.offer}>
+      <Icon icon={Link} tone="accent" />
+      <Text variant="chip" tone="accent" numberOfLines={3} style={styles.question}>
+        {t('product.attach.question', { name: itemName })}
+      </Text>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('product.attach.accept')}
+        onPress={onAccept}
+      />
+      <IconButton
+        icon={X}
+        variant="plain"
+        tone="accent"
+        accessibilityLabel={t('product.attach.decline')}
+        onPress={onDecline}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentTint,
+  },
+  question: { flex: 1, paddingHorizontal: spacing.sm },
+}));
