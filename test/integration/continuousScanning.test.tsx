@@ -101,7 +101,10 @@ describe('while Open Food Facts has not answered', () => {
     openResponses = [];
     server = await startLocalServer((_request, response) => openResponses.push(response));
   });
-  afterEach(() => server.stop());
+  afterEach(async () => {
+    await screen.unmount();
+    await server.stop();
+  });
 
   test('the next product can be scanned', async () => {
     await renderSignedInApp({ url, openFoodFactsUrl: server.url });

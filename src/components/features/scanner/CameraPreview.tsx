@@ -87,11 +87,13 @@ export function CameraPreview({
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
-  // The bottom inset lifts the frame clear of the confirmation card on short screens.
+  // The bottom inset keeps the frame clear of the confirmation cards. The hint is drawn after the
+  // frame, whose shadow would otherwise dim it, and the reversed column puts it above.
   target: {
     position: 'absolute',
     inset: 0,
-    bottom: '12%',
+    bottom: '18%',
+    flexDirection: 'column-reverse',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
