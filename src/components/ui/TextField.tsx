@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { type StyleProp, TextInput, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, TextInput, type ViewStyle } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
 import { useInputProps } from './useInputProps';
@@ -42,6 +42,7 @@ export function TextField({
         accessibilityLabel={label}
         {...inputProps}
         {...props}
+        style={[inputProps.style, props.multiline && styles.multiline]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -55,3 +56,8 @@ export function TextField({
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS draws multiline text from the top, so the input is centred instead of stretched.
+  multiline: { alignSelf: 'center', maxHeight: 120 },
+});

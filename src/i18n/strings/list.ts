@@ -4,8 +4,6 @@ export const list = defineStrings({
   'pt-BR': {
     title: 'Minha lista',
     progress: '{{cartCount}} de {{itemCount}} no carrinho',
-    offlineMessage: 'Pode continuar. Suas alterações serão enviadas depois.',
-    addPlaceholder: 'Adicionar um item',
     addLabel: 'Novo item',
     add: 'Adicionar',
     addNamed: 'Adicionar {{name}}',
@@ -28,8 +26,6 @@ export const list = defineStrings({
   en: {
     title: 'My list',
     progress: '{{cartCount}} of {{itemCount}} in the cart',
-    offlineMessage: 'Keep going. Your changes will be sent later.',
-    addPlaceholder: 'Add an item',
     addLabel: 'New item',
     add: 'Add',
     addNamed: 'Add {{name}}',

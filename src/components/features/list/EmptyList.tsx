@@ -5,34 +5,45 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { applySuggestion, findSuggestions } from '@/domain/suggestions';
 import { useListActions } from '@/hooks/useList';
+import { useSuggestionIndex } from '@/hooks/useSuggestionIndex';
 import { createStyles } from '@/hooks/useTheme';
 
 const STAPLES = ['rice', 'beans', 'milk', 'coffee', 'eggs'] as const;
 
+/** Offers the shopper's most frequent items as a start, or staples until there are enough of them. */
 export function EmptyList() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { addItem } = useListActions();
-  const names = STAPLES.map((staple) => t(`list.staples.${staple}`));
+  const frequentItems = findSuggestions(useSuggestionIndex(), '', STAPLES.length);
+  const starters = frequentItems.every(({ isPastItem }) => isPastItem)
+    ? frequentItems.map((suggestion) => applySuggestion('', suggestion))
+    : STAPLES.map((staple) => ({ name: t(`list.staples.${staple}`) }));
 
   return (
     <EmptyState icon={ShoppingBasket} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
       <View style={styles.chips}>
-        {names.map((name) => (
+        {starters.map((item) => (
           <Chip
-            key={name}
+            key={item.name}
             icon={Plus}
-            label={name}
-            accessibilityLabel={t('list.addNamed', { name })}
-            onPress={() => addItem({ name })}
+            label={item.name}
+            accessibilityLabel={t('list.addNamed', { name: item.name })}
+            onPress={() => addItem(item)}
           />
         ))}
       </View>
+      <Text variant="caption" tone="muted" align="center" style={styles.hint}>
+        {t('listEntry.pasteHint')}
+      </Text>
     </EmptyState>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  hint: { paddingTop: spacing.sm },
 }));

@@ -1,16 +1,16 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 
+import { QuickEntry } from '@/components/features/list-entry/QuickEntry';
+import { KeepAwakeWhileShopping } from '@/components/features/list-header/KeepAwakeWhileShopping';
+import { ListHeader } from '@/components/features/list-header/ListHeader';
 import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
 import { TitleHeader } from '@/components/ui/TitleHeader';
 import { useSession } from '@/hooks/useSession';
 
-import { AddItemField } from './AddItemField';
 import { CartTotalBar } from './CartTotalBar';
 import { ListContent } from './ListContent';
-import { ListHeader } from './ListHeader';
-import { OfflineBanner } from './OfflineBanner';
 
 /** Subscribes to no list data itself, so that an edit re-renders only the parts that show it. */
 export function ListScreen() {
@@ -30,15 +30,16 @@ export function ListScreen() {
   }
   return (
     <Screen
+      scroll={false}
       header={
         <>
           <ListHeader />
-          <AddItemField />
+          <QuickEntry />
         </>
       }
       floatingFooter={<CartTotalBar />}
     >
-      <OfflineBanner message={t('list.offlineMessage')} />
+      <KeepAwakeWhileShopping />
       <ListContent />
     </Screen>
   );

@@ -1,8 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TitleHeader } from '@/components/ui/TitleHeader';
 import { useListName, useListStatus, useListSummary } from '@/hooks/useList';
+
+import { ListMenu } from './ListMenu';
+
+// Created once, so that a tick, which changes the progress, does not re-render them.
+const SYNC_INDICATOR = <SyncIndicator />;
+const ACTIONS = <ListMenu />;
 
 export function ListHeader() {
   const { t } = useTranslation();
@@ -19,6 +26,8 @@ export function ListHeader() {
       <TitleHeader
         title={name || t('list.title')}
         subtitle={status === 'ready' ? subtitle : undefined}
+        badge={SYNC_INDICATOR}
+        trailing={ACTIONS}
       />
       {itemCount > 0 && <ProgressBar progress={cartCount / itemCount} />}
     </>

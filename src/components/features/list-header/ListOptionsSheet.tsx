@@ -1,0 +1,54 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { useToast } from '@/components/ui/Toast';
+import { formatListAsText } from '@/domain/listText';
+import { useListItems, useListName } from '@/hooks/useList';
+
+type ListOptionsSheetProps = { onRename: () => void; onClose: () => void };
+
+export function ListOptionsSheet({ onRename, onClose }: ListOptionsSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const name = useListName() || t('list.title');
+  const items = useListItems();
+
+  // iOS presents the share sheet from this modal, so the modal stays open until sharing ends.
+  async function shareList() {
+    try {
+      await Share.share({ message: formatListAsText(name, items) });
+    } catch {
+      showToast({ message: t('listMenu.shareFailed'), tone: 'error' });
+    }
+    onClose();
+  }
+
+  return (
+    <Sheet visible title={t('listMenu.title')} onClose={onClose}>
+      <RowGroup>
+        <Row
+          chevron
+          icon={Pencil}
+          title={t('listMenu.rename')}
+          subtitle={name}
+          onPress={onRename}
+        />
+        {items.length > 0 && (
+          <Row
+            chevron
+            icon={Share2}
+            iconTone="accent"
+            title={t('listMenu.share')}
+            subtitle={t('listMenu.shareMessage')}
+            onPress={shareList}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { expect, test } from '../browser/fixtures';
+import { openSignedInApp } from '../browser/shopper';
+import { fillSampleList } from './sampleList';
+
+test('quick entry', async ({ page, t, capture }) => {
+  await openSignedInApp(page);
+  const field = page.getByLabel(t('list.addLabel'));
+  await expect(page.getByText(t('list.emptyTitle'))).toBeVisible();
+  await capture('list-empty');
+
+  await field.fill('- 2 leite\n- 500g queijo\n- meia dúzia de ovos');
+  await capture('list-pasted');
+
+  await field.fill('2 kg de arr');
+  await capture('list-suggestions');
+
+  await field.press('Enter');
+  await expect(field).toBeFocused();
+});
+
+test('list menu and pending edits', async ({ page, context, t, capture }) => {
+  await openSignedInApp(page, { prepare: fillSampleList });
+  await page.getByRole('button', { name: t('listMenu.title') }).click();
+  await capture('list-options');
+
+  await page.getByText(t('listMenu.rename')).click();
+  await page.getByLabel(t('listMenu.nameLabel')).fill('Churrasco de domingo');
+  await capture('list-rename');
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: t('common.save') }).click();
+  await capture('list-pending');
+
+  await page.getByText(t('sync.pendingLabel', { count: 1 })).click();
+  await capture('list-pending-details');
+});
