@@ -14,6 +14,15 @@ test('list', async ({ page, t, capture }) => {
   await capture('list-item-editor');
 });
 
+test('weighed item', async ({ page, t, capture }) => {
+  await openSignedInApp(page, { prepare: fillSampleList });
+  await page.getByRole('button', { name: /^Tomate/ }).click();
+  await page.getByRole('radio', { name: t('listItem.labelTotal') }).click();
+  await page.getByRole('textbox', { name: t('listItem.labelTotal') }).fill('11,99');
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await capture('list-item-editor-label-total');
+});
+
 test('empty list', async ({ page, context, t, capture }) => {
   await openSignedInApp(page);
   await expect(page.getByText(t('list.emptyTitle'))).toBeVisible();

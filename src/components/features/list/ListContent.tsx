@@ -1,7 +1,10 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { ErrorState } from '@/components/ui/ErrorState';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useListStatus } from '@/hooks/useList';
 import { useSyncNow } from '@/hooks/useSyncStatus';
@@ -9,22 +12,39 @@ import type { ListItem } from '@/types/api';
 
 import { ItemEditorSheet } from './ItemEditorSheet';
 import { ListSections } from './ListSections';
+import { useRowWindow } from './useRowWindow';
 
 export function ListContent() {
   const { t } = useTranslation();
   const status = useListStatus();
   const syncNow = useSyncNow();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const { maxRowCount, extendNearEnd } = useRowWindow();
   const [editedItem, setEditedItem] = useState<ListItem | null>(null);
 
-  if (status === 'loading') return <SkeletonRows count={4} />;
-  if (status === 'error') {
-    return (
-      <ErrorState title={t('list.errorTitle')} message={t('list.errorMessage')} onRetry={syncNow} />
-    );
-  }
   return (
     <>
-      <ListSections onEditItem={setEditedItem} />
+      <ScreenScrollView
+        testID="list-scroll"
+        ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
+        onScroll={extendNearEnd}
+      >
+        {status === 'loading' && <SkeletonRows count={4} />}
+        {status === 'error' && (
+          <ErrorState
+            title={t('list.errorTitle')}
+            message={t('list.errorMessage')}
+            onRetry={syncNow}
+          />
+        )}
+        {status === 'ready' && (
+          <ListSections
+            maxRowCount={maxRowCount}
+            scrollRef={scrollRef}
+            onEditItem={setEditedItem}
+          />
+        )}
+      </ScreenScrollView>
       {editedItem && <ItemEditorSheet item={editedItem} onClose={() => setEditedItem(null)} />}
     </>
   );

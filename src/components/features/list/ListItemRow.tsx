@@ -1,21 +1,20 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { triggerHaptic } from '@/components/ui/haptics';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useListActions, useListItem } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
 
-import { describeItem } from './describeItem';
+import { DragHandle } from './DragHandle';
 import { ItemPriceInput } from './ItemPriceInput';
+import { ItemSummary } from './ItemSummary';
+import { useDeleteItem } from './useDeleteItem';
 
 /** Below this window width, in text-scaled points, the price goes under the name. */
-const MIN_SINGLE_LINE_WIDTH = 290;
+const MIN_SINGLE_LINE_WIDTH = 300;
 
 type ListItemRowProps = {
   itemId: string;
@@ -31,13 +30,15 @@ export const ListItemRow = memo(function ListItemRow({
   onPriceFocus,
   onPriceBlur,
 }: ListItemRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const item = useListItem(itemId);
   const { setInCart } = useListActions();
+  const deleteItem = useDeleteItem();
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   if (!item) return null;
+
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const priceInput = <ItemPriceInput item={item} onFocus={onPriceFocus} onBlur={onPriceBlur} />;
 
   function changeInCart(inCart: boolean) {
     triggerHaptic('tick');
@@ -45,53 +46,29 @@ export const ListItemRow = memo(function ListItemRow({
   }
 
   return (
-    <View style={styles.row}>
-      <Checkbox checked={item.inCart} onChange={changeInCart} accessibilityLabel={item.name} />
-      <View style={isStacked ? styles.stacked : styles.inline}>
-        <Touchable
-          accessibilityHint={t('list.editHint')}
-          onPress={() => onEdit(item)}
-          style={[styles.texts, !isStacked && styles.fill]}
-        >
-          <Text variant="rowTitle" tone={item.inCart ? 'muted' : 'text'} numberOfLines={3}>
-            {item.name}
-          </Text>
-          <View style={styles.details}>
-            <Text variant="caption" tone="muted" tabular style={styles.amounts}>
-              {describeItem(item)}
-            </Text>
-            <AvoidanceBadge barcode={item.barcode} />
+    <SwipeToDelete onDelete={() => deleteItem(item)}>
+      {(isSwiping) => (
+        <View style={styles.row}>
+          <Checkbox checked={item.inCart} onChange={changeInCart} accessibilityLabel={item.name} />
+          <View style={[styles.body, isStacked && styles.stacked]}>
+            <ItemSummary
+              item={item}
+              disabled={isSwiping}
+              onPress={() => onEdit(item)}
+              onDelete={() => deleteItem(item)}
+            />
+            {isStacked && priceInput}
           </View>
-        </Touchable>
-        <ItemPriceInput item={item} onFocus={onPriceFocus} onBlur={onPriceBlur} />
-      </View>
-    </View>
+          {!isStacked && priceInput}
+          <DragHandle />
+        </View>
+      )}
+    </SwipeToDelete>
   );
 });
 
-const useStyles = createStyles(({ colors, sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 2,
-    paddingRight: spacing.sm,
-    backgroundColor: colors.card,
-  },
-  inline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stacked: { flex: 1, paddingBottom: spacing.md },
-  fill: { flex: 1 },
-  amounts: { flexShrink: 1 },
-  texts: {
-    justifyContent: 'center',
-    minHeight: sizes.row,
-    paddingVertical: 10,
-    borderRadius: spacing.xs,
-  },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-  },
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
+  body: { flex: 1, marginRight: 6 },
+  stacked: { paddingBottom: spacing.md },
 }));

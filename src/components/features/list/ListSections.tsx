@@ -1,34 +1,84 @@
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import Sortable, {
+  type SortableGridDragEndParams,
+  type SortableGridProps,
+  type SortableGridRenderItem,
+} from 'react-native-sortables';
 
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { useListActions } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 
 import { EmptyList } from './EmptyList';
+import { buildListCells, getDropTarget, type ListCell } from './listCells';
 import { ListItemRow } from './ListItemRow';
+import { RowFrame } from './RowFrame';
+import { SectionHeader } from './SectionHeader';
 import { useSectionItemIds } from './useSectionItemIds';
 
-const SECTION_NAMES = ['toBuy', 'inCart'] as const;
+/** Shorter than the default, since only the handle starts a drag, but enough to let a scroll win. */
+const DRAG_DELAY_MS = 100;
 
-export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => void }) {
+type ListSectionsProps = {
+  maxRowCount: number;
+  scrollRef: SortableGridProps<ListCell>['scrollableRef'];
+  onEditItem: (item: ListItem) => void;
+};
+
+function startDrag() {
+  Keyboard.dismiss();
+  triggerHaptic('reorder');
+}
+
+export function ListSections({ maxRowCount, scrollRef, onEditItem }: ListSectionsProps) {
   const { t } = useTranslation();
+  const { moveItem, setInCart } = useListActions();
   const { sections, freeze, unfreeze } = useSectionItemIds();
-  const filledSectionNames = SECTION_NAMES.filter((name) => sections[name].length > 0);
+  const cells = useMemo(() => buildListCells(sections, maxRowCount), [sections, maxRowCount]);
 
-  if (filledSectionNames.length === 0) return <EmptyList />;
-  return filledSectionNames.map((name) => (
-    <Section key={name} title={t(`list.sections.${name}`)}>
-      <RowGroup>
-        {sections[name].map((itemId) => (
+  const renderCell = useCallback<SortableGridRenderItem<ListCell>>(
+    ({ item: cell }) =>
+      cell.kind === 'header' ? (
+        <SectionHeader title={t(`list.sections.${cell.section}`)} isFirst={cell.isFirst} />
+      ) : (
+        <RowFrame isFirst={cell.isFirst} isLast={cell.isLast}>
           <ListItemRow
-            key={itemId}
-            itemId={itemId}
+            itemId={cell.key}
             onEdit={onEditItem}
             onPriceFocus={freeze}
             onPriceBlur={unfreeze}
           />
-        ))}
-      </RowGroup>
-    </Section>
-  ));
+        </RowFrame>
+      ),
+    [t, onEditItem, freeze, unfreeze],
+  );
+
+  function endDrag({ key, fromIndex, toIndex, data }: SortableGridDragEndParams<ListCell>) {
+    if (fromIndex === toIndex) return;
+    const { inCart, previousItemId } = getDropTarget(data, toIndex);
+    moveItem(key, previousItemId);
+    setInCart(key, inCart);
+    triggerHaptic('reorder');
+  }
+
+  if (cells.length === 0) return <EmptyList />;
+  return (
+    <Sortable.Grid
+      customHandle
+      data={cells}
+      renderItem={renderCell}
+      scrollableRef={scrollRef}
+      dragActivationDelay={DRAG_DELAY_MS}
+      overDrag="vertical"
+      enableActiveItemSnap={false}
+      activeItemScale={1.03}
+      inactiveItemOpacity={1}
+      itemEntering={null}
+      itemExiting={null}
+      onDragStart={startDrag}
+      onDragEnd={endDrag}
+    />
+  );
 }

@@ -1,0 +1,66 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { createStyles } from '@/hooks/useTheme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Long enough that a sideways slip while scrolling deletes nothing. */
+const DELETE_DISTANCE = 110;
+
+function DeleteBackdrop() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.backdrop}>
+      <Icon icon={Trash} tone="error" size={20} />
+      <Text variant="chip" tone="error">
+        {t('common.delete')}
+      </Text>
+    </View>
+  );
+}
+
+const deleteBackdrop = <DeleteBackdrop />;
+
+type SwipeToDeleteProps = {
+  onDelete: () => void;
+  /** Disable the row while `isSwiping`, so that the end of a swipe does not also press it. */
+  children: (isSwiping: boolean) => ReactNode;
+};
+
+/** Deletes a row that is swiped left. Screen readers need a delete action of the row's own. */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+  const styles = useStyles();
+  const [isSwiping, setIsSwiping] = useState(false);
+  return (
+    <Swipeable
+      rightThreshold={DELETE_DISTANCE}
+      overshootRight={false}
+      renderRightActions={() => deleteBackdrop}
+      onSwipeableOpen={() => onDelete()}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      childrenContainerStyle={styles.row}
+    >
+      {children(isSwiping)}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { backgroundColor: colors.card },
+  backdrop: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.errorTint,
+  },
+}));

@@ -1,0 +1,77 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { describeItem } from '@/components/features/list/describeItem';
+
+import { typePrice } from '../support/listSteps';
+import { renderSignedInApp } from '../support/renderApp';
+
+// A row describes its item once per render, so the calls record which rows rendered.
+jest.mock('@/components/features/list/describeItem', () => ({
+  describeItem: jest.fn(jest.requireActual('@/components/features/list/describeItem').describeItem),
+}));
+
+const ITEMS = Array.from({ length: 300 }, (_, index) => ({ name: `Item ${index + 1}` }));
+
+async function renderLongList() {
+  const app = await renderSignedInApp({ prepare: ({ list }) => list.addItems(ITEMS) });
+  await screen.findByRole('checkbox', { name: 'Item 1' });
+  await act(() => app.runtime.syncNow());
+  jest.mocked(describeItem).mockClear();
+  return app;
+}
+
+async function scrollToEnd(contentHeight) {
+  await fireEvent.scroll(screen.getByTestId('list-scroll'), {
+    nativeEvent: {
+      contentOffset: { y: contentHeight - 600 },
+      contentSize: { height: contentHeight },
+      layoutMeasurement: { height: 600 },
+    },
+  });
+}
+
+async function mountAllRows() {
+  for (let batch = 1; batch < 10; batch += 1) await scrollToEnd(batch * 1800);
+  jest.mocked(describeItem).mockClear();
+}
+
+function getRenderedRowNames() {
+  return [...new Set(jest.mocked(describeItem).mock.calls.map(([item]) => item.name))];
+}
+
+test('a long list mounts its later rows as the shopper scrolls', async () => {
+  await renderLongList();
+  expect(screen.queryByText('Item 31')).toBeNull();
+
+  await scrollToEnd(1800);
+
+  expect(screen.getByText('Item 31')).toBeOnTheScreen();
+});
+
+test('with 300 rows mounted, a tick re-renders that row only', async () => {
+  await renderLongList();
+  await mountAllRows();
+
+  await userEvent.press(screen.getByLabelText('Item 2'));
+
+  expect(screen.getByText('1 of 300 in the cart')).toBeOnTheScreen();
+  expect(getRenderedRowNames()).toEqual(['Item 2']);
+});
+
+test('with 300 items, a price keystroke re-renders that row only', async () => {
+  await renderLongList();
+
+  await typePrice('Item 2', '5,49', { skipBlur: true });
+
+  expect(screen.getByText('R$ 5,49')).toBeOnTheScreen();
+  expect(getRenderedRowNames()).toEqual(['Item 2']);
+});
+
+test("the server's reply to an edit re-renders no other row", async () => {
+  const { runtime } = await renderLongList();
+  await typePrice('Item 2', '5', { skipBlur: true });
+
+  await act(() => runtime.syncNow());
+
+  expect(getRenderedRowNames()).toEqual(['Item 2']);
+});
