@@ -11,7 +11,7 @@ export class SimulatedPhone {
   device = createFakeDevice();
   /** The Undo of the last deletion, as long as the app has not restarted. */
   lastDeletion: { itemId: string; undo(): void } | null = null;
-  /** The storage after each write of the last sync. Power can fail at any of these points. */
+  /** The storage after each write since the last request. Power can fail at any of these points. */
   storageHistory: StorageContents[] = [];
   private editTimeMs: number | null = null;
 
@@ -32,8 +32,11 @@ export class SimulatedPhone {
   }
 
   sync(transport: Transport): Promise<void> {
-    this.storageHistory = [this.copyStorage()];
-    return this.network.runWithTransport(transport, this.runtime.syncNow);
+    return this.network.runWithTransport((forwardRequest) => {
+      // A power failure cannot undo a write that came before a request.
+      this.storageHistory = [this.copyStorage()];
+      return transport(forwardRequest);
+    }, this.runtime.syncNow);
   }
 
   /** Kills the app without letting it save, and starts it again on `storageContents`. */
