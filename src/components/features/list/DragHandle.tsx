@@ -15,5 +15,5 @@ export const DragHandle = memo(function DragHandle() {
 });
 
 const useStyles = createStyles(({ sizes }) => ({
-  handle: { alignItems: 'center', justifyContent: 'center', width: 40, height: sizes.row },
+  handle: { alignItems: 'center', justifyContent: 'center', width: 34, height: sizes.row },
 }));

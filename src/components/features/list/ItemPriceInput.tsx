@@ -12,9 +12,9 @@ import { useListActions } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
 
-const MIN_WIDTH = 92;
-const CURRENCY_SIGN_AND_PADDING_WIDTH = 46;
-const CHARACTER_WIDTH = 8.5;
+const MIN_WIDTH = 82;
+const CURRENCY_SIGN_AND_PADDING_WIDTH = 41;
+const CHARACTER_WIDTH = 8.2;
 
 type ItemPriceInputProps = { item: ListItem; onFocus?: () => void; onBlur?: () => void };
 
@@ -67,7 +67,7 @@ export function ItemPriceInput({ item, onFocus, onBlur }: ItemPriceInputProps) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   input: {
     minHeight: 44,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.tile,
     borderWidth: 1.5,

@@ -68,7 +68,7 @@ export const ListItemRow = memo(function ListItemRow({
 });
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
-  body: { flex: 1, marginRight: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1, marginRight: spacing.xs },
   stacked: { paddingBottom: spacing.md },
 }));
