@@ -35,6 +35,8 @@ export async function renderApp(options: AppOptions = {}) {
   // renderRouter turns fake timers on, and real HTTP needs real ones.
   jest.useRealTimers();
   const router = await rendering;
+  // Replies from the real server update the screens at times that no act() scope can cover.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
   async function quit() {
     await router.unmount();
