@@ -9,6 +9,9 @@ export const QUANTITY_DECIMAL_PLACES = 4;
 export type Unit = (typeof UNITS)[number];
 export type PricingUnit = 'un' | 'kg' | 'l';
 
+/** How much one tap on plus or minus changes a quantity. */
+export const QUANTITY_STEPS: Record<Unit, number> = { un: 1, kg: 0.5, l: 0.5, g: 100, ml: 100 };
+
 export interface Measure {
   /** A decimal string with a dot, as the API sends it. */
   quantity: string;

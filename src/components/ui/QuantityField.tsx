@@ -9,13 +9,17 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatQuantity, MAX_QUANTITY, parseQuantity, type Unit } from '@/domain/quantity';
+import {
+  formatQuantity,
+  MAX_QUANTITY,
+  parseQuantity,
+  QUANTITY_STEPS,
+  type Unit,
+} from '@/domain/quantity';
 import { createStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
-
-const QUANTITY_STEPS: Record<Unit, number> = { un: 1, kg: 0.5, l: 0.5, g: 100, ml: 100 };
 
 type QuantityFieldProps<Values extends FieldValues, Output> = Pick<
   TextFieldProps,
@@ -24,13 +28,20 @@ type QuantityFieldProps<Values extends FieldValues, Output> = Pick<
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   unit?: Unit;
+  allowZero?: boolean;
 };
 
 /** Returns the text one step up or down, or null when that leaves the valid range. */
-function stepQuantityText(text: string, unit: Unit, direction: 1 | -1): string | null {
+function stepQuantityText(
+  text: string,
+  unit: Unit,
+  direction: 1 | -1,
+  allowZero = false,
+): string | null {
   const parsed = parseQuantity(text, unit);
   const quantity = new Big(parsed.ok ? parsed.value : 0).plus(QUANTITY_STEPS[unit] * direction);
-  return quantity.gt(0) && quantity.lte(MAX_QUANTITY) ? formatQuantity(quantity.toFixed()) : null;
+  const isInRange = (allowZero ? quantity.gte(0) : quantity.gt(0)) && quantity.lte(MAX_QUANTITY);
+  return isInRange ? formatQuantity(quantity.toFixed()) : null;
 }
 
 /** A labelled form field for a quantity, with step buttons. Validate it with `parseMeasureFields`. */
@@ -38,6 +49,7 @@ export function QuantityField<Values extends FieldValues, Output>({
   control,
   name,
   unit = 'un',
+  allowZero,
   ...props
 }: QuantityFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -46,7 +58,7 @@ export function QuantityField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const decreasedText = stepQuantityText(value, unit, -1);
+  const decreasedText = stepQuantityText(value, unit, -1, allowZero);
   const increasedText = stepQuantityText(value, unit, 1);
 
   return (

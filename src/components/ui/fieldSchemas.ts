@@ -33,8 +33,9 @@ export const measureFields = { quantity: z.string(), unit: z.enum(UNITS) };
 export function parseMeasureFields<T extends { quantity: string; unit: Unit }>(
   values: T,
   context: z.RefinementCtx,
+  options?: { allowZero: boolean },
 ): T & Measure {
-  const parsed = parseQuantity(values.quantity, values.unit);
+  const parsed = parseQuantity(values.quantity, values.unit, options);
   if (parsed.ok) return { ...values, quantity: parsed.value };
   context.addIssue({
     code: 'custom',

@@ -14,7 +14,7 @@ import type { ListItem } from '@/types/api';
 import { EmptyList } from './EmptyList';
 import { buildListCells, getDropTarget, type ListCell } from './listCells';
 import { ListItemRow } from './ListItemRow';
-import { RowFrame } from './RowFrame';
+import { RowFrame } from '@/components/ui/RowFrame';
 import { SectionHeader } from './SectionHeader';
 import { useSectionItemIds } from './useSectionItemIds';
 
