@@ -7,8 +7,10 @@ from typing import Literal
 
 DOMAIN_NAMES = (
     "auth",
+    "history",
     "lists",
     "purchases",
+    "stock",
     "stores",
     "suggestions",
     "sync",

@@ -1,13 +1,31 @@
 """The one rule for which purchases a user may see. Every query that reveals one applies it."""
 
-from sqlalchemy import bindparam
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam
 
 from cesta_clara.auth.sessions import CurrentUser
+from cesta_clara.common.clock import get_current_time
+from cesta_clara.common.local_time import EARLIEST_INSTANT
 from cesta_clara.purchases.models import Purchase
+from cesta_clara.users.pro import is_pro
 
-IS_VISIBLE_PURCHASE = Purchase.user_id == bindparam("user")
+FREE_HISTORY_WINDOW = timedelta(days=90)
+
+_IS_OWN_PURCHASE = Purchase.user_id == bindparam("user")
+IS_VISIBLE_PURCHASE = and_(_IS_OWN_PURCHASE, Purchase.purchased_at >= bindparam("visible_since"))
+IS_HIDDEN_PURCHASE = and_(_IS_OWN_PURCHASE, Purchase.purchased_at < bindparam("visible_since"))
+
+
+def build_owner_visibility_parameters(
+    user_id: UUID, pro_expires_at: datetime | None
+) -> dict[str, object]:
+    """Return the parameters of `IS_VISIBLE_PURCHASE` and `IS_HIDDEN_PURCHASE`."""
+    if is_pro(pro_expires_at):
+        return {"user": user_id, "visible_since": EARLIEST_INSTANT}
+    return {"user": user_id, "visible_since": get_current_time() - FREE_HISTORY_WINDOW}
 
 
 def build_visibility_parameters(user: CurrentUser) -> dict[str, object]:
-    """Return the parameters of `IS_VISIBLE_PURCHASE`."""
-    return {"user": user.id}
+    return build_owner_visibility_parameters(user.id, user.pro_expires_at)
