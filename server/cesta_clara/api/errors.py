@@ -35,6 +35,10 @@ class ErrorCode(StrEnum):
     INVALID_OPERATION = "invalid_operation", HTTPStatus.UNPROCESSABLE_ENTITY
     LIST_FULL = "list_full", HTTPStatus.CONFLICT
     LIST_ITEM_NOT_FOUND = "list_item_not_found", HTTPStatus.NOT_FOUND
+    STOCK_FULL = "stock_full", HTTPStatus.CONFLICT
+    STOCK_ITEM_NOT_FOUND = "stock_item_not_found", HTTPStatus.NOT_FOUND
+    STORE_NAME_TAKEN = "store_name_taken", HTTPStatus.CONFLICT
+    STORE_CNPJ_CONFLICT = "store_cnpj_conflict", HTTPStatus.CONFLICT
     TOO_MANY_STORES = "too_many_stores", HTTPStatus.CONFLICT
     STORE_NOT_FOUND = "store_not_found", HTTPStatus.NOT_FOUND
     NO_PRICED_ITEM = "no_priced_item", HTTPStatus.UNPROCESSABLE_ENTITY

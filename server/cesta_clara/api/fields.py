@@ -19,7 +19,7 @@ from cesta_clara.common.names import MAX_ITEM_NAME_LENGTH, MAX_STORE_NAME_LENGTH
 from cesta_clara.common.units import MAX_QUANTITY
 
 MAX_SAFE_INTEGER = 2**53 - 1
-DECIMAL_PATTERN = r"^[0-9]{1,12}(\.[0-9]{1,12})?$"
+DECIMAL_PATTERN = r"^-?[0-9]{1,12}(\.[0-9]{1,12})?$"
 
 _LONE_SURROGATES = re.compile(r"[\ud800-\udfff]")
 
@@ -59,6 +59,15 @@ Price = Annotated[
 ]
 Quantity = Annotated[
     Decimal, Field(gt=0, le=MAX_QUANTITY, decimal_places=4), DECIMAL_STRING, DECIMAL_SCHEMA
+]
+StockQuantity = Annotated[
+    Decimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=4), DECIMAL_STRING, DECIMAL_SCHEMA
+]
+QuantityDelta = Annotated[
+    Decimal,
+    Field(ge=-MAX_QUANTITY, le=MAX_QUANTITY, decimal_places=4),
+    DECIMAL_STRING,
+    DECIMAL_SCHEMA,
 ]
 Counter = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
 

@@ -1,7 +1,7 @@
 """Server-side sessions. A token only names one, so deleting the row revokes the token."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
@@ -24,7 +24,7 @@ RENEWAL_INTERVAL = timedelta(hours=1)
 
 _IS_SESSION = and_(UserSession.user_id == bindparam("user"), UserSession.id == bindparam("session"))
 _SELECT_SESSION = (
-    select(User.id, UserSession.last_used_at)
+    select(User.id, User.pro_expires_at, UserSession.last_used_at)
     .outerjoin(UserSession, _IS_SESSION)
     .where(User.id == bindparam("user"))
 )
@@ -34,6 +34,7 @@ _SELECT_SESSION = (
 class CurrentUser:
     id: UUID
     session_id: UUID
+    pro_expires_at: datetime | None
 
 
 def create_session(email: str) -> Session:
@@ -70,7 +71,7 @@ def authenticate_token(token: str) -> CurrentUser:
     if now - row.last_used_at > RENEWAL_INTERVAL:
         execute(update(UserSession).where(_IS_SESSION).values(last_used_at=now), key)
         db.session.commit()
-    return CurrentUser(id=row.id, session_id=key["session"])
+    return CurrentUser(id=row.id, session_id=key["session"], pro_expires_at=row.pro_expires_at)
 
 
 def attach_socket(user: CurrentUser, socket_id: str) -> None:

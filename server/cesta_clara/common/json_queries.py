@@ -1,8 +1,20 @@
 """Nests the rows of a query in another query's result, which saves a round trip."""
 
+from itertools import chain
 from typing import Any
 
-from sqlalchemy import JSON, ColumnElement, Numeric, ScalarSelect, Select, Text, cast, func, select
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Numeric,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    Text,
+    cast,
+    func,
+    select,
+)
 
 
 def select_json_array(query: Select[*tuple[Any, ...]]) -> ScalarSelect[Any]:
@@ -13,6 +25,12 @@ def select_json_array(query: Select[*tuple[Any, ...]]) -> ScalarSelect[Any]:
         func.json_agg(rows.table_valued()), func.json_build_array(), type_=JSON
     )
     return select(aggregate).scalar_subquery()
+
+
+def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    """Return an expression whose value is a dict of `columns`."""
+    pairs = ((name, _preserve_decimal(column.label(name))) for name, column in columns.items())
+    return func.json_build_object(*chain.from_iterable(pairs), type_=JSON)
 
 
 def _preserve_decimal(column: ColumnElement[Any]) -> ColumnElement[Any]:

@@ -4,7 +4,6 @@ from sqlalchemy import and_, bindparam, select
 
 from cesta_clara.lists.models import ListItem, ShoppingList
 
-IS_ITEM = and_(ListItem.user_id == bindparam("user"), ListItem.id == bindparam("item"))
 IS_ON_LIST = and_(ListItem.user_id == bindparam("user"), ListItem.deleted_at.is_(None))
 
 SELECT_LIST_NAME = select(ShoppingList.name).where(ShoppingList.user_id == bindparam("user"))

@@ -8,9 +8,8 @@ from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.common.money import calculate_line_total, calculate_unit_price
 from cesta_clara.common.units import get_pricing_quantity, get_pricing_unit
 from cesta_clara.database import execute
-from cesta_clara.lists.merging import separate_merged_items
 from cesta_clara.lists.models import ListItem
-from cesta_clara.lists.service import mark_items_purchased
+from cesta_clara.lists.service import list_editor, mark_items_purchased
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
 from cesta_clara.purchases.recording import NewPurchase, NewPurchaseItem, record_purchase
 from cesta_clara.purchases.schemas import CheckoutItem, CheckoutOperation
@@ -35,7 +34,9 @@ _SELECT_PURCHASED_IDS = union(
 
 
 def apply_checkout(context: OperationContext, operation: CheckoutOperation) -> None:
-    with separate_merged_items(context, [item.list_item_id for item in operation.items]):
+    with list_editor.merger.separate_items(
+        context, [item.list_item_id for item in operation.items]
+    ):
         _buy_items(context, operation)
 
 

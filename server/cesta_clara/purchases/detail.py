@@ -1,16 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, case, select
 
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.auth.sessions import CurrentUser
-from cesta_clara.common.json_queries import select_json_array
+from cesta_clara.common.json_queries import build_json_object, select_json_array
 from cesta_clara.database import execute
 from cesta_clara.purchases import schemas
 from cesta_clara.purchases.models import Purchase, PurchaseItem
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.stores.models import Store
 from cesta_clara.stores.queries import STORE_JSON
+
+_STOCK_UPDATE_JSON = build_json_object(
+    stock_item_id=PurchaseItem.stock_item_id,
+    added_quantity=PurchaseItem.stock_added_quantity,
+    unit=PurchaseItem.stock_unit,
+)
 
 _SELECT_ITEMS = (
     select(
@@ -21,6 +27,7 @@ _SELECT_ITEMS = (
         PurchaseItem.unit,
         PurchaseItem.unit_price,
         PurchaseItem.line_total,
+        case((PurchaseItem.stock_item_id.is_not(None), _STOCK_UPDATE_JSON)).label("stock_update"),
     )
     .where(
         PurchaseItem.user_id == bindparam("user"), PurchaseItem.purchase_id == bindparam("purchase")

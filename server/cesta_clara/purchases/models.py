@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cesta_clara.common.units import Unit
-from cesta_clara.database import Base, MoneyColumn, build_enum_constraint
+from cesta_clara.database import Base, MoneyColumn, QuantityColumn, build_enum_constraint
 from cesta_clara.users.models import OwnerKey
 
 
@@ -67,3 +67,8 @@ class PurchaseItem(Base):
     unit: Mapped[Unit]
     unit_price: Mapped[MoneyColumn | None]
     line_total: Mapped[MoneyColumn | None]
+
+    # What this item added to stock. No foreign key: the record outlives the stock item.
+    stock_item_id: Mapped[UUID | None]
+    stock_added_quantity: Mapped[QuantityColumn | None]
+    stock_unit: Mapped[Unit | None]

@@ -7,6 +7,7 @@ from cesta_clara.api.fields import Barcode, ItemName, MoneyOutput, Price, Quanti
 from cesta_clara.api.schemas import RequestSchema, ResponseSchema
 from cesta_clara.common.units import Unit
 from cesta_clara.purchases.models import PurchaseSource
+from cesta_clara.stock.schemas import StockUpdate
 from cesta_clara.stores.schemas import Store
 from cesta_clara.sync.operations import BaseOperation
 
@@ -39,6 +40,15 @@ class CheckoutOperation(BaseOperation):
         return items
 
 
+class DeletePurchaseOperation(BaseOperation):
+    type: Literal["deletePurchase"]
+    purchase_id: UUID
+    revert_stock: bool
+
+
+PurchaseOperation = CheckoutOperation | DeletePurchaseOperation
+
+
 class PurchaseItem(ResponseSchema):
     id: UUID
     name: str
@@ -47,6 +57,7 @@ class PurchaseItem(ResponseSchema):
     unit: Unit
     unit_price: MoneyOutput | None
     line_total: MoneyOutput | None
+    stock_update: StockUpdate | None
 
 
 class Purchase(ResponseSchema):

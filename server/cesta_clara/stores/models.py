@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, UniqueConstraint, text
@@ -24,6 +25,7 @@ class Store(Base):
     cnpj: Mapped[str | None]
     # The normalized name and city; see `build_name_key`.
     name_key: Mapped[str]
+    renamed_at: Mapped[datetime | None]
 
 
 class StoreAlias(Base):

@@ -22,3 +22,21 @@ class NewStore(RequestSchema):
 class CreateStoreOperation(BaseOperation):
     type: Literal["createStore"]
     store: NewStore
+
+
+class RenameStoreOperation(BaseOperation):
+    type: Literal["renameStore"]
+    store_id: UUID
+    name: StoreName
+    city: ShortText | None
+
+
+class MergeStoresOperation(BaseOperation):
+    """Moves the source's purchases and CNPJ to the target, and removes the source."""
+
+    type: Literal["mergeStores"]
+    source_store_id: UUID
+    target_store_id: UUID
+
+
+StoreOperation = CreateStoreOperation | RenameStoreOperation | MergeStoresOperation

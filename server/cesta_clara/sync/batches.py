@@ -2,9 +2,9 @@
 
 from datetime import datetime, timedelta
 from operator import attrgetter
-from uuid import UUID
 
 from cesta_clara.api.errors import ApiError, ErrorCode
+from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.clock import get_current_time
 from cesta_clara.sync.devices import DeviceProgress, load_progress, save_progress
 from cesta_clara.sync.handlers import HANDLER_BY_OPERATION
@@ -15,11 +15,11 @@ from cesta_clara.users.changes import Section, lock_user, record_change
 MAX_EDIT_AGE = timedelta(days=3650)
 
 
-def apply_batch(user_id: UUID, batch: SyncRequest) -> None:
+def apply_batch(user: CurrentUser, batch: SyncRequest) -> None:
     # Read before waiting for the lock, so that the wait does not count as clock offset.
     received_at = get_current_time()
-    revision = lock_user(user_id) + 1
-    progress = load_progress(user_id, batch.device_id)
+    revision = lock_user(user.id) + 1
+    progress = load_progress(user.id, batch.device_id)
     operations: list[SequencedOperation] = sorted(batch.operations, key=attrgetter("sequence"))
     if not operations or operations[-1].sequence <= progress.last_applied_sequence:
         return
@@ -38,7 +38,7 @@ def apply_batch(user_id: UUID, batch: SyncRequest) -> None:
         progress.last_edited_at = max(progress.last_edited_at, occurred_at)
         handler = HANDLER_BY_OPERATION[type(operation)]
         context = OperationContext(
-            user_id=user_id,
+            user=user,
             device_id=batch.device_id,
             known_revision=batch.known_revision or 0,
             revision=revision,
@@ -51,8 +51,8 @@ def apply_batch(user_id: UUID, batch: SyncRequest) -> None:
         except ApiError as error:
             _reject_operation(progress, operation, error.code)
 
-    save_progress(user_id, batch.device_id, progress)
-    record_change(user_id, changed_sections)
+    save_progress(user.id, batch.device_id, progress)
+    record_change(user.id, changed_sections)
 
 
 def _convert_to_server_time(

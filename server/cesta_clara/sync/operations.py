@@ -9,6 +9,7 @@ from pydantic import AwareDatetime, Field
 
 from cesta_clara.api.fields import MAX_SAFE_INTEGER
 from cesta_clara.api.schemas import RequestSchema
+from cesta_clara.auth.sessions import CurrentUser
 
 
 class SequencedOperation(RequestSchema):
@@ -21,7 +22,7 @@ class BaseOperation(SequencedOperation):
 
 @dataclass(frozen=True, slots=True)
 class OperationContext:
-    user_id: UUID
+    user: CurrentUser
     device_id: UUID
     # The revision that the phone had read, and the one that this batch creates.
     known_revision: int
@@ -30,3 +31,7 @@ class OperationContext:
     occurred_at: datetime
     # The time that decides conflicts: `occurred_at`, but never before the phone's previous edit.
     edited_at: datetime
+
+    @property
+    def user_id(self) -> UUID:
+        return self.user.id

@@ -22,8 +22,8 @@ def get_snapshot(query: SnapshotQuery) -> Snapshot:
 @blueprint.output(Snapshot)
 def sync_operations(body: SyncRequest) -> Snapshot:
     """Apply a batch of outbox operations and read the result. Repeating it changes nothing."""
-    user_id = get_current_user().id
-    apply_batch(user_id, body)
-    snapshot = read_snapshot(user_id, body)
+    user = get_current_user()
+    apply_batch(user, body)
+    snapshot = read_snapshot(user.id, body)
     db.session.commit()
     return snapshot

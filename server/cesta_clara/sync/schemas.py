@@ -13,8 +13,9 @@ from cesta_clara.api.errors import ErrorCode
 from cesta_clara.api.fields import Counter
 from cesta_clara.api.schemas import RequestSchema, ResponseSchema
 from cesta_clara.lists.schemas import ListOperation, ShoppingList
-from cesta_clara.purchases.schemas import CheckoutOperation
-from cesta_clara.stores.schemas import CreateStoreOperation, Store
+from cesta_clara.purchases.schemas import PurchaseOperation
+from cesta_clara.stock.schemas import StockItem, StockOperation
+from cesta_clara.stores.schemas import Store, StoreOperation
 from cesta_clara.sync.operations import SequencedOperation
 from cesta_clara.users.schemas import User
 
@@ -30,7 +31,7 @@ def _isolate_invalid_operation(value: object, validate: ValidatorFunctionWrapHan
 
 
 Operation = Annotated[
-    ListOperation | CreateStoreOperation | CheckoutOperation,
+    ListOperation | StockOperation | StoreOperation | PurchaseOperation,
     Field(discriminator="type"),
     WrapValidator(_isolate_invalid_operation),
 ]
@@ -55,8 +56,10 @@ class Snapshot(ResponseSchema):
     """The user's data at one revision. A section is null if unchanged since `knownRevision`."""
 
     revision: int
+    purchases_revision: int = Field(description="The revision of the last change to a purchase.")
     last_applied_sequence: int
     rejections: list[Rejection]
     user: User
     stores: list[Store] | None
+    stock: list[StockItem] | None
     shopping_list: ShoppingList | None = Field(alias="list")

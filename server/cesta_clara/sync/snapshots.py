@@ -9,6 +9,7 @@ from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.common.json_queries import select_json_array
 from cesta_clara.database import execute
 from cesta_clara.lists.queries import SELECT_LIST_ITEMS, SELECT_LIST_NAME
+from cesta_clara.stock.queries import SELECT_STOCK_ITEMS
 from cesta_clara.stores.queries import SELECT_STORES
 from cesta_clara.sync.devices import IS_DEVICE
 from cesta_clara.sync.models import Device
@@ -30,12 +31,15 @@ _SELECT_SNAPSHOT = (
     select(
         User.id,
         User.email,
+        User.pro_expires_at,
         User.revision,
+        User.purchases_revision,
         func.coalesce(Device.last_applied_sequence, 0).label("last_applied_sequence"),
         Device.rejections,
         func.coalesce(SELECT_LIST_NAME.scalar_subquery(), "").label("list_name"),
         _select_if_changed(Section.LIST, select_json_array(SELECT_LIST_ITEMS)).label("list_items"),
         _select_if_changed(Section.STORES, select_json_array(SELECT_STORES)).label("stores"),
+        _select_if_changed(Section.STOCK, select_json_array(SELECT_STOCK_ITEMS)).label("stock"),
     )
     .outerjoin(Device, IS_DEVICE)
     .where(User.id == bindparam("user"))
@@ -52,10 +56,12 @@ def read_snapshot(user_id: UUID, query: SnapshotQuery) -> Snapshot:
     return Snapshot.model_validate(
         {
             "revision": row.revision,
+            "purchases_revision": row.purchases_revision,
             "last_applied_sequence": row.last_applied_sequence,
             "rejections": row.rejections or [],
             "user": row,
             "shopping_list": None if row.list_items is None else shopping_list,
             "stores": row.stores,
+            "stock": row.stock,
         }
     )

@@ -17,6 +17,8 @@ class Section(StrEnum):
 
     LIST = "list_revision"
     STORES = "stores_revision"
+    STOCK = "stock_revision"
+    PURCHASES = "purchases_revision"
 
 
 _LOCK_USER = (

@@ -23,8 +23,12 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime]
+    # The one authority on Pro: the user has it while this is in the future.
+    pro_expires_at: Mapped[datetime | None]
 
     # Counts the writes to the user's data. A section's revision is that of its last change.
     revision: Mapped[RevisionColumn]
     list_revision: Mapped[RevisionColumn]
     stores_revision: Mapped[RevisionColumn]
+    stock_revision: Mapped[RevisionColumn]
+    purchases_revision: Mapped[RevisionColumn]

@@ -59,3 +59,18 @@ def build_delete(item):
 
 def build_restore(item):
     return {"type": "restoreListItem", "itemId": item["id"]}
+
+
+def build_stock_item(**fields):
+    return {
+        "id": create_id(),
+        "name": "Leite",
+        "barcode": None,
+        "quantity": "1",
+        "unit": "un",
+        **fields,
+    }
+
+
+def build_adjust(item, delta):
+    return {"type": "adjustStockItem", "itemId": item["id"], "delta": delta, "unit": item["unit"]}

@@ -12,6 +12,7 @@ from tests.support.factories import (
     build_add,
     build_checkout,
     build_list_item,
+    build_stock_item,
     build_store,
     create_id,
 )
@@ -95,6 +96,14 @@ class Phone:
     def add_item(self, **fields):
         item = build_list_item(**fields)
         self.apply(build_add(item))
+        return item
+
+    def read_stock_quantities(self):
+        return [item["quantity"] for item in self.read_snapshot()["stock"]]
+
+    def add_stock_item(self, **fields):
+        item = build_stock_item(**fields)
+        self.apply({"type": "addStockItem", "item": item})
         return item
 
     def create_store(self, **fields):

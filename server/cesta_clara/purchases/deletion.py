@@ -1,0 +1,50 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select
+
+from cesta_clara.database import execute
+from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.schemas import DeletePurchaseOperation
+from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
+from cesta_clara.stock.purchases import subtract_from_stock
+from cesta_clara.stock.schemas import StockUpdate
+from cesta_clara.sync.operations import OperationContext
+
+_SELECT_VISIBLE_ID = select(Purchase.id).where(
+    IS_VISIBLE_PURCHASE, Purchase.id == bindparam("purchase")
+)
+_SELECT_STOCK_UPDATES = select(
+    PurchaseItem.stock_item_id,
+    PurchaseItem.stock_added_quantity.label("added_quantity"),
+    PurchaseItem.stock_unit.label("unit"),
+).where(
+    PurchaseItem.user_id == bindparam("user"),
+    PurchaseItem.purchase_id == bindparam("purchase"),
+    PurchaseItem.stock_item_id.is_not(None),
+)
+_DELETE_PURCHASE = delete(Purchase).where(
+    Purchase.user_id == bindparam("user"), Purchase.id == bindparam("purchase")
+)
+
+
+def apply_purchase_deletion(context: OperationContext, operation: DeletePurchaseOperation) -> None:
+    """A purchase that is already deleted, or hidden from the user, is left as it is."""
+    parameters = {**build_visibility_parameters(context.user), "purchase": operation.purchase_id}
+    if execute(_SELECT_VISIBLE_ID, parameters).first():
+        delete_purchase(
+            context.user_id,
+            operation.purchase_id,
+            context.edited_at,
+            revert_stock=operation.revert_stock,
+        )
+
+
+def delete_purchase(
+    user_id: UUID, purchase_id: UUID, deleted_at: datetime, *, revert_stock: bool
+) -> None:
+    key = {"user": user_id, "purchase": purchase_id}
+    if revert_stock:
+        rows = execute(_SELECT_STOCK_UPDATES, key).all()
+        subtract_from_stock(user_id, [StockUpdate.model_validate(row) for row in rows], deleted_at)
+    execute(_DELETE_PURCHASE, key)
