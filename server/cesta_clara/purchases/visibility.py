@@ -1,7 +1,6 @@
 """The one rule for which purchases a user may see. Every query that reveals one applies it."""
 
-from datetime import datetime, timedelta
-from uuid import UUID
+from datetime import timedelta
 
 from sqlalchemy import and_, bindparam
 
@@ -18,14 +17,8 @@ IS_VISIBLE_PURCHASE = and_(_IS_OWN_PURCHASE, Purchase.purchased_at >= bindparam(
 IS_HIDDEN_PURCHASE = and_(_IS_OWN_PURCHASE, Purchase.purchased_at < bindparam("visible_since"))
 
 
-def build_owner_visibility_parameters(
-    user_id: UUID, pro_expires_at: datetime | None
-) -> dict[str, object]:
-    """Return the parameters of `IS_VISIBLE_PURCHASE` and `IS_HIDDEN_PURCHASE`."""
-    if is_pro(pro_expires_at):
-        return {"user": user_id, "visible_since": EARLIEST_INSTANT}
-    return {"user": user_id, "visible_since": get_current_time() - FREE_HISTORY_WINDOW}
-
-
 def build_visibility_parameters(user: CurrentUser) -> dict[str, object]:
-    return build_owner_visibility_parameters(user.id, user.pro_expires_at)
+    """Return the parameters of `IS_VISIBLE_PURCHASE` and `IS_HIDDEN_PURCHASE`."""
+    if is_pro(user.pro_expires_at):
+        return {"user": user.id, "visible_since": EARLIEST_INSTANT}
+    return {"user": user.id, "visible_since": get_current_time() - FREE_HISTORY_WINDOW}
