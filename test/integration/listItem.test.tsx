@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton, replaceText } from '../support/listSteps';
 import { renderSignedInApp } from '../support/renderApp';
@@ -71,4 +71,12 @@ test('closing the editor with changes asks before discarding them', async () => 
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Queijo minas');
+});
+
+test('a row says how many are in stock', async () => {
+  const { runtime } = await renderList({ name: 'Arroz' });
+
+  await act(() => runtime.stock.addItem({ name: 'arroz', quantity: '2' }));
+
+  expect(await screen.findByText('you have 2')).toBeOnTheScreen();
 });

@@ -2,10 +2,13 @@ import type { Runtime } from '@/runtime/createRuntime';
 
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 
-export function fillSampleList({ list, stores, preferences }: Runtime) {
+export function fillSampleList({ list, stock, stores, preferences }: Runtime) {
   preferences.setAvoidances({ avoidGluten: true });
   stores.createStore({ name: 'Atacado Central', city: 'Cuiabá' });
   stores.createStore({ name: 'Mercado do Bairro', city: 'Várzea Grande' });
+  stock.addItem({ name: 'Arroz branco 5 kg', quantity: '2' });
+  stock.addItem({ name: 'Leite integral 1 L' });
+  stock.addItem({ name: 'Tomate', quantity: '4' });
   list.addItem({ name: 'Arroz branco 5 kg' });
   list.addItem({ name: 'Tomate', quantity: '1.5', unit: 'kg' });
   list.addItem({ name: 'Biscoito recheado', quantity: '2', barcode: SAMPLE_BARCODES.glutenTag });

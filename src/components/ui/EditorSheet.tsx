@@ -14,7 +14,7 @@ type EditorSheetProps = {
   title: string;
   isDirty: boolean;
   onSave: () => void;
-  onDelete: () => void;
+  onDelete?: () => void;
   onClose: () => void;
   children: ReactNode;
 };
@@ -54,12 +54,14 @@ export function EditorSheet({
             style={styles.button}
           />
         ) : (
-          <IconButton
-            icon={Trash}
-            tone="error"
-            accessibilityLabel={t('common.delete')}
-            onPress={onDelete}
-          />
+          onDelete && (
+            <IconButton
+              icon={Trash}
+              tone="error"
+              accessibilityLabel={t('common.delete')}
+              onPress={onDelete}
+            />
+          )
         )}
         <Button label={t('common.save')} onPress={onSave} style={styles.button} />
       </View>

@@ -20,6 +20,10 @@ export const checkout = defineStrings({
     backToList: 'Voltar para a lista',
     signedOutTitle: 'Entre para guardar a compra',
     signedOutMessage: 'Suas compras ficam salvas na sua conta.',
+    stockTitle: 'Seu estoque será atualizado',
+    stockUpdate: '{{name}}: de {{from}} para {{to}}',
+    unitMismatchTitle: 'Não entra no estoque',
+    unitMismatch: '{{name}}: comprado em {{unit}}, mas o estoque está em {{stockUnit}}',
     newStore: {
       title: 'Nova loja',
       name: 'Nome da loja',
@@ -48,6 +52,10 @@ export const checkout = defineStrings({
     backToList: 'Back to the list',
     signedOutTitle: 'Sign in to keep this purchase',
     signedOutMessage: 'Purchases are saved to your account.',
+    stockTitle: 'Your stock will be updated',
+    stockUpdate: '{{name}}: from {{from}} to {{to}}',
+    unitMismatchTitle: 'Not added to stock',
+    unitMismatch: '{{name}}: bought in {{unit}}, but stocked in {{stockUnit}}',
     newStore: {
       title: 'New store',
       name: 'Store name',

@@ -2,6 +2,7 @@ import { defineStrings } from '@/i18n/defineStrings';
 
 export const listItem = defineStrings({
   'pt-BR': {
+    inStock: 'você tem {{amount}}',
     moveUp: 'Mover para cima',
     moveDown: 'Mover para baixo',
     moved: 'Posição {{position}} de {{count}}',
@@ -15,6 +16,7 @@ export const listItem = defineStrings({
     discard: 'Descartar',
   },
   en: {
+    inStock: 'you have {{amount}}',
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: 'Position {{position}} of {{count}}',

@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
+import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
 import { CalloutCard } from '@/components/ui/CalloutCard';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -33,6 +35,18 @@ export function AccountScreen() {
       <Section title={t('account.avoidances')}>
         <AvoidanceToggles />
       </Section>
+      {user && (
+        <RowGroup>
+          <Row
+            chevron
+            icon={Store}
+            iconTone="accent"
+            title={t('stores.title')}
+            subtitle={t('stores.rowSubtitle')}
+            onPress={() => router.push('/stores')}
+          />
+        </RowGroup>
+      )}
       {user && (
         <RowGroup>
           <SignOutRow />

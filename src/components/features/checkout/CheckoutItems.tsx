@@ -1,22 +1,23 @@
+import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeItem } from '@/components/features/list/describeItem';
 import { ItemPriceInput } from '@/components/features/list/ItemPriceInput';
 import { describeLine } from '@/components/features/purchase/describeLine';
+import { Footnote } from '@/components/ui/Footnote';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { calculateLineTotal, formatMoney } from '@/domain/money';
 import { useCartItems } from '@/hooks/useList';
-import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
+
+import { StockPreview } from './StockPreview';
 
 /** The cart, led by the items that still need a price. */
 export function CheckoutItems() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const items = useCartItems();
   // The first keystroke already prices an item, which must not take its field away.
   const [editedIds, setEditedIds] = useState<string[]>([]);
@@ -44,9 +45,7 @@ export function CheckoutItems() {
               />
             ))}
           </RowGroup>
-          <Text variant="caption" tone="muted" style={styles.note}>
-            {t('checkout.unpricedMessage')}
-          </Text>
+          <Footnote icon={Info} text={t('checkout.unpricedMessage')} />
         </Section>
       )}
       {pricedItems.length > 0 && (
@@ -64,8 +63,7 @@ export function CheckoutItems() {
           </RowGroup>
         </Section>
       )}
+      <StockPreview items={items} />
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({ note: { paddingHorizontal: spacing.xs } }));

@@ -3,7 +3,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@/components/features/list/OfflineBanner';
+import { OfflineBanner } from '@/components/features/sync/OfflineBanner';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

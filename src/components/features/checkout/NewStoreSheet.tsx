@@ -2,13 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { StoreFields } from '@/components/features/stores/StoreFields';
+import { storeFormSchema } from '@/components/features/stores/storeForm';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStoreActions } from '@/hooks/useStores';
-
-import { storeFormSchema } from './storeForm';
 
 type NewStoreSheetProps = {
   visible: boolean;
@@ -21,15 +20,15 @@ export function NewStoreSheet({ visible, onCreated, onClose }: NewStoreSheetProp
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { createStore } = useStoreActions();
-  const { control, handleSubmit, reset, setError, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(storeFormSchema),
     defaultValues: { name: '', city: '' },
   });
 
-  const saveStore = handleSubmit((store) => {
+  const saveStore = form.handleSubmit((store) => {
     const result = createStore(store);
-    if (!result.ok) return setError('name', { message: getErrorMessage(result.code) });
-    reset();
+    if (!result.ok) return form.setError('name', { message: getErrorMessage(result.code) });
+    form.reset();
     onCreated(result.storeId);
     onClose();
   });
@@ -41,25 +40,7 @@ export function NewStoreSheet({ visible, onCreated, onClose }: NewStoreSheetProp
       onClose={onClose}
       footer={<Button label={t('checkout.newStore.save')} onPress={saveStore} />}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('checkout.newStore.name')}
-        autoFocus
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('city')}
-      />
-      <FormTextField
-        control={control}
-        name="city"
-        label={t('checkout.newStore.city')}
-        autoCapitalize="words"
-        textContentType="addressCity"
-        returnKeyType="done"
-        onSubmitEditing={() => saveStore()}
-      />
+      <StoreFields form={form} autoFocus onSubmit={saveStore} />
     </Sheet>
   );
 }

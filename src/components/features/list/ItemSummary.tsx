@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/hooks/useTheme';
@@ -12,13 +12,14 @@ import { useRowActions } from './useRowActions';
 
 type ItemSummaryProps = {
   item: ListItem;
+  badges: ReactNode;
   disabled: boolean;
   onPress: () => void;
   onDelete: () => void;
 };
 
 /** The name, amount and badges of a row. */
-export function ItemSummary({ item, disabled, onPress, onDelete }: ItemSummaryProps) {
+export function ItemSummary({ item, badges, disabled, onPress, onDelete }: ItemSummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rowActions = useRowActions(item, onDelete);
@@ -37,7 +38,7 @@ export function ItemSummary({ item, disabled, onPress, onDelete }: ItemSummaryPr
         <Text variant="caption" tone="muted" tabular style={styles.amounts}>
           {describeItem(item)}
         </Text>
-        <AvoidanceBadge barcode={item.barcode} />
+        {badges}
       </View>
     </Touchable>
   );

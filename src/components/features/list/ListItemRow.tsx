@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
@@ -11,10 +12,13 @@ import type { ListItem } from '@/types/api';
 import { DragHandle } from './DragHandle';
 import { ItemPriceInput } from './ItemPriceInput';
 import { ItemSummary } from './ItemSummary';
+import { StockBadge } from './StockBadge';
 import { useDeleteItem } from './useDeleteItem';
 
 /** Below this window width, in text-scaled points, the price goes under the name. */
 const MIN_SINGLE_LINE_WIDTH = 300;
+/** Below this one, badges get a line of their own that runs under the price. */
+const MIN_INLINE_BADGES_WIDTH = 360;
 
 type ListItemRowProps = {
   itemId: string;
@@ -38,6 +42,13 @@ export const ListItemRow = memo(function ListItemRow({
   if (!item) return null;
 
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const hasBadgeLine = width / fontScale < MIN_INLINE_BADGES_WIDTH && !isStacked;
+  const badges = (
+    <>
+      <AvoidanceBadge barcode={item.barcode} />
+      <StockBadge product={item} />
+    </>
+  );
   const priceInput = <ItemPriceInput item={item} onFocus={onPriceFocus} onBlur={onPriceBlur} />;
 
   function changeInCart(inCart: boolean) {
@@ -48,27 +59,45 @@ export const ListItemRow = memo(function ListItemRow({
   return (
     <SwipeToDelete onDelete={() => deleteItem(item)}>
       {(isSwiping) => (
-        <View style={styles.row}>
-          <Checkbox checked={item.inCart} onChange={changeInCart} accessibilityLabel={item.name} />
-          <View style={[styles.body, isStacked && styles.stacked]}>
-            <ItemSummary
-              item={item}
-              disabled={isSwiping}
-              onPress={() => onEdit(item)}
-              onDelete={() => deleteItem(item)}
+        <>
+          <View style={styles.row}>
+            <Checkbox
+              checked={item.inCart}
+              onChange={changeInCart}
+              accessibilityLabel={item.name}
             />
-            {isStacked && priceInput}
+            <View style={[styles.body, isStacked && styles.stacked]}>
+              <ItemSummary
+                badges={!hasBadgeLine && badges}
+                item={item}
+                disabled={isSwiping}
+                onPress={() => onEdit(item)}
+                onDelete={() => deleteItem(item)}
+              />
+              {isStacked && priceInput}
+            </View>
+            {!isStacked && priceInput}
+            <DragHandle />
           </View>
-          {!isStacked && priceInput}
-          <DragHandle />
-        </View>
+          {hasBadgeLine && <View style={styles.badgeLine}>{badges}</View>}
+        </>
       )}
     </SwipeToDelete>
   );
 });
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, marginRight: spacing.xs },
+  // The margin cancels the padding, so that a line without badges takes no space.
+  badgeLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: -spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingLeft: sizes.touchTarget,
+    pointerEvents: 'none',
+  },
   stacked: { paddingBottom: spacing.md },
 }));

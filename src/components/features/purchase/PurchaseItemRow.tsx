@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui/Pill';
@@ -6,16 +7,23 @@ import { formatMoney } from '@/domain/money';
 import type { PurchaseItem } from '@/types/api';
 
 import { describeLine } from './describeLine';
+import { StockUpdateBadge } from './StockUpdateBadge';
 
-export function PurchaseItemRow({ item }: { item: PurchaseItem }) {
+type PurchaseItemRowProps = { item: PurchaseItem; onSelect: (itemId: string) => void };
+
+export const PurchaseItemRow = memo(function PurchaseItemRow({
+  item,
+  onSelect,
+}: PurchaseItemRowProps) {
   const { t } = useTranslation();
   return (
     <Row
-      accessible
       title={item.name}
       subtitle={describeLine(item, item.unitPrice)}
+      badges={item.stockUpdate && <StockUpdateBadge {...item.stockUpdate} />}
       value={item.lineTotal === null ? undefined : formatMoney(item.lineTotal)}
       trailing={item.lineTotal === null && <Pill label={t('purchase.noPrice')} />}
+      onPress={() => onSelect(item.id)}
     />
   );
-}
+});

@@ -6,22 +6,19 @@ import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
 import { useSession } from '@/hooks/useSession';
 
-import { PurchaseContent } from './PurchaseContent';
+import { PurchaseDetail } from './PurchaseDetail';
 
 export function PurchaseScreen({ purchaseId }: { purchaseId: string }) {
   const { t } = useTranslation();
   const { status } = useSession();
+  if (status === 'signedIn') return <PurchaseDetail purchaseId={purchaseId} />;
   return (
     <Screen header={<BackHeader title={t('purchase.title')} />}>
-      {status === 'signedIn' ? (
-        <PurchaseContent purchaseId={purchaseId} />
-      ) : (
-        <SignedOutState
-          icon={ReceiptText}
-          title={t('purchase.signedOutTitle')}
-          message={t('purchase.signedOutMessage')}
-        />
-      )}
+      <SignedOutState
+        icon={ReceiptText}
+        title={t('purchase.signedOutTitle')}
+        message={t('purchase.signedOutMessage')}
+      />
     </Screen>
   );
 }

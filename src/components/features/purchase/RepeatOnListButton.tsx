@@ -1,0 +1,82 @@
+import { useRouter } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { isSameProduct } from '@/domain/names';
+import { formatMeasure } from '@/domain/quantity';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { usePurchaseActions } from '@/hooks/usePurchase';
+import type { Purchase } from '@/types/api';
+
+export function RepeatOnListButton({ purchase }: { purchase: Purchase }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const getErrorMessage = useErrorMessage();
+  const { repeatOnList } = usePurchaseActions();
+  const [result, setResult] = useState<ReturnType<typeof repeatOnList> | null>(null);
+  const refusedInputs = result?.refusedInputs ?? [];
+  const addedItems = purchase.items.filter(
+    (item) => !refusedInputs.some((input) => isSameProduct({ barcode: null, ...input }, item)),
+  );
+
+  function repeatPurchase() {
+    triggerHaptic('success');
+    setResult(repeatOnList(purchase));
+  }
+
+  function undoRepeat() {
+    result?.undo();
+    setResult(null);
+  }
+
+  function openList() {
+    setResult(null);
+    router.dismissTo('/');
+  }
+
+  return (
+    <>
+      <Button label={t('purchase.repeat')} icon={ListPlus} onPress={repeatPurchase} />
+      {result && (
+        <Sheet
+          visible
+          title={t('purchase.repeatedTitle', { count: result.addedCount })}
+          onClose={() => setResult(null)}
+          footer={
+            <>
+              <Button label={t('purchase.viewList')} onPress={openList} />
+              <Button variant="secondary" label={t('common.undo')} onPress={undoRepeat} />
+            </>
+          }
+        >
+          {refusedInputs.length > 0 && (
+            <Banner
+              tone="warning"
+              icon={CircleAlert}
+              title={t('purchase.refusedTitle', { count: refusedInputs.length })}
+              message={getErrorMessage('list_full')}
+            />
+          )}
+          <Footnote icon={Info} text={t('purchase.repeatedMessage')} />
+          {addedItems.length > 0 && (
+            <RowGroup>
+              {addedItems.map((item) => (
+                <ValueRow key={item.id} label={item.name} value={formatMeasure(item)} />
+              ))}
+            </RowGroup>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import StoreIcon from 'lucide-react-native/icons/store';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useToast } from '@/components/ui/Toast';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useStoreActions, useStores } from '@/hooks/useStores';
+import type { Store } from '@/types/api';
+
+import { describeStore } from './describeStore';
+import { MergeConfirmSheet } from './MergeConfirmSheet';
+
+export function MergeStoreScreen({ storeId }: { storeId: string }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const stores = useStores();
+  const { mergeStores } = useStoreActions();
+  const [duplicate, setDuplicate] = useState<Store | null>(null);
+  const [isMerged, setIsMerged] = useState(false);
+  const store = stores.find(({ id }) => id === storeId);
+  const isFinished = isMerged || store === undefined;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isFinished) router.dismissTo('/stores');
+    }, [isFinished, router]),
+  );
+
+  function confirmMerge(source: Store, target: Store) {
+    setDuplicate(null);
+    const result = mergeStores(source.id, target.id);
+    if (!result.ok) return showToast({ message: getErrorMessage(result.code), tone: 'error' });
+    showToast({ message: t('stores.merged', { name: target.name }), tone: 'good' });
+    setIsMerged(true);
+  }
+
+  if (store === undefined) return null;
+  return (
+    <Screen header={<BackHeader title={t('stores.mergeTitle', { name: store.name })} />}>
+      <Section title={t('stores.mergeQuestion')}>
+        <RowGroup>
+          {stores
+            .filter(({ id }) => id !== storeId)
+            .map((other) => {
+              const canMerge = store.cnpj === null || other.cnpj === null;
+              return (
+                <Row
+                  key={other.id}
+                  icon={StoreIcon}
+                  iconTone={canMerge ? 'brand' : 'neutral'}
+                  title={other.name}
+                  titleTone={canMerge ? 'text' : 'muted'}
+                  subtitle={canMerge ? describeStore(other) : t('stores.otherCnpj')}
+                  chevron={canMerge}
+                  disabled={!canMerge}
+                  onPress={() => setDuplicate(other)}
+                />
+              );
+            })}
+        </RowGroup>
+      </Section>
+      {duplicate && (
+        <MergeConfirmSheet
+          stores={[store, duplicate]}
+          onConfirm={confirmMerge}
+          onClose={() => setDuplicate(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import Info from 'lucide-react-native/icons/info';
+import StoreIcon from 'lucide-react-native/icons/store';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Footnote } from '@/components/ui/Footnote';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useListStatus } from '@/hooks/useList';
+import { useStores } from '@/hooks/useStores';
+import { useSyncNow } from '@/hooks/useSyncStatus';
+import type { Store } from '@/types/api';
+
+import { describeStore } from './describeStore';
+import { StoreEditorSheet } from './StoreEditorSheet';
+
+export function StoreList() {
+  const { t } = useTranslation();
+  const stores = useStores();
+  // Stores arrive in the same snapshot as the list.
+  const status = useListStatus();
+  const syncNow = useSyncNow();
+  const [editedStore, setEditedStore] = useState<Store | null>(null);
+
+  if (status === 'loading') return <SkeletonRows count={3} />;
+  if (status === 'error') return <ErrorState title={t('stores.errorTitle')} onRetry={syncNow} />;
+  if (stores.length === 0) {
+    return (
+      <EmptyState
+        icon={StoreIcon}
+        title={t('stores.emptyTitle')}
+        message={t('stores.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <Section title={t('stores.count', { count: stores.length })}>
+      <RowGroup>
+        {stores.map((store) => (
+          <Row
+            key={store.id}
+            chevron
+            icon={StoreIcon}
+            iconTone={store.cnpj === null ? 'brand' : 'accent'}
+            title={store.name}
+            subtitle={describeStore(store)}
+            onPress={() => setEditedStore(store)}
+          />
+        ))}
+      </RowGroup>
+      {stores.length > 1 && <Footnote icon={Info} text={t('stores.hint')} />}
+      {editedStore && <StoreEditorSheet store={editedStore} onClose={() => setEditedStore(null)} />}
+    </Section>
+  );
+}
