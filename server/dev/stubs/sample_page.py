@@ -1,6 +1,8 @@
 """A page of sample codes to scan from a monitor."""
 
-from barcode import EAN13
+from io import BytesIO
+
+from barcode.ean import EAN13
 from flask import Blueprint, Response, render_template
 
 from dev.stubs.products import SAMPLE_PRODUCTS
@@ -15,4 +17,6 @@ def get_sample_page() -> str:
 
 @blueprint.get("/barcodes/<int:barcode>.svg")
 def get_barcode_image(barcode: int) -> Response:
-    return Response(EAN13(f"{barcode:013}").render(), mimetype="image/svg+xml")
+    image = BytesIO()
+    EAN13(f"{barcode:013}").write(image)
+    return Response(image.getvalue(), mimetype="image/svg+xml")

@@ -1,0 +1,52 @@
+"""Writes seed data through the server's own services. Call these in an application context."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import insert, select, update
+
+from cesta_clara.auth.sessions import CurrentUser
+from cesta_clara.database import execute
+from cesta_clara.sync.batches import apply_batch
+from cesta_clara.sync.devices import load_progress
+from cesta_clara.sync.schemas import SyncRequest
+from cesta_clara.users.changes import record_change
+from cesta_clara.users.models import User
+from dev.seeds.operations import Operation
+from dev.seeds.presets import Preset, build_preset
+
+PRO_DURATION = timedelta(days=365)
+
+
+def find_user_id(email: str) -> UUID | None:
+    return execute(select(User.id).where(User.email == email)).scalar()
+
+
+def create_account(email: str, preset: Preset) -> UUID:
+    user_id = uuid4()
+    execute(insert(User).values(id=user_id, email=email, created_at=datetime.now(UTC)))
+    apply_operations(user_id, build_preset(preset))
+    if preset == "pro":
+        set_pro_expiry(user_id, datetime.now(UTC) + PRO_DURATION)
+    return user_id
+
+
+def set_pro_expiry(user_id: UUID, expires_at: datetime | None) -> None:
+    execute(update(User).where(User.id == user_id).values(pro_expires_at=expires_at))
+    record_change(user_id)
+
+
+def apply_operations(user_id: UUID, operations: Sequence[Operation]) -> None:
+    now = datetime.now(UTC)
+    numbered_operations = [
+        {"sequence": sequence, "editedAt": now, **operation}
+        for sequence, operation in enumerate(operations, start=1)
+    ]
+    batch = SyncRequest.model_validate(
+        {"deviceId": uuid4(), "sentAt": now, "operations": numbered_operations}
+    )
+    apply_batch(CurrentUser(id=user_id, session_id=uuid4(), pro_expires_at=None), batch)
+    for rejection in load_progress(user_id, batch.device_id).rejections:
+        operation = operations[rejection.sequence - 1]
+        raise ValueError(f"seed operation was rejected with {rejection.code}: {operation}")
