@@ -8,6 +8,7 @@ import {
   selectListItems,
   selectListSummary,
 } from '@/stores/listSelectors';
+import { type LoadStatus, selectLoadStatus } from '@/stores/userDataStore';
 import type { ListItem } from '@/types/api';
 
 import { useUserData } from './useUserData';
@@ -17,12 +18,8 @@ export function useListName(): string {
   return useUserData((state) => state.listName);
 }
 
-/** Anything but 'ready' occurs only while this phone has nothing to show yet. */
-export function useListStatus(): 'loading' | 'error' | 'ready' {
-  return useUserData((state) => {
-    if (state.hasSnapshot || state.pendingOperations.length > 0) return 'ready';
-    return state.syncErrorCode === null ? 'loading' : 'error';
-  });
+export function useListStatus(): LoadStatus {
+  return useUserData(selectLoadStatus);
 }
 
 /** Re-renders only when membership or order changes. Rows read themselves with `useListItem`. */

@@ -4,34 +4,43 @@ import { useMemo } from 'react';
 import { useRuntime } from '@/runtime/RuntimeProvider';
 import { classifyError, type ErrorCode } from '@/services/errors';
 import { getPurchaseQuery } from '@/services/queries/purchaseQueries';
-import { listPendingPurchases } from '@/services/sync/pendingPurchases';
+import type { PurchaseActions } from '@/stores/purchaseActions';
 import type { Purchase } from '@/types/api';
 
-import { useUserData } from './useUserData';
+import { useIsPurchaseLocked } from './useIsPro';
+import { usePendingPurchaseChanges, useStoreResolver } from './usePendingChanges';
 
 export type PurchaseState =
   | { status: 'loading' }
   | { status: 'error'; code: ErrorCode; retry(): void }
   | { status: 'ready'; purchase: Purchase; isPending: boolean };
 
-/** Purchases that were finished on this phone and that the server has not confirmed yet. */
-export function usePendingPurchases(): Purchase[] {
-  const operations = useUserData((state) => state.pendingOperations);
-  return useMemo(() => listPendingPurchases(operations), [operations]);
-}
-
+/** A purchase that is deleted or outside the free window has the error code 'not_found'. */
 export function usePurchase(purchaseId: string): PurchaseState {
   const { getApi } = useRuntime();
-  const pendingPurchase = usePendingPurchases().find(({ id }) => id === purchaseId);
-  const { data, error, isFetching, refetch } = useQuery({
-    ...getPurchaseQuery(getApi, purchaseId),
-    enabled: pendingPurchase === undefined,
-  });
+  const { addedPurchases, deletedIds } = usePendingPurchaseChanges();
+  const isLocked = useIsPurchaseLocked();
+  const resolveStore = useStoreResolver();
 
-  if (pendingPurchase) return { status: 'ready', purchase: pendingPurchase, isPending: true };
-  const code = error && classifyError(error);
+  const pendingPurchase = addedPurchases.find(({ id }) => id === purchaseId);
+  const isPending = pendingPurchase !== undefined;
+  const query = useQuery({ ...getPurchaseQuery(getApi, purchaseId), enabled: !isPending });
+  const source = pendingPurchase ?? query.data;
+  const purchase = useMemo(
+    () => source && { ...source, store: resolveStore(source.store) },
+    [source, resolveStore],
+  );
+
+  const retry = () => void query.refetch();
+  const code = isPending || query.error === null ? null : classifyError(query.error);
+  const isGone = deletedIds.includes(purchaseId) || (purchase && isLocked(purchase));
+  if (isGone) return { status: 'error', code: 'not_found', retry };
   // The cached copy outlives a failed refresh, but not the purchase itself.
-  if (data && code !== 'not_found') return { status: 'ready', purchase: data, isPending: false };
-  if (code === null || isFetching) return { status: 'loading' };
-  return { status: 'error', code, retry: () => void refetch() };
+  if (purchase && code !== 'not_found') return { status: 'ready', purchase, isPending };
+  if (code === null || query.isFetching) return { status: 'loading' };
+  return { status: 'error', code, retry };
+}
+
+export function usePurchaseActions(): PurchaseActions {
+  return useRuntime().purchases;
 }

@@ -8,7 +8,10 @@ import { useUserData } from './useUserData';
 
 export function useStores(): Store[] {
   const stores = useUserData((state) => state.stores);
-  return useMemo(() => [...stores].sort((a, b) => a.name.localeCompare(b.name, 'pt-BR')), [stores]);
+  return useMemo(
+    () => Object.values(stores).sort((a, b) => a.name.localeCompare(b.name, 'pt-BR')),
+    [stores],
+  );
 }
 
 export function useStoreActions(): StoreActions {

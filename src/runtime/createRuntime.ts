@@ -8,7 +8,9 @@ import { createDeviceStateStore, type DeviceState } from '@/stores/deviceStateSt
 import { createListActions } from '@/stores/listActions';
 import { createPreferences } from '@/stores/preferencesStore';
 import { createProducts } from '@/stores/productsStore';
+import { createPurchaseActions } from '@/stores/purchaseActions';
 import { createRecentItemsStore } from '@/stores/recentItemsStore';
+import { createStockActions } from '@/stores/stockActions';
 import { createStoreActions } from '@/stores/storeActions';
 import { SIGNED_OUT_DATA } from '@/stores/userDataStore';
 
@@ -56,6 +58,7 @@ export function createRuntime(options: RuntimeOptions) {
   }
 
   const actionContext = createActionContext(options, session, recentItems);
+  const list = createListActions(actionContext);
 
   async function syncNow(): Promise<void> {
     await session.getScope()?.engine.syncNow();
@@ -102,9 +105,12 @@ export function createRuntime(options: RuntimeOptions) {
     preferences,
     products,
     session,
-    list: createListActions(actionContext),
+    list,
+    stock: createStockActions(actionContext),
+    purchases: createPurchaseActions(actionContext, list),
     stores: createStoreActions(actionContext),
     checkout: createCheckoutActions(actionContext),
+    getTimeMs,
     getApi: () => requireScope().api,
     dismissRejection: (sequence: number) => session.getScope()?.engine.dismissRejection(sequence),
     syncNow,

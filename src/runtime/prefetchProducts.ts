@@ -1,28 +1,33 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ProductPrefetcher } from '@/services/products/productPrefetcher';
+import type { ItemRecord } from '@/services/sync/itemRecords';
+import { memoizeByIdentity } from '@/stores/memoizeByIdentity';
 import type { UserDataStore } from '@/stores/userDataStore';
 
-/** Keeps the list's products cached, so that their warnings show offline. Returns a stop function. */
+const getBarcodes = memoizeByIdentity((items: ItemRecord<{ barcode: string | null }>) =>
+  Object.values(items)
+    .map(({ barcode }) => barcode)
+    .filter((barcode) => barcode !== null),
+);
+
+/** Keeps listed and stocked products cached, so that their warnings show offline. Returns a stop function. */
 export function startPrefetchingProducts(
   userData: UserDataStore,
   prefetcher: ProductPrefetcher,
 ): () => void {
-  let currentBarcodes = new Set<string>();
-
   function updateBarcodes(): void {
-    const barcodes = new Set<string>();
-    for (const { barcode } of Object.values(userData.getState().listItems)) {
-      if (barcode !== null) barcodes.add(barcode);
-    }
-    if (shallow(barcodes, currentBarcodes)) return;
-    currentBarcodes = barcodes;
+    const { listItems, stockItems } = userData.getState();
+    // The list goes first, because the rate limit makes the rest wait.
+    const barcodes = new Set([...getBarcodes(listItems), ...getBarcodes(stockItems)]);
     prefetcher.setBarcodes(barcodes);
   }
 
   updateBarcodes();
   const unsubscribe = userData.subscribe((state, previousState) => {
-    if (state.listItems !== previousState.listItems) updateBarcodes();
+    const isChanged = (key: 'listItems' | 'stockItems') =>
+      !shallow(getBarcodes(state[key]), getBarcodes(previousState[key]));
+    if (isChanged('listItems') || isChanged('stockItems')) updateBarcodes();
   });
   return () => {
     unsubscribe();

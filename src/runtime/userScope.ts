@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { type ApiClient, createApiClient, type SessionEndReason } from '@/services/api/apiClient';
-import { cacheConfirmedPurchases } from '@/services/queries/purchaseQueries';
+import { updatePurchaseCache } from '@/services/queries/purchaseCache';
 import { persistQueries, removePersistedQueries } from '@/services/queries/queryCache';
 import { createUserStorage } from '@/services/storage/userStorage';
 import { RECENT_ITEMS_ENTRY } from '@/services/suggestions/recentItems';
@@ -54,7 +54,7 @@ export async function openUserScope(
     getTimeMs: options.getTimeMs,
     isOnline: () => deviceState.getState().isOnline,
     onChange: userData.setState,
-    onSnapshot: (snapshot, state) => cacheConfirmedPurchases(queryClient, snapshot, state),
+    onSnapshot: (snapshot, state) => updatePurchaseCache(queryClient, snapshot, state),
   });
 
   const liveUpdates = createLiveUpdates({

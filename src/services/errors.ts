@@ -3,10 +3,17 @@ import { isAxiosError } from 'axios';
 import type { ApiErrorBody, ApiErrorCode } from '@/types/api';
 
 export type ErrorCode =
-  ApiErrorCode | 'offline' | 'timeout' | 'server_unavailable' | 'storage_failed' | 'unknown';
+  | ApiErrorCode
+  | 'offline'
+  | 'timeout'
+  | 'server_unavailable'
+  | 'storage_failed'
+  | 'units_incompatible'
+  | 'unknown';
 
 /** The outcome of a local action, which a limit or a rule can refuse. */
-export type ActionResult<Success> = ({ ok: true } & Success) | { ok: false; code: ErrorCode };
+export type ActionResult<Success = unknown> =
+  ({ ok: true } & Success) | { ok: false; code: ErrorCode };
 
 export class AppError extends Error {
   readonly code: ErrorCode;

@@ -1,4 +1,5 @@
 import type { ActionResult } from '@/services/errors';
+import { planStockUpdates } from '@/services/sync/stockChanges';
 
 import { selectListItems, selectListSummary } from './listSelectors';
 import type { ActionContext } from './userDataStore';
@@ -14,7 +15,7 @@ export function createCheckoutActions(context: ActionContext): CheckoutActions {
       const data = context.getData();
       const { cartCount, unpricedCount } = selectListSummary(data);
       if (cartCount === unpricedCount) return { ok: false, code: 'no_priced_item' };
-      const store = data.stores.find(({ id }) => id === storeId);
+      const store = data.stores[storeId];
       if (store === undefined) return { ok: false, code: 'store_not_found' };
 
       const items = selectListItems(data, 'inCart').map(
@@ -28,8 +29,12 @@ export function createCheckoutActions(context: ActionContext): CheckoutActions {
           lineTotal,
         }),
       );
+      const stockUpdates = planStockUpdates(data.stockItems, items);
       const purchaseId = context.generateId();
-      context.enqueueEdit({ type: 'checkout', purchaseId, storeId, items }, { store });
+      context.enqueueEdit(
+        { type: 'checkout', purchaseId, storeId, items },
+        { store, stockUpdates },
+      );
       return { ok: true, purchaseId };
     },
   };

@@ -46,6 +46,7 @@ export function getMergeChanges(item: ListItem, addition: NewListItem): ListItem
 }
 
 /** Returns the changes that revert `changes` on `item`. */
-export function getInverseChanges(item: ListItem, changes: ListItemChanges): ListItemChanges {
-  return Object.fromEntries(Object.entries(item).filter(([field]) => field in changes));
+export function getInverseChanges<Item extends object>(item: Item, changes: object): Partial<Item> {
+  const fields = Object.entries(item).filter(([field]) => field in changes);
+  return Object.fromEntries(fields) as Partial<Item>;
 }

@@ -16,11 +16,19 @@ test('the same name in another city is a new store', () => {
 
   createStoreActions(context).createStore({ name: store.name, city: 'Sinop' });
 
-  expect(context.getData().stores).toMatchObject([{ city: 'Cuiabá' }, { city: 'Sinop' }]);
+  expect(Object.values(context.getData().stores)).toMatchObject([
+    { city: 'Cuiabá' },
+    { city: 'Sinop' },
+  ]);
 });
 
 test('a store past the limit is refused', () => {
-  const { createStore } = createStoreActions(buildActionContext([], Array(MAX_STORES).fill(store)));
+  const { createStore } = createStoreActions(
+    buildActionContext(
+      [],
+      Array.from({ length: MAX_STORES }, (_, id) => ({ ...store, id: `${id}` })),
+    ),
+  );
 
   expect(createStore({ name: 'Empório Ipê' })).toEqual({ ok: false, code: 'too_many_stores' });
 });

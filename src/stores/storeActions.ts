@@ -13,6 +13,13 @@ export interface StoreInput {
 export interface StoreActions {
   /** Returns the existing store when one has the same name and city. */
   createStore(input: StoreInput): ActionResult<{ storeId: string }>;
+  renameStore(storeId: string, input: StoreInput): ActionResult;
+  /** The target survives, with the source's purchases and CNPJ. */
+  mergeStores(sourceStoreId: string, targetStoreId: string): ActionResult;
+}
+
+function cleanStoreInput({ name, city }: StoreInput): { name: string; city: string | null } {
+  return { name: cleanName(name), city: cleanName(city ?? '') || null };
 }
 
 function isSameStore(first: StoreInput, second: StoreInput): boolean {
@@ -22,21 +29,46 @@ function isSameStore(first: StoreInput, second: StoreInput): boolean {
   );
 }
 
-export function createStoreActions(context: ActionContext): StoreActions {
+export function createStoreActions({
+  getData,
+  enqueueEdit,
+  generateId,
+}: ActionContext): StoreActions {
+  const getStores = () => Object.values(getData().stores);
+
   return {
     createStore(input) {
-      const { stores } = context.getData();
-      const existingStore = stores.find((store) => isSameStore(store, input));
+      const existingStore = getStores().find((store) => isSameStore(store, input));
       if (existingStore !== undefined) return { ok: true, storeId: existingStore.id };
-      if (stores.length >= MAX_STORES) return { ok: false, code: 'too_many_stores' };
+      if (getStores().length >= MAX_STORES) return { ok: false, code: 'too_many_stores' };
 
-      const store = {
-        id: context.generateId(),
-        name: cleanName(input.name),
-        city: cleanName(input.city ?? '') || null,
-      };
-      context.enqueueEdit({ type: 'createStore', store });
+      const store = { id: generateId(), ...cleanStoreInput(input) };
+      enqueueEdit({ type: 'createStore', store });
       return { ok: true, storeId: store.id };
+    },
+
+    renameStore(storeId, input) {
+      const store = getData().stores[storeId];
+      if (store === undefined) return { ok: false, code: 'store_not_found' };
+      // Branches of a chain can share a name and a city, because their CNPJs tell them apart.
+      const isNameTaken = getStores().some(
+        (other) => other !== store && other.cnpj === store.cnpj && isSameStore(other, input),
+      );
+      if (isNameTaken) return { ok: false, code: 'store_name_taken' };
+
+      enqueueEdit({ type: 'renameStore', storeId, ...cleanStoreInput(input) });
+      return { ok: true };
+    },
+
+    mergeStores(sourceStoreId, targetStoreId) {
+      const { [sourceStoreId]: source, [targetStoreId]: target } = getData().stores;
+      if (source === undefined || target === undefined)
+        return { ok: false, code: 'store_not_found' };
+      if (source.cnpj !== null && target.cnpj !== null && source.cnpj !== target.cnpj) {
+        return { ok: false, code: 'store_cnpj_conflict' };
+      }
+      if (source !== target) enqueueEdit({ type: 'mergeStores', sourceStoreId, targetStoreId });
+      return { ok: true };
     },
   };
 }

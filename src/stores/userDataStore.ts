@@ -8,13 +8,24 @@ export type UserDataStore = StoreApi<UserDataState>;
 export const SIGNED_OUT_DATA: UserDataState = {
   listName: '',
   listItems: {},
-  stores: [],
+  stockItems: {},
+  stores: {},
+  proExpiresAt: null,
+  purchasesRevision: null,
   pendingOperations: [],
   rejections: [],
   // A visitor's empty list is complete, not loading.
   hasSnapshot: true,
   syncErrorCode: null,
 };
+
+export type LoadStatus = 'loading' | 'error' | 'ready';
+
+/** Anything but 'ready' occurs only while this phone has nothing to show yet. */
+export function selectLoadStatus(state: UserDataState): LoadStatus {
+  if (state.hasSnapshot || state.pendingOperations.length > 0) return 'ready';
+  return state.syncErrorCode === null ? 'loading' : 'error';
+}
 
 /** What an action needs in order to turn the shopper's intent into operations. */
 export interface ActionContext {

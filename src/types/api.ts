@@ -6,9 +6,9 @@ type Schemas = components['schemas'];
 export type ApiErrorBody = Schemas['ErrorResponse'];
 export type ApiErrorCode = ApiErrorBody['code'];
 
-export type Credentials = Schemas['Session'];
 export type Language = Schemas['CodeRequest']['language'];
-export type User = Schemas['User'];
+export type User = Pick<Schemas['User'], 'id' | 'email'>;
+export type Credentials = Pick<Schemas['Session'], 'token'> & { user: User };
 
 export type Snapshot = Schemas['Snapshot'];
 export type Operation = Schemas['SyncRequest']['operations'][number];
@@ -23,6 +23,11 @@ export type Unit = ListItem['unit'];
 
 export type Store = NonNullable<Snapshot['stores']>[number];
 
-export type CheckoutOperation = OperationOf<'checkout'>;
 export type Purchase = Schemas['Purchase'];
 export type PurchaseItem = Purchase['items'][number];
+
+export type StockItem = Schemas['StockItem'];
+export type StockItemChanges = OperationOf<'updateStockItem'>['changes'];
+export type StockUpdate = Schemas['StockUpdate'];
+export type HistoryPage = Schemas['HistoryPage'];
+export type PurchaseSummary = HistoryPage['purchases'][number];

@@ -1,6 +1,6 @@
 import { createReplica } from '@/services/sync/replica';
 import type { ActionContext } from '@/stores/userDataStore';
-import type { ListItem, Snapshot, Store } from '@/types/api';
+import type { ListItem, Snapshot, StockItem, Store } from '@/types/api';
 
 export function buildListItem(overrides: Partial<ListItem> = {}): ListItem {
   return {
@@ -22,23 +22,33 @@ export function buildSnapshot(overrides: Partial<Snapshot> = {}): Snapshot {
     revision: 1,
     lastAppliedSequence: 0,
     rejections: [],
-    user: { id: 'user', email: 'shopper@example.com' },
+    user: { id: 'user', email: 'shopper@example.com', proExpiresAt: null },
+    purchasesRevision: 0,
+    stock: null,
     list: null,
     stores: null,
     ...overrides,
   };
 }
 
-export function buildReplica(items: ListItem[] = [], stores: Store[] = []) {
+export function buildReplica(
+  items: ListItem[] = [],
+  stores: Store[] = [],
+  stock: StockItem[] = [],
+) {
   return createReplica(
     { deviceId: 'device', nextSequence: 1, revision: 1, pendingOperations: [], rejections: [] },
-    { list: { name: '', items }, stores },
+    { list: { name: '', items }, stores, stock, account: null },
   );
 }
 
 /** Lets actions edit a replica that is neither stored nor sent. */
-export function buildActionContext(items: ListItem[] = [], stores: Store[] = []) {
-  const replica = buildReplica(items, stores);
+export function buildActionContext(
+  items: ListItem[] = [],
+  stores: Store[] = [],
+  stock: StockItem[] = [],
+) {
+  const replica = buildReplica(items, stores, stock);
   let idCount = 0;
   const context: ActionContext = {
     getData: () => ({ ...replica.getState(), syncErrorCode: null }),

@@ -6,8 +6,8 @@ import type { RejectedEdit, UserData } from './types';
 function getSubjectName(operation: Operation, data: UserData): string | null {
   if ('item' in operation) return operation.item.name;
   if ('store' in operation) return operation.store.name;
-  if ('itemId' in operation) return data.listItems[operation.itemId]?.name ?? null;
-  return null;
+  if (!('itemId' in operation)) return null;
+  return (data.listItems[operation.itemId] ?? data.stockItems[operation.itemId])?.name ?? null;
 }
 
 /** `data` must still include the operation, so that the item can be named. */

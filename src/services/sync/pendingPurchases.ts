@@ -1,30 +1,42 @@
 import { calculateLineTotal, calculateTotal } from '@/domain/money';
 import { convertToPricingUnit } from '@/domain/quantity';
-import type { CheckoutOperation, Purchase, Store } from '@/types/api';
+import type { Purchase } from '@/types/api';
 
 import type { PendingOperation } from './types';
 
-function buildPurchase(checkout: CheckoutOperation, store: Store): Purchase {
-  return {
-    id: checkout.purchaseId,
-    store,
-    purchasedAt: checkout.editedAt,
-    source: 'manual',
-    total: calculateTotal(checkout.items),
-    items: checkout.items.map((item) => ({
-      id: item.listItemId,
-      name: item.name,
-      barcode: item.barcode,
-      ...convertToPricingUnit(item),
-      unitPrice: item.pricePaid,
-      lineTotal: calculateLineTotal(item),
-    })),
-  };
+export interface PurchaseChanges {
+  /** Oldest first. */
+  addedPurchases: Purchase[];
+  deletedIds: string[];
 }
 
-/** Predicts the purchases that the pending checkouts will create, oldest first. */
-export function listPendingPurchases(pendingOperations: readonly PendingOperation[]): Purchase[] {
-  return pendingOperations.flatMap(({ operation, store }) =>
-    operation.type === 'checkout' && store !== undefined ? [buildPurchase(operation, store)] : [],
-  );
+function predictPurchase({ operation, store, stockUpdates }: PendingOperation): Purchase[] {
+  if (operation.type !== 'checkout' || store === undefined) return [];
+  const items = operation.items.map((item, index) => ({
+    id: item.listItemId,
+    name: item.name,
+    barcode: item.barcode,
+    ...convertToPricingUnit(item),
+    unitPrice: item.pricePaid,
+    lineTotal: calculateLineTotal(item),
+    stockUpdate: stockUpdates?.[index] ?? null,
+  }));
+  const { purchaseId: id, editedAt: purchasedAt } = operation;
+  return [
+    { id, store, purchasedAt, source: 'manual', total: calculateTotal(operation.items), items },
+  ];
+}
+
+/** Predicts the purchases that the pending checkouts will create. */
+export function listPendingPurchases(operations: readonly PendingOperation[]): Purchase[] {
+  return operations.flatMap(predictPurchase);
+}
+
+export function getPurchaseChanges(operations: readonly PendingOperation[]): PurchaseChanges {
+  return {
+    addedPurchases: listPendingPurchases(operations),
+    deletedIds: operations.flatMap(({ operation }) =>
+      operation.type === 'deletePurchase' ? [operation.purchaseId] : [],
+    ),
+  };
 }

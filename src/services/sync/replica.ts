@@ -42,6 +42,8 @@ export function createReplica(storedOutbox: Outbox, storedSections: Sections): R
       ...data,
       pendingOperations: outbox.pendingOperations,
       rejections: outbox.rejections,
+      proExpiresAt: sections.account?.proExpiresAt ?? null,
+      purchasesRevision: sections.account?.purchasesRevision ?? null,
       hasSnapshot: sections.list !== null,
     }),
     getOutbox: () => outbox,
@@ -67,7 +69,12 @@ export function createReplica(storedOutbox: Outbox, storedSections: Sections): R
       outbox = { ...settleOperations(snapshot), revision: snapshot.revision };
       sections = {
         list: snapshot.list ?? sections.list,
+        stock: snapshot.stock ?? sections.stock,
         stores: snapshot.stores ?? sections.stores,
+        account: replaceEqualDeep(sections.account, {
+          proExpiresAt: snapshot.user.proExpiresAt,
+          purchasesRevision: snapshot.purchasesRevision,
+        }),
       };
       // Unchanged items keep their identity, so a reply re-renders only the rows that differ.
       data = replaceEqualDeep(data, buildUserData(sections, outbox.pendingOperations));

@@ -9,7 +9,7 @@ async function setUp() {
   const storage = createMemoryStorage();
   const { replica, saveReplica } = await loadReplica(storage, randomUUID);
   const list = { name: '', items: [buildListItem()] };
-  replica.applySnapshot(buildSnapshot({ revision: 7, list, stores: [] }));
+  replica.applySnapshot(buildSnapshot({ revision: 7, list, stores: [], stock: [] }));
   replica.enqueueEdit({ type: 'moveListItem', itemId: 'rice', position: 5 }, new Date());
   replica.enqueueEdit({ type: 'renameList', name: 'Feira' }, new Date());
   await saveReplica();

@@ -3,7 +3,13 @@ import { createStorageEntry } from '@/services/storage/storageEntry';
 import type { KeyValueStorage } from '@/services/storage/types';
 
 import { createReplica, type Replica } from './replica';
-import { listSchema, outboxSchema, storesSchema } from './storedSchemas';
+import {
+  accountSchema,
+  listSchema,
+  outboxSchema,
+  stockSchema,
+  storesSchema,
+} from './storedSchemas';
 import type { Outbox } from './types';
 
 export interface StoredReplica {
@@ -16,6 +22,8 @@ function createEntries(storage: KeyValueStorage) {
   return {
     outbox: createStorageEntry(storage, { key: 'outbox', version: 1, schema: outboxSchema }),
     list: createStorageEntry(storage, { key: 'list', version: 1, schema: listSchema }),
+    stock: createStorageEntry(storage, { key: 'stock', version: 1, schema: stockSchema }),
+    account: createStorageEntry(storage, { key: 'account', version: 1, schema: accountSchema }),
     stores: createStorageEntry(storage, { key: 'stores', version: 1, schema: storesSchema }),
   };
 }
@@ -29,25 +37,27 @@ export async function loadReplica(
   generateId: () => string,
 ): Promise<StoredReplica> {
   const entries = createEntries(storage);
-  const [storedOutbox, list, stores] = await Promise.all([
+  const [storedOutbox, list, stock, stores, account] = await Promise.all([
     entries.outbox.read(),
     entries.list.read(),
+    entries.stock.read(),
     entries.stores.read(),
+    entries.account.read(),
   ]);
-  const saved = { outbox: storedOutbox, list, stores };
+  const sections = { list, stock, stores, account };
+  const saved = { outbox: storedOutbox, ...sections };
 
   const outbox = storedOutbox ?? createEmptyOutbox(generateId());
-  const hasAllSections = list !== null && stores !== null;
-  const replica = createReplica(hasAllSections ? outbox : { ...outbox, revision: null }, {
-    list,
-    stores,
-  });
+  const hasAllSections = Object.values(sections).every((section) => section !== null);
+  const replica = createReplica(hasAllSections ? outbox : { ...outbox, revision: null }, sections);
 
   const saveReplica = coalesceRuns(async () => {
     const current = { outbox: replica.getOutbox(), ...replica.getSections() };
     // The outbox goes last: its revision must never be newer than the stored sections.
     if (current.list !== saved.list) await entries.list.write(current.list);
     if (current.stores !== saved.stores) await entries.stores.write(current.stores);
+    if (current.stock !== saved.stock) await entries.stock.write(current.stock);
+    if (current.account !== saved.account) await entries.account.write(current.account);
     if (current.outbox !== saved.outbox) await entries.outbox.write(current.outbox);
     Object.assign(saved, current);
   });
@@ -56,8 +66,8 @@ export async function loadReplica(
 }
 
 export async function removeSections(storage: KeyValueStorage): Promise<void> {
-  const { list, stores } = createEntries(storage);
-  await Promise.all([list.write(null), stores.write(null)]);
+  const { outbox, ...sections } = createEntries(storage);
+  await Promise.all(Object.values(sections).map((entry) => entry.write(null)));
 }
 
 export function removeOutbox(storage: KeyValueStorage): Promise<void> {

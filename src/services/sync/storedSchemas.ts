@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { UNITS } from '@/domain/quantity';
 import type { ErrorCode } from '@/services/errors';
-import type { ListItem, Operation, ShoppingList, Store } from '@/types/api';
+import type { ListItem, Operation, ShoppingList, StockItem, Store } from '@/types/api';
 
-import type { Outbox } from './types';
+import type { AccountStatus, Outbox } from './types';
 
 /** An array that keeps its valid elements, so that one damaged element loses nothing else. */
 function createLenientArray<Element>(schema: z.ZodType<Element>): z.ZodType<Element[]> {
@@ -18,7 +18,7 @@ function createLenientArray<Element>(schema: z.ZodType<Element>): z.ZodType<Elem
 }
 
 const id = z.string();
-const decimal = z.string().regex(/^\d+(\.\d+)?$/);
+const decimal = z.string().regex(/^-?\d+(\.\d+)?$/);
 const categoryTags = z.array(z.string()).optional();
 
 const itemFields = z.object({
@@ -34,6 +34,18 @@ const listItem = itemFields.extend({
   inCart: z.boolean(),
   position: z.int(),
 }) satisfies z.ZodType<ListItem>;
+const stockItem = listItem.pick({
+  id: true,
+  name: true,
+  barcode: true,
+  quantity: true,
+  unit: true,
+});
+const stockUpdate = z.object({
+  stockItemId: id,
+  addedQuantity: decimal.nullable(),
+  unit: z.enum(UNITS),
+});
 const newStore = z.object({ id, name: z.string(), city: z.string().nullable() });
 const store = newStore.extend({ cnpj: z.string().nullable() });
 
@@ -55,6 +67,25 @@ const OPERATION_SCHEMAS = {
   deleteListItem: defineOperation('deleteListItem', { itemId: id }),
   restoreListItem: defineOperation('restoreListItem', { itemId: id }),
   renameList: defineOperation('renameList', { name: z.string() }),
+  addStockItem: defineOperation('addStockItem', { item: stockItem }),
+  updateStockItem: defineOperation('updateStockItem', {
+    itemId: id,
+    changes: stockItem.omit({ id: true }).partial(),
+  }),
+  adjustStockItem: defineOperation('adjustStockItem', {
+    itemId: id,
+    delta: decimal,
+    unit: z.enum(UNITS),
+  }),
+  deleteStockItem: defineOperation('deleteStockItem', { itemId: id }),
+  restoreStockItem: defineOperation('restoreStockItem', { itemId: id }),
+  renameStore: defineOperation('renameStore', {
+    storeId: id,
+    name: z.string(),
+    city: z.string().nullable(),
+  }),
+  mergeStores: defineOperation('mergeStores', { sourceStoreId: id, targetStoreId: id }),
+  deletePurchase: defineOperation('deletePurchase', { purchaseId: id, revertStock: z.boolean() }),
   createStore: defineOperation('createStore', { store: newStore }),
   checkout: defineOperation('checkout', {
     purchaseId: id,
@@ -66,7 +97,9 @@ const OPERATION_SCHEMAS = {
 const pendingOperation = z.object({
   operation: z.union(Object.values(OPERATION_SCHEMAS)),
   restoredItem: listItem.optional(),
+  restoredStockItem: stockItem.optional(),
   store: store.optional(),
+  stockUpdates: z.array(stockUpdate.nullable()).optional(),
 });
 
 const rejectedEdit = z.object({
@@ -87,6 +120,13 @@ export const outboxSchema: z.ZodType<Outbox> = z.object({
 export const listSchema: z.ZodType<ShoppingList> = z.object({
   name: z.string(),
   items: z.array(listItem),
+});
+
+export const stockSchema: z.ZodType<StockItem[]> = z.array(stockItem);
+
+export const accountSchema: z.ZodType<AccountStatus> = z.object({
+  proExpiresAt: z.string().nullable(),
+  purchasesRevision: z.int(),
 });
 
 export const storesSchema: z.ZodType<Store[]> = z.array(store);

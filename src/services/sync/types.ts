@@ -1,5 +1,7 @@
 import type { ErrorCode } from '@/services/errors';
-import type { ListItem, Operation, Snapshot, Store } from '@/types/api';
+import type { ListItem, Operation, Snapshot, StockItem, StockUpdate, Store } from '@/types/api';
+
+import type { ItemRecord } from './itemRecords';
 
 type WithoutEnvelope<T> = T extends unknown ? Omit<T, 'sequence' | 'editedAt'> : never;
 
@@ -10,8 +12,11 @@ export type Edit = WithoutEnvelope<Operation>;
 export interface LocalDetails {
   /** For a restore: snapshots omit deleted items. */
   restoredItem?: ListItem;
+  restoredStockItem?: StockItem;
   /** For a checkout: its store may be merged into another while it is pending. */
   store?: Store;
+  /** For a checkout or its deletion: what each purchase item added to stock. */
+  stockUpdates?: (StockUpdate | null)[];
 }
 
 export interface PendingOperation extends LocalDetails {
@@ -36,16 +41,26 @@ export interface Outbox {
   rejections: readonly RejectedEdit[];
 }
 
+export interface AccountStatus {
+  proExpiresAt: string | null;
+  /** Changes whenever the purchases must be read again. */
+  purchasesRevision: number | null;
+}
+
 /** The server's data as last received. A section is null until it has been received once. */
-export type Sections = Pick<Snapshot, 'list' | 'stores'>;
+export type Sections = Pick<Snapshot, 'list' | 'stock' | 'stores'> & {
+  account: AccountStatus | null;
+};
 
 /** What the screens show: the sections with the pending operations applied. */
 export interface UserData {
   listName: string;
-  listItems: Readonly<Record<string, ListItem>>;
-  stores: readonly Store[];
+  listItems: ItemRecord<ListItem>;
+  stockItems: ItemRecord<StockItem>;
+  stores: ItemRecord<Store>;
 }
 
-export interface ReplicaState extends UserData, Pick<Outbox, 'pendingOperations' | 'rejections'> {
+export interface ReplicaState
+  extends UserData, AccountStatus, Pick<Outbox, 'pendingOperations' | 'rejections'> {
   hasSnapshot: boolean;
 }
