@@ -7,6 +7,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StockBadge } from '@/components/features/list/StockBadge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -48,6 +49,7 @@ export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps
             <Text variant="caption" tone="muted" align="center" tabular selectable>
               {t('product.barcode', { barcode })}
             </Text>
+            <StockBadge product={{ name: '', barcode }} />
             <ListStatusPills barcode={barcode} />
           </View>
         )}

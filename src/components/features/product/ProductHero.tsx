@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StockBadge } from '@/components/features/list/StockBadge';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Pill } from '@/components/ui/Pill';
@@ -33,6 +34,7 @@ export function ProductHero({ product }: { product: Product }) {
             {product.name ?? t('product.unnamed')}
           </Text>
           <View style={styles.pills}>
+            <StockBadge product={{ name: product.name ?? '', barcode: product.barcode }} />
             <ListStatusPills barcode={product.barcode} />
           </View>
         </View>

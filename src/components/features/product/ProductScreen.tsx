@@ -1,6 +1,7 @@
 import { parseBarcode } from '@/domain/barcode';
 import { useListItems } from '@/hooks/useList';
 import { useProduct } from '@/hooks/useProduct';
+import { useStockFor } from '@/hooks/useStock';
 
 import { createItemDraft } from './itemDraft';
 import { MissingProduct } from './MissingProduct';
@@ -13,10 +14,12 @@ function ProductLookup({ barcode }: { barcode: string }) {
   const lookup = useProduct(barcode);
   const draft = createItemDraft(barcode, lookup.status === 'found' ? lookup.product : undefined);
   // A product that the shopper has already named is not asked about again.
-  const listedName = useListItems().find((item) => item.barcode === barcode)?.name ?? '';
+  const listItem = useListItems().find((item) => item.barcode === barcode);
+  const stockItem = useStockFor({ name: '', barcode });
+  const knownName = (listItem ?? stockItem)?.name ?? '';
 
   return (
-    <ProductLayout draft={{ ...draft, name: draft.name || listedName }}>
+    <ProductLayout draft={{ ...draft, name: draft.name || knownName }}>
       {lookup.status === 'loading' && <ProductSkeleton />}
       {lookup.status === 'found' && <ProductDetails product={lookup.product} />}
       {lookup.status === 'notFound' && <MissingProduct reason="notFound" barcode={barcode} />}

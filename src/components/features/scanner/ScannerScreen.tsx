@@ -1,7 +1,11 @@
+import { StockScanner } from '@/components/features/stock/StockScanner';
+
 import { ListScanner } from './ListScanner';
 import { ProductScanner } from './ProductScanner';
 
 /** `mode` comes from the address, so any other value opens the product scanner. */
 export function ScannerScreen({ mode }: { mode?: string }) {
-  return mode === 'list' ? <ListScanner /> : <ProductScanner />;
+  if (mode === 'list') return <ListScanner />;
+  if (mode === 'stock') return <StockScanner />;
+  return <ProductScanner />;
 }

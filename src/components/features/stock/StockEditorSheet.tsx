@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { EditorSheet } from '@/components/ui/EditorSheet';
+import {
+  itemNameFieldSchema,
+  measureFields,
+  parseMeasureFields,
+} from '@/components/ui/fieldSchemas';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { QuantityField } from '@/components/ui/QuantityField';
+import { UnitField } from '@/components/ui/UnitField';
+import { formatQuantity } from '@/domain/quantity';
+import { useStockActions } from '@/hooks/useStock';
+import type { StockItem } from '@/types/api';
+
+import { useStockItemActions } from './useStockItemActions';
+
+const formSchema = z
+  .object({ name: itemNameFieldSchema, ...measureFields })
+  .transform((values, context) => parseMeasureFields(values, context, { allowZero: true }));
+
+export function StockEditorSheet({ item, onClose }: { item: StockItem; onClose: () => void }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { updateItem } = useStockActions();
+  const { deleteItem } = useStockItemActions(item);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: item.name, quantity: formatQuantity(item.quantity), unit: item.unit },
+  });
+  const selectedUnit = useWatch({ control, name: 'unit' });
+  const { isDirty, dirtyFields } = formState;
+
+  function saveItem(onSaved?: () => void) {
+    void handleSubmit(({ name, quantity, unit }) => {
+      // A rename must not restate the quantity, which a checkout may have raised meanwhile.
+      updateItem(item.id, {
+        ...(dirtyFields.name && { name }),
+        ...((dirtyFields.quantity || dirtyFields.unit) && { quantity, unit }),
+      });
+      onClose();
+      onSaved?.();
+    })();
+  }
+
+  function removeItem() {
+    onClose();
+    deleteItem();
+  }
+
+  return (
+    <EditorSheet
+      title={t('stock.editorTitle')}
+      isDirty={isDirty}
+      onSave={() => saveItem()}
+      onDelete={removeItem}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="name" label={t('fields.name')} />
+      <QuantityField
+        control={control}
+        name="quantity"
+        unit={selectedUnit}
+        allowZero
+        onSubmitEditing={() => saveItem()}
+      />
+      <UnitField control={control} name="unit" />
+      {item.barcode !== null && (
+        <Button
+          variant="text"
+          icon={ScanBarcode}
+          label={t('list.editor.viewProduct')}
+          onPress={() => saveItem(() => router.push(`/product/${item.barcode}`))}
+        />
+      )}
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { itemNameFieldSchema } from '@/components/ui/fieldSchemas';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { useToast } from '@/components/ui/Toast';
+import { parseListEntry } from '@/domain/listEntry';
+
+import { type StockEntry, useAddStockItem } from './useAddStockItem';
+
+/** The state of the field that both searches and adds. Refused text stays, with the reason. */
+export function useStockEntry() {
+  const showToast = useToast();
+  const addStockItem = useAddStockItem();
+  const [{ text, error }, setField] = useState<{ text: string; error?: string }>({ text: '' });
+  const typedEntry = parseListEntry(text);
+
+  function addEntry(entry: StockEntry) {
+    const nameError = itemNameFieldSchema.safeParse(entry.name).error?.issues[0]?.message;
+    if (nameError) return setField({ text, error: nameError });
+    const result = addStockItem(entry);
+    if (!result.ok) return setField({ text, error: result.message });
+    triggerHaptic('tick');
+    showToast({ message: result.message, onUndo: result.undo });
+    setField({ text: '' });
+  }
+
+  return {
+    text,
+    error,
+    typedEntry,
+    addEntry,
+    changeText: (nextText: string) => setField({ text: nextText }),
+    submitField: () => addEntry(typedEntry),
+  };
+}

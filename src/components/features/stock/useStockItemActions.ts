@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { triggerHaptic } from '@/components/ui/haptics';
+import { useToast } from '@/components/ui/Toast';
+import { getPricingUnit, QUANTITY_STEPS } from '@/domain/quantity';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useListActions } from '@/hooks/useList';
+import { useStockActions } from '@/hooks/useStock';
+import type { StockItem } from '@/types/api';
+
+/** What the shopper can do with one stock item, each with its feedback. */
+export function useStockItemActions(item: StockItem) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const list = useListActions();
+  const stock = useStockActions();
+  const { id, name, barcode, quantity, unit } = item;
+
+  function addToList() {
+    const result = list.addItem({ name, barcode, unit: getPricingUnit(unit) });
+    if (!result.ok) return showToast({ tone: 'error', message: getErrorMessage(result.code) });
+    showToast({ message: t('product.addedToList', { name }), onUndo: result.undo });
+  }
+
+  function stepQuantity(direction: 1 | -1) {
+    const delta = QUANTITY_STEPS[unit] * direction;
+    triggerHaptic('tick');
+    stock.adjustItem(id, String(delta));
+    if (Number(quantity) + delta <= 0) {
+      // The "ran out" section may be scrolled out of view.
+      const action = { label: t('stock.addToList'), onPress: addToList };
+      showToast({ tone: 'warning', message: t('stock.ranOut', { name }), action });
+    }
+  }
+
+  function deleteItem() {
+    showToast({ message: t('stock.deleted', { name }), onUndo: stock.deleteItem(id) });
+  }
+
+  return { addToList, stepQuantity, deleteItem };
+}
