@@ -8,6 +8,7 @@ export const radii = { tile: 12, field: 16, card: 20, mainCard: 24, sheet: 32, f
 
 export const sizes = {
   touchTarget: 48,
+  chip: 44,
   button: 52,
   field: 52,
   row: 58,

@@ -35,3 +35,10 @@ export function isSameProduct(first: ProductIdentity, second: ProductIdentity): 
 export function splitNameWords(name: string): string[] {
   return normalizeName(name).match(/[\p{L}\d]+/gu) ?? [];
 }
+
+/** Capitalizes the first letter, unless the first word has capitals of its own, as "iFood" does. */
+export function capitalizeName(name: string): string {
+  const [firstWord = ''] = name.split(' ');
+  if (firstWord !== firstWord.toLowerCase()) return name;
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}

@@ -5,8 +5,26 @@ import { ptBR } from 'date-fns/locale/pt-BR';
 import { useLanguage } from './useLanguage';
 
 const DATE_FORMATS = {
-  'pt-BR': { locale: ptBR, patterns: { dateTime: "d 'de' MMM 'de' yyyy, HH:mm" } },
-  en: { locale: enUS, patterns: { dateTime: 'MMM d, yyyy, h:mm a' } },
+  'pt-BR': {
+    locale: ptBR,
+    patterns: {
+      day: 'd MMM',
+      dayWithYear: 'd MMM yyyy',
+      month: 'MMMM',
+      monthWithYear: "MMMM 'de' yyyy",
+      dateTime: "d 'de' MMM 'de' yyyy, HH:mm",
+    },
+  },
+  en: {
+    locale: enUS,
+    patterns: {
+      day: 'MMM d',
+      dayWithYear: 'MMM d, yyyy',
+      month: 'MMMM',
+      monthWithYear: 'MMMM yyyy',
+      dateTime: 'MMM d, yyyy, h:mm a',
+    },
+  },
 };
 
 export type DateStyle = keyof (typeof DATE_FORMATS)['pt-BR']['patterns'];

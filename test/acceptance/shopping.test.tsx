@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addItem, createStore, pressButton, replaceText, typePrice } from '../support/listSteps';
 import { renderSignedInApp } from '../support/renderApp';
@@ -10,7 +10,7 @@ test('check 1: a new account opens on an empty list', async () => {
   expect(screen.getByText('Add or scan a product.')).toBeOnTheScreen();
 });
 
-test('check 5: 3 × R$ 2,00 and 1 × R$ 5,50 at a new store make a purchase of R$ 11,50', async () => {
+test('check 5: 3 × R$ 2,00 and 1 × R$ 5,50 at a new store put R$ 11,50 in History', async () => {
   await renderSignedInApp();
   await addItem('Leite');
   await addItem('Feijão');
@@ -29,4 +29,11 @@ test('check 5: 3 × R$ 2,00 and 1 × R$ 5,50 at a new store make a purchase of R
   expect(await screen.findByText('R$ 11,50')).toBeOnTheScreen();
   expect(screen.getByText('Mercado Ipê')).toBeOnTheScreen();
   expect(screen.getByText('3 un × R$ 2,00')).toBeOnTheScreen();
+
+  await pressButton('Back');
+  await fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
+
+  expect(
+    await screen.findByRole('button', { name: /Mercado Ipê.*2 items.*11,50/ }),
+  ).toBeOnTheScreen();
 });

@@ -30,6 +30,19 @@ test('Return adds the item and empties the field', async () => {
   expect(field).toHaveDisplayValue('');
 });
 
+test.each([
+  ['2 leite', '2 un Leite'],
+  ['2 iogurte NESTLÉ', '2 un Iogurte NESTLÉ'],
+  ['2 eSIM', '2 un eSIM'],
+])('"%s" is added as "%s"', async (text, expected) => {
+  const { field, getItems } = await openList();
+
+  await fireEvent.changeText(field, text);
+  await fireEvent(field, 'submitEditing');
+
+  expect(getItems()).toEqual([expected]);
+});
+
 test('offline, a suggestion ignores accents and keeps the typed quantity', async () => {
   const { device, field, getItems } = await openList();
   await setOnline(device, false);

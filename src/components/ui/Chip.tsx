@@ -4,7 +4,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const HIT_SLOP = { top: 4, bottom: 4 };
+const HIT_SLOP = { top: 2, bottom: 2 };
 
 type ChipProps = {
   label: string;
@@ -42,12 +42,12 @@ export function Chip({
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
-    minHeight: 40,
+    minHeight: sizes.chip,
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: radii.full,

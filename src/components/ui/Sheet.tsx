@@ -20,13 +20,15 @@ type SheetProps = {
   children?: ReactNode;
   /** Actions that stay visible while the content scrolls. */
   footer?: ReactNode;
+  /** False when the content scrolls by itself. */
+  scroll?: boolean;
 };
 
 /**
  * A modal bottom sheet. iOS refuses to present a modal while another is still animating out, so
  * the native transition is off and only the panel animates.
  */
-export function Sheet({ visible, title, onClose, children, footer }: SheetProps) {
+export function Sheet({ visible, title, onClose, children, footer, scroll = true }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -66,13 +68,17 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
               </Text>
               <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.fixedContent]}>{children}</View>
+            )}
             {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
           </View>
         </FadeIn>
@@ -103,5 +109,6 @@ const useStyles = createStyles(({ colors, radii }) => ({
   },
   title: { flex: 1, paddingLeft: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  fixedContent: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

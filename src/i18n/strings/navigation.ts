@@ -3,6 +3,8 @@ import { defineStrings } from '@/i18n/defineStrings';
 export const navigation = defineStrings({
   'pt-BR': {
     list: 'Lista',
+    stock: 'Estoque',
+    history: 'Histórico',
     account: 'Conta',
     scan: 'Escanear produto',
     notFoundTitle: 'Esta tela não existe',
@@ -15,6 +17,8 @@ export const navigation = defineStrings({
   },
   en: {
     list: 'List',
+    stock: 'Stock',
+    history: 'History',
     account: 'Account',
     scan: 'Scan product',
     notFoundTitle: 'This screen does not exist',

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
 import type { ListEntry } from '@/domain/listEntry';
-import { parsePastedList } from '@/domain/listText';
 import type { ProductIdentity } from '@/domain/names';
 import { formatMeasure } from '@/domain/quantity';
 import { applySuggestion, findSuggestions } from '@/domain/suggestions';
 import { useSuggestionIndex } from '@/hooks/useSuggestionIndex';
+
+import { parseEntries } from './parseEntries';
 
 type EntrySuggestionsProps = {
   text: string;
@@ -24,7 +25,7 @@ type EntrySuggestionsProps = {
 export function EntrySuggestions({ text, onSubmit, onChoose }: EntrySuggestionsProps) {
   const { t } = useTranslation();
   const index = useSuggestionIndex();
-  const [entry, ...otherEntries] = parsePastedList(text);
+  const [entry, ...otherEntries] = parseEntries(text);
   if (entry === undefined || otherEntries.length > 0) return null;
 
   const measure = formatMeasure(entry);

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
 import type { ListEntry } from '@/domain/listEntry';
-import { formatEntry, parsePastedList } from '@/domain/listText';
+import { formatEntry } from '@/domain/listText';
 import { MAX_ITEM_NAME_LENGTH } from '@/domain/names';
 import { formatMeasure } from '@/domain/quantity';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
 import type { ListItemInput } from '@/stores/listActions';
+
+import { parseEntries } from './parseEntries';
 
 const QUOTED_LINE_LENGTH = 20;
 
@@ -45,7 +47,7 @@ export function useQuickEntry() {
   }
 
   function submitText(submittedText: string) {
-    const entries = parsePastedList(submittedText);
+    const entries = parseEntries(submittedText);
     const longName = entries.find(({ name }) => name.length > MAX_ITEM_NAME_LENGTH)?.name;
     const [firstEntry] = entries;
 

@@ -12,13 +12,22 @@ import { TABS } from './tabs';
 /** The bar, the part of the scan button that rises above it, and a gap. */
 export const TAB_BAR_CLEARANCE = sizes.tabBar + 18;
 
-export function TabBar({ state }: BottomTabBarProps) {
+export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
   const styles = useStyles();
   const clearanceStyle = { paddingBottom: useBottomClearance() };
-  const selectedRouteName = state.routes[state.index]?.name;
-  const buttons = TABS.map((tab) => (
-    <TabButton key={tab.routeName} tab={tab} isSelected={tab.routeName === selectedRouteName} />
-  ));
+  const buttons = TABS.map((tab) => {
+    const route = state.routes.find(({ name }) => name === tab.routeName);
+    return (
+      route && (
+        <TabButton
+          key={route.key}
+          tab={tab}
+          isSelected={route === state.routes[state.index]}
+          onPress={() => navigateToTab(route.key)}
+        />
+      )
+    );
+  });
 
   return (
     <View style={[styles.dock, clearanceStyle]}>

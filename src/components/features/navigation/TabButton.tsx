@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,16 +9,17 @@ import { MAX_FONT_SCALE } from '@/constants/typography';
 
 import type { Tab } from './tabs';
 
-export function TabButton({ tab, isSelected }: { tab: Tab; isSelected: boolean }) {
+type TabButtonProps = { tab: Tab; isSelected: boolean; onPress: () => void };
+
+export function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const tone = isSelected ? 'brand' : 'muted';
   return (
     <Touchable
       accessibilityRole="tab"
       accessibilityLabel={t(tab.labelKey)}
       aria-selected={isSelected}
-      onPress={() => router.navigate(tab.href)}
+      onPress={() => onPress()}
       style={styles.tab}
     >
       <Icon icon={tab.icon} tone={tone} size={22} />

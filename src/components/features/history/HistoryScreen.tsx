@@ -1,0 +1,47 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+
+import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
+import { Screen } from '@/components/ui/Screen';
+import { SignedOutState } from '@/components/ui/SignedOutState';
+import { TitleHeader } from '@/components/ui/TitleHeader';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useSession } from '@/hooks/useSession';
+
+import { FilterBar } from './FilterBar';
+import { HistoryList } from './HistoryList';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const { status } = useSession();
+  const isPro = useIsPro();
+
+  if (status !== 'signedIn') {
+    return (
+      <Screen header={<TitleHeader title={t('history.title')} />}>
+        <SignedOutState
+          icon={ReceiptText}
+          title={t('history.signedOutTitle')}
+          message={t('history.signedOutMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <>
+          <TitleHeader
+            title={t('history.title')}
+            subtitle={t(isPro ? 'history.fullWindow' : 'history.freeWindow')}
+            badge={<SyncIndicator />}
+          />
+          <FilterBar />
+        </>
+      }
+    >
+      <HistoryList />
+    </Screen>
+  );
+}

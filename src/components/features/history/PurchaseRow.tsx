@@ -1,0 +1,32 @@
+import { useRouter } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useTranslation } from 'react-i18next';
+
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { formatMoney } from '@/domain/money';
+import type { HistoryPurchase } from '@/hooks/useHistory';
+import { useDateFormat } from '@/i18n/useDateFormat';
+
+export function PurchaseRow({ purchase }: { purchase: HistoryPurchase }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const formatDate = useDateFormat();
+  const { id, store, purchasedAt, itemCount, total, source, isPending } = purchase;
+  const isReceipt = source === 'receipt';
+  return (
+    <Row
+      chevron
+      icon={isReceipt ? QrCode : ShoppingCart}
+      iconTone={isReceipt ? 'accent' : 'brand'}
+      accessibilityHint={isReceipt ? t('history.fromReceipt') : undefined}
+      title={store.name}
+      subtitle={`${formatDate(purchasedAt, 'day')} · ${t('common.itemCount', { count: itemCount })}`}
+      badges={isPending && <Pill tone="warning" icon={CloudUpload} label={t('history.pending')} />}
+      value={formatMoney(total)}
+      onPress={() => router.navigate(`/purchase/${id}`)}
+    />
+  );
+}

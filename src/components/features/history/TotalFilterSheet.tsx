@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Big from 'big.js';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { priceFieldSchema } from '@/components/ui/fieldSchemas';
+import { PriceField } from '@/components/ui/PriceField';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatPriceText } from '@/components/ui/usePriceInput';
+
+import type { FilterSheetProps } from './useHistoryFilters';
+
+function createTotalsSchema(invertedMessage: string) {
+  return z
+    .object({ minTotal: priceFieldSchema, maxTotal: priceFieldSchema })
+    .refine(
+      ({ minTotal, maxTotal }) =>
+        minTotal === null || maxTotal === null || Big(minTotal).lte(maxTotal),
+      {
+        path: ['maxTotal'],
+        error: invertedMessage,
+      },
+    );
+}
+
+export function TotalFilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createTotalsSchema(t('history.filters.invertedTotals'))),
+    defaultValues: {
+      minTotal: formatPriceText(filters.minTotal ?? null),
+      maxTotal: formatPriceText(filters.maxTotal ?? null),
+    },
+  });
+  const applyTotals = handleSubmit(({ minTotal, maxTotal }) =>
+    onApply({ minTotal: minTotal ?? undefined, maxTotal: maxTotal ?? undefined }),
+  );
+
+  return (
+    <Sheet
+      visible
+      title={t('history.filters.totalTitle')}
+      onClose={onClose}
+      footer={<Button label={t('history.filters.apply')} onPress={applyTotals} />}
+    >
+      <PriceField
+        autoFocus
+        control={control}
+        name="minTotal"
+        label={t('history.filters.minTotal')}
+      />
+      <PriceField
+        control={control}
+        name="maxTotal"
+        label={t('history.filters.maxTotal')}
+        onSubmitEditing={() => applyTotals()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { expect, test } from '../browser/fixtures';
+import { openSignedInApp } from '../browser/shopper';
+import { seedAccount } from '../support/seedAccount';
+
+const HISTORY_REQUEST = /\/api\/v1\/purchases\?/;
+
+test('history and its filters', async ({ page, t, capture }) => {
+  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const { email } = await seedAccount({ preset: 'free' });
+  await openSignedInApp(page, { email, url: '/history' });
+  await expect(page.getByText(t('history.proTitle'))).toBeAttached();
+  await capture('history');
+
+  await pressButton(t('history.filters.stores'));
+  await page.getByRole('checkbox').first().click();
+  await capture('history-store-filter');
+  await pressButton(t('history.filters.apply'));
+  await capture('history-filtered');
+
+  await pressButton(t('history.filters.period'));
+  await capture('history-period-filter');
+  await pressButton(t('history.filters.chooseDates'));
+  const today = new Date();
+  const dayPrefix = `react-native-paper-dates-day-${today.getFullYear()}-${today.getMonth()}`;
+  await page.getByTestId(`${dayPrefix}-1`).click();
+  await page.getByTestId(`${dayPrefix}-${today.getDate()}`).click();
+  await capture('history-calendar');
+  await pressButton(t('history.filters.apply'));
+
+  await pressButton(t('history.filters.total'));
+  await page.getByLabel(t('history.filters.minTotal')).fill('5000');
+  await capture('history-amount-filter');
+  await pressButton(t('history.filters.apply'));
+  await expect(page.getByText(t('history.noMatchTitle'))).toBeVisible();
+  await capture('history-no-match');
+});
+
+test('history without purchases', async ({ page, t, capture }) => {
+  await page.route(HISTORY_REQUEST, () => {});
+  await openSignedInApp(page, { url: '/history' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('history-loading');
+
+  await page.route(HISTORY_REQUEST, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(t('history.errorTitle'))).toBeVisible();
+  await capture('history-error');
+
+  await page.unroute(HISTORY_REQUEST);
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await expect(page.getByText(t('history.emptyTitle'))).toBeVisible();
+  await capture('history-empty');
+});
+
+test('a Pro history loads more pages as it scrolls', async ({ page, t, capture }) => {
+  const { email } = await seedAccount({ preset: 'pro' });
+  await openSignedInApp(page, { email, url: '/history' });
+  await expect(page.getByText(t('history.fullWindow'))).toBeVisible();
+  await page.getByRole('button', { name: /R\$/ }).first().hover();
+
+  const nextPage = page.waitForResponse(/cursor=/);
+  await page.mouse.wheel(0, 2500);
+  await nextPage;
+  await capture('history-pro');
+});
