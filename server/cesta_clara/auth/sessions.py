@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
@@ -55,13 +56,19 @@ def create_session(email: str) -> Session:
     return Session.model_validate({"token": token, "user": user})
 
 
-def authenticate_token(token: str) -> CurrentUser:
+@lru_cache(maxsize=4096)
+def _verify_token(token: str) -> tuple[UUID, UUID]:
+    """Return the user id and the session id. A token has no expiry, so the result never changes."""
     try:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException):
         raise ApiError(ErrorCode.SESSION_EXPIRED, "token is missing or invalid") from None
+    return UUID(claims["sub"]), UUID(claims["sid"])
 
-    key = {"user": UUID(claims["sub"]), "session": UUID(claims["sid"])}
+
+def authenticate_token(token: str) -> CurrentUser:
+    user_id, session_id = _verify_token(token)
+    key = {"user": user_id, "session": session_id}
     row = execute(_SELECT_SESSION, key).first()
     if row is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED, "the user of token no longer exists")
@@ -71,7 +78,7 @@ def authenticate_token(token: str) -> CurrentUser:
     if now - row.last_used_at > RENEWAL_INTERVAL:
         execute(update(UserSession).where(_IS_SESSION).values(last_used_at=now), key)
         db.session.commit()
-    return CurrentUser(id=row.id, session_id=key["session"], pro_expires_at=row.pro_expires_at)
+    return CurrentUser(id=row.id, session_id=session_id, pro_expires_at=row.pro_expires_at)
 
 
 def attach_socket(user: CurrentUser, socket_id: str) -> None:
