@@ -59,6 +59,14 @@ test('search ignores accents', async () => {
   expect(screen.queryByLabelText('Increase Café')).not.toBeOnTheScreen();
 });
 
+test('Return on a search with results adds nothing', async () => {
+  const { runtime } = await openStock({ name: 'Açúcar' });
+
+  await typeEntry('acu', { submitEditing: true });
+
+  expect(runtime.stock.getItems()).toHaveLength(1);
+});
+
 test.each([
   ['un', '2', '3 un'],
   ['kg', '1', '1,5 kg'],

@@ -14,6 +14,8 @@ type EntryFieldProps = Omit<TextFieldProps, 'leading' | 'trailing'> & {
   icon?: IconComponent;
   submitLabel: string;
   scanLabel: string;
+  /** The text is a search with results, so Return closes the keyboard and adds nothing. */
+  isSearching?: boolean;
   /** Called only when there is text. The keyboard stays open for the next entry. */
   onSubmit: () => void;
   onScan: () => void;
@@ -24,18 +26,20 @@ export function EntryField({
   icon = Plus,
   submitLabel,
   scanLabel,
+  isSearching = false,
   onSubmit,
   onScan,
   ...props
 }: EntryFieldProps) {
   const hasText = props.value.trim() !== '';
+  const submitsOnReturn = hasText && !isSearching;
   return (
     <TextField
       hideLabel
       returnKeyType="done"
       {...props}
-      submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={hasText ? () => onSubmit() : undefined}
+      submitBehavior={submitsOnReturn ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={submitsOnReturn ? () => onSubmit() : undefined}
       leading={<Icon icon={icon} tone="muted" />}
       trailing={
         <IconButton

@@ -9,6 +9,7 @@ import { EntryField } from '@/components/ui/EntryField';
 import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
 import { TitleHeader } from '@/components/ui/TitleHeader';
+import { parseQuantifiedEntry } from '@/domain/listEntry';
 import { useSession } from '@/hooks/useSession';
 import { useStockItems, useStockStatus } from '@/hooks/useStock';
 
@@ -39,6 +40,7 @@ function SignedInStock() {
         placeholder={t('stock.entryLabel')}
         submitLabel={t('stock.add')}
         scanLabel={t('stock.scan')}
+        isSearching={matches.length > 0 && parseQuantifiedEntry(text) === null}
         value={text}
         error={error}
         onChangeText={changeText}
