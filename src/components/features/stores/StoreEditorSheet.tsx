@@ -45,7 +45,13 @@ export function StoreEditorSheet({ store, onClose }: { store: Store; onClose: ()
     >
       <StoreFields form={form} onSubmit={saveStore} />
       {hasOtherStores && (
-        <Button variant="text" icon={Merge} label={t('stores.merge')} onPress={openMerge} />
+        <Button
+          variant="text"
+          icon={Merge}
+          label={t('stores.merge')}
+          disabled={isDirty}
+          onPress={openMerge}
+        />
       )}
     </EditorSheet>
   );
