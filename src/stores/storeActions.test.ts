@@ -32,3 +32,31 @@ test('a store past the limit is refused', () => {
 
   expect(createStore({ name: 'Empório Ipê' })).toEqual({ ok: false, code: 'too_many_stores' });
 });
+
+describe('with a typed store and a store from a receipt', () => {
+  const receiptStore = { ...store, id: 'receipt', name: 'Buriti Ltda', cnpj: '11222333000181' };
+  const otherStore = { ...store, id: 'other', name: 'Empório Ipê' };
+  const otherReceiptStore = { ...receiptStore, id: 'branch', cnpj: '11222333000262' };
+  const setUp = () => buildActionContext([], [store, receiptStore, otherStore, otherReceiptStore]);
+
+  test('the merged store keeps its name and gains the CNPJ', () => {
+    const context = setUp();
+
+    createStoreActions(context).mergeStores(receiptStore.id, store.id);
+
+    expect(context.getData().stores[store.id]).toEqual({ ...store, cnpj: receiptStore.cnpj });
+    expect(context.getData().stores[receiptStore.id]).toBeUndefined();
+  });
+
+  test('two different CNPJs do not merge', () => {
+    const result = createStoreActions(setUp()).mergeStores(receiptStore.id, otherReceiptStore.id);
+
+    expect(result).toEqual({ ok: false, code: 'store_cnpj_conflict' });
+  });
+
+  test("a typed store cannot take another typed store's name and city", () => {
+    const result = createStoreActions(setUp()).renameStore(otherStore.id, store);
+
+    expect(result).toEqual({ ok: false, code: 'store_name_taken' });
+  });
+});

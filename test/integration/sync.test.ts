@@ -1,15 +1,7 @@
-import { listPendingPurchases } from '@/services/sync/pendingPurchases';
 import { getPurchaseQuery } from '@/services/queries/purchaseQueries';
 
-import { type Phone, startPhone, startSignedInPhone } from '../support/phones';
-
-function finishAtNewStore(phone: Phone) {
-  const store = phone.stores.createStore({ name: 'Mercado Buriti', city: 'Cuiabá' });
-  if (!store.ok) throw new Error(`createStore returned ${store.code}`);
-  const purchase = phone.checkout.finishPurchase(store.storeId);
-  if (!purchase.ok) throw new Error(`finishPurchase returned ${purchase.code}`);
-  return purchase.purchaseId;
-}
+import { startPhone, startSignedInPhone } from '../support/phones';
+import { finishPurchase } from '../support/phoneSteps';
 
 test('the server arrives at the list that the phone predicted', async () => {
   const phone = await startSignedInPhone();
@@ -43,12 +35,12 @@ test('the server saves the purchase that the phone showed as pending', async () 
   const phone = await startSignedInPhone();
   phone.list.addItem({ name: 'Queijo', quantity: '333', unit: 'g', pricePaid: '49.90' });
   phone.list.addItem({ name: 'Sal', inCart: true });
-  const purchaseId = finishAtNewStore(phone);
-  const [pendingPurchase] = listPendingPurchases(phone.userData.getState().pendingOperations);
+  const pendingPurchase = finishPurchase(phone);
 
   await phone.syncNow();
 
-  const purchase = await phone.queryClient.fetchQuery(getPurchaseQuery(phone.getApi, purchaseId));
+  const query = { ...getPurchaseQuery(phone.getApi, pendingPurchase.id), staleTime: 0 };
+  const purchase = await phone.queryClient.fetchQuery(query);
   expect(purchase).toEqual({ ...pendingPurchase, purchasedAt: expect.any(String) });
 });
 
@@ -69,8 +61,8 @@ test('a cart that another phone has already bought is rejected', async () => {
   await first.syncNow();
   const second = await startSignedInPhone(first.email);
   second.device.setOnline(false);
-  finishAtNewStore(first);
-  finishAtNewStore(second);
+  finishPurchase(first);
+  finishPurchase(second);
 
   await first.syncNow();
   second.device.setOnline(true);

@@ -59,3 +59,14 @@ export function buildActionContext(
   const getOperations = () => replica.getOutbox().pendingOperations.map((entry) => entry.operation);
   return { ...context, getOperations };
 }
+
+export function buildStockItem(overrides: Partial<StockItem> = {}): StockItem {
+  return {
+    id: 'stocked-rice',
+    name: 'Arroz',
+    barcode: null,
+    quantity: '1',
+    unit: 'un',
+    ...overrides,
+  };
+}

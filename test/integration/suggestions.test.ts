@@ -1,17 +1,13 @@
-import { renderHook, waitFor } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { waitFor } from '@testing-library/react-native';
 
 import { useSuggestionSources } from '@/hooks/useSuggestionSources';
-import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 
 import { startLocalServer } from '../support/localServer';
 import { type Phone, startPhone, startSignedInPhone } from '../support/phones';
+import { finishPurchase, renderPhoneHook } from '../support/phoneSteps';
 
 async function expectSourceNames(phone: Phone, expectedNames: string[]) {
-  const wrapper = ({ children }: { children: ReactNode }) => (
-    <RuntimeProvider runtime={phone}>{children}</RuntimeProvider>
-  );
-  const { result, unmount } = await renderHook(useSuggestionSources, { wrapper });
+  const { result, unmount } = await renderPhoneHook(phone, useSuggestionSources);
   await waitFor(() => expect(result.current.map(({ name }) => name)).toEqual(expectedNames));
   await unmount();
   await phone.stop();
@@ -20,8 +16,7 @@ async function expectSourceNames(phone: Phone, expectedNames: string[]) {
 test('bought and added names are still suggested after a restart without the server', async () => {
   const buyer = await startSignedInPhone();
   buyer.list.addItem({ name: 'Pequi', pricePaid: '9.90' });
-  const store = buyer.stores.createStore({ name: 'Mercado Buriti' });
-  if (store.ok) buyer.checkout.finishPurchase(store.storeId);
+  finishPurchase(buyer);
   await buyer.syncNow();
   const phone = await startSignedInPhone(buyer.email);
   phone.list.addItem({ name: 'Furrundu' });
