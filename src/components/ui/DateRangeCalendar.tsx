@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 
+import { createStyles } from '@/hooks/useTheme';
 import { useLanguage } from '@/i18n/useLanguage';
-
-import { Card } from './Card';
 
 export type DateRange = { startDate: Date | undefined; endDate: Date | undefined };
 
@@ -12,17 +11,21 @@ type DateRangeCalendarProps = DateRange & { onChange: (range: DateRange) => void
 /** Scrolls through months by itself, so it must not sit in a scroll view. Future days are disabled. */
 export function DateRangeCalendar(props: DateRangeCalendarProps) {
   const language = useLanguage();
+  const styles = useStyles();
   const today = new Date();
   return (
-    <Card variant="flush" style={styles.card}>
-      <View style={styles.calendar}>
-        <Calendar {...props} mode="range" locale={language} validRange={{ endDate: today }} />
-      </View>
-    </Card>
+    <View style={styles.calendar}>
+      <Calendar {...props} mode="range" locale={language} validRange={{ endDate: today }} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { height: 420, flexShrink: 1 },
-  calendar: { flex: 1 },
-});
+const useStyles = createStyles(({ colors, spacing }) => ({
+  // Runs to the screen's edges: seven day circles need all of a 320-point width.
+  calendar: {
+    height: 420,
+    flexShrink: 1,
+    marginHorizontal: -spacing.lg,
+    backgroundColor: colors.card,
+  },
+}));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 
 import type { TextTone, Tone } from '@/constants/colors';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Icon, type IconComponent } from './Icon';
@@ -43,10 +44,12 @@ export function Row({
   ...accessibilityProps
 }: RowProps) {
   const styles = useStyles();
+  // Beside an amount, the title needs the room more than the icon does.
+  const isIconHidden = useIsCompact() && value !== undefined;
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={iconTone} />}
+      {icon && !isIconHidden && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.body}>
         <Text variant="rowTitle" tone={titleTone}>
           {title}

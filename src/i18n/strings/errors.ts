@@ -32,7 +32,6 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     store_cnpj_conflict: 'Lojas com CNPJs diferentes não podem ser juntadas.',
     too_many_stores: 'Você chegou ao limite de 200 lojas.',
     store_not_found: 'A loja não foi encontrada. Escolha outra.',
-    units_incompatible: 'Este produto já está no estoque em outra unidade.',
     no_priced_item: 'Informe o preço de pelo menos um item.',
     already_purchased: 'Há itens que já foram comprados em outro aparelho.',
   },
