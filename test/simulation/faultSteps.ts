@@ -1,6 +1,7 @@
 import { changeQuantity, enterPrice, finishPurchase } from './editSteps';
 import { deliverBoth, loseReply, loseRequest } from './faultyNetwork';
 import { type StepContext, swapPhones } from './stepContext';
+import { putStockedProductInCart } from './stockSteps';
 
 export function sync({ phone }: StepContext): Promise<void> {
   return phone.sync(deliverBoth);
@@ -53,7 +54,7 @@ export async function restartWhileSavingReply(context: StepContext): Promise<voi
 
 export async function finishSameCartOnBothPhones(context: StepContext): Promise<void> {
   const contexts = [context, swapPhones(context)];
-  enterPrice(context);
+  putStockedProductInCart(context);
   for (const each of [...contexts, context]) await sync(each);
   contexts.forEach(finishPurchase);
   const transports = [deliverBoth, loseReply, loseRequest];

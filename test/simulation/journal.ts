@@ -25,6 +25,8 @@ export interface Journal {
   edits: EditRecord[];
   checkouts: CheckoutRecord[];
   listName: string;
+  /** What the stocked product's additions, deltas and purchases add up to. */
+  stockQuantity: number;
   /** The summed quantity, by name, of the products that both phones added. */
   sharedQuantities: Map<string, number>;
   /** The shared products that a phone has put in the cart or taken out of it. */
@@ -36,6 +38,7 @@ export function createJournal(): Journal {
     edits: [],
     checkouts: [],
     listName: '',
+    stockQuantity: 0,
     sharedQuantities: new Map(),
     toggledSharedNames: new Set(),
   };

@@ -41,11 +41,11 @@ async function runSimulation() {
     }
   }
 
-  try {
-    await Promise.all(Array.from({ length: CONCURRENT_SEED_COUNT }, runWorker));
-  } finally {
-    await backend.stop();
-  }
+  const workers = Array.from({ length: CONCURRENT_SEED_COUNT }, runWorker);
+  // Stopping the backend under a running worker would hide the first error behind a network one.
+  await Promise.allSettled(workers);
+  await backend.stop();
+  await Promise.all(workers);
   process.exitCode = totals.failedSeeds === 0 ? 0 : 1;
 }
 

@@ -10,10 +10,12 @@ import { checkConvergence } from './oracle/convergence';
 import { checkEdits } from './oracle/edits';
 import { checkPurchases } from './oracle/purchases';
 import { checkSharedProducts } from './oracle/sharedProducts';
+import { checkStock } from './oracle/stock';
 import { collectOutcome } from './outcome';
 import { createRandom } from './random';
 import { SimulatedPhone } from './simulatedPhone';
 import type { Step, StepContext } from './stepContext';
+import { addStockedProduct, adjustStock, buyStockedProduct } from './stockSteps';
 
 const STEP_COUNT = 50;
 const HOUR_MS = 3_600_000;
@@ -30,10 +32,14 @@ const FREQUENT_STEPS = [
   faults.sync,
   faults.sync,
 ];
+const STOCK_STEPS = [adjustStock, adjustStock, buyStockedProduct];
 // Sorted, because Jest and tsx order exports differently and a seed must mean the same in both.
-const STEPS: Step[] = [...Object.values(edits), ...Object.values(faults), ...FREQUENT_STEPS].sort(
-  (first, second) => first.name.localeCompare(second.name),
-);
+const STEPS: Step[] = [
+  ...Object.values(edits),
+  ...Object.values(faults),
+  ...STOCK_STEPS,
+  ...FREQUENT_STEPS,
+].sort((first, second) => first.name.localeCompare(second.name));
 
 export interface SimulationOptions {
   apiUrl: string;
@@ -62,6 +68,8 @@ async function runSteps(seed: number, phones: readonly [SimulatedPhone, Simulate
   const delayedRequests: StepContext['delayedRequests'] = [];
   const startTimeMs = Date.now() - STEP_COUNT * STEP_INTERVAL_MS;
   const trace: string[] = [];
+  for (const phone of phones) addStockedProduct({ phone, timeMs: startTimeMs, journal });
+  await setImmediate();
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
     const [phone, otherPhone] = random.pickInteger(2) === 0 ? phones : [phones[1], phones[0]];
@@ -96,6 +104,7 @@ export async function simulateSeed(seed: number, options: SimulationOptions) {
       ...checkConvergence(outcome),
       ...checkEdits(outcome, journal),
       ...checkSharedProducts(outcome, journal),
+      ...checkStock(outcome, journal),
       ...checkPurchases(outcome, journal),
     ];
     return { violations, trace, journal, outcome };

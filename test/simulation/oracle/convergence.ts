@@ -16,7 +16,10 @@ export function* checkConvergence({ phoneStates, snapshot }: Outcome): Generator
     ) {
       yield `Divergence: the list items of ${phoneName} differ from the server's`;
     }
-    if (serializeById(state.stores) !== serializeById(snapshot.stores ?? [])) {
+    if (serializeById(Object.values(state.stockItems)) !== serializeById(snapshot.stock ?? [])) {
+      yield `Divergence: the stock of ${phoneName} differs from the server's`;
+    }
+    if (serializeById(Object.values(state.stores)) !== serializeById(snapshot.stores ?? [])) {
       yield `Divergence: the stores of ${phoneName} differ from the server's`;
     }
     if (state.listName !== snapshot.list?.name) {
