@@ -65,7 +65,6 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     store_cnpj_conflict: 'Stores with different CNPJs cannot be merged.',
     too_many_stores: 'You have reached the limit of 200 stores.',
     store_not_found: 'The store was not found. Choose another.',
-    units_incompatible: 'This product is already in stock in another unit.',
     no_priced_item: 'Enter the price of at least one item.',
     already_purchased: 'Some items were already bought on another phone.',
   },
