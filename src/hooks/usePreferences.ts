@@ -30,13 +30,17 @@ export function useLanguagePreference(): LanguagePreference {
   return usePreference((state) => state.appearance.language);
 }
 
+export function useIsGroupedByAisle(): boolean {
+  return usePreference((state) => state.appearance.isGroupedByAisle);
+}
+
 export function useHasPreferenceSaveFailed(): boolean {
   return usePreference((state) => state.hasSaveFailed);
 }
 
 export function usePreferenceActions(): Pick<
   Preferences,
-  'setAvoidances' | 'setTheme' | 'setLanguage'
+  'setAvoidances' | 'setTheme' | 'setLanguage' | 'setGroupedByAisle'
 > {
   return useRuntime().preferences;
 }

@@ -8,6 +8,7 @@ const avoidancesSchema = z.object({ avoidGluten: z.boolean(), avoidLactose: z.bo
 const appearanceSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   language: z.enum(['system', 'pt-BR', 'en']),
+  isGroupedByAisle: z.boolean(),
 });
 
 export type Avoidances = z.infer<typeof avoidancesSchema>;
@@ -23,7 +24,11 @@ export interface PreferencesState {
 }
 
 export const NO_AVOIDANCES: Avoidances = { avoidGluten: false, avoidLactose: false };
-const DEFAULT_APPEARANCE: Appearance = { theme: 'system', language: 'system' };
+const DEFAULT_APPEARANCE: Appearance = {
+  theme: 'system',
+  language: 'system',
+  isGroupedByAisle: false,
+};
 
 export function createPreferences(storage: KeyValueStorage, secureStorage: KeyValueStorage) {
   const store = createStore<PreferencesState>(() => ({
@@ -71,6 +76,7 @@ export function createPreferences(storage: KeyValueStorage, secureStorage: KeyVa
       updatePreferences({ avoidances: { ...current, ...changes } });
     },
     setTheme: (theme: ThemePreference) => updateAppearance({ theme }),
+    setGroupedByAisle: (isGroupedByAisle: boolean) => updateAppearance({ isGroupedByAisle }),
     setLanguage: (language: LanguagePreference) => updateAppearance({ language }),
   };
 }
