@@ -44,6 +44,15 @@ class ErrorCode(StrEnum):
     NO_PRICED_ITEM = "no_priced_item", HTTPStatus.UNPROCESSABLE_ENTITY
     ALREADY_PURCHASED = "already_purchased", HTTPStatus.CONFLICT
 
+    NOT_A_RECEIPT_CODE = "not_a_receipt_code", HTTPStatus.UNPROCESSABLE_ENTITY
+    UNSUPPORTED_STATE = "unsupported_state", HTTPStatus.UNPROCESSABLE_ENTITY
+    INVALID_RECEIPT = "invalid_receipt", HTTPStatus.UNPROCESSABLE_ENTITY
+    TEST_RECEIPT = "test_receipt", HTTPStatus.UNPROCESSABLE_ENTITY
+    RECEIPT_CANCELLED = "receipt_cancelled", HTTPStatus.UNPROCESSABLE_ENTITY
+    RECEIPT_NOT_TRANSMITTED = "receipt_not_transmitted", HTTPStatus.NOT_FOUND
+    TOO_MANY_RECEIPT_ITEMS = "too_many_receipt_items", HTTPStatus.UNPROCESSABLE_ENTITY
+    PORTAL_UNAVAILABLE = "portal_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+
 
 class ApiError(Exception):
     """Ends a request with an error reply or, inside a sync batch, rejects one operation."""

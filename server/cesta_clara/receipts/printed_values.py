@@ -1,0 +1,56 @@
+"""Reads the values that a receipt prints. Each function raises ValueError on anything else."""
+
+import re
+from datetime import datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from cesta_clara.common.barcodes import is_valid_gtin, normalize_barcode
+from cesta_clara.common.units import Unit
+
+PORTAL_TIME_ZONE = ZoneInfo("America/Cuiaba")
+IN_STORE_PREFIXES = ("2", "02", "04")
+BRAZILIAN_PREFIXES = ("789", "790")
+
+_NUMBER = re.compile(r"([0-9]{1,9}|[1-9][0-9]{0,2}(\.[0-9]{3}){1,2})(,[0-9]{1,10})?")
+_ISSUE_TIME = re.compile(
+    r"Emiss\S+o ?: ?(\d\d)/(\d\d)/(20\d\d) (\d\d:\d\d:\d\d)(?: ?([+-]\d\d:\d\d))?", re.ASCII
+)
+
+
+def parse_number(text: str) -> Decimal:
+    """Read a number with a decimal comma, such as "20,9" or "1.234,56"."""
+    if not _NUMBER.fullmatch(text):
+        raise ValueError("a quantity or an amount is not a number with a decimal comma")
+    return Decimal(text.replace(".", "").replace(",", "."))
+
+
+def parse_unit(text: str, quantity: Decimal) -> Unit:
+    # Stores append a digit to a unit, as in KG9.
+    letters = re.sub(r"[^A-Z]", "", text.upper())
+    if letters in {"KG", "KGS", "KILO", "QUILO"}:
+        return Unit.KG
+    # LT also abbreviates "lata", a can.
+    if letters in {"L", "LITRO"} or (letters == "LT" and quantity % 1 != 0):
+        return Unit.L
+    return Unit.UN
+
+
+def find_barcode(store_code: str) -> str | None:
+    """Return `store_code` as a barcode if it is a manufacturer's GTIN and not the store's own."""
+    if not is_valid_gtin(store_code):
+        return None
+    barcode = normalize_barcode(store_code)
+    # One short store code in ten has a valid check digit by chance.
+    if len(barcode) == 8:
+        return barcode if barcode.startswith(BRAZILIAN_PREFIXES) else None
+    return None if barcode.startswith(IN_STORE_PREFIXES) else barcode
+
+
+def find_issue_time(text: str) -> datetime:
+    match = _ISSUE_TIME.search(text)
+    if match is None:
+        raise ValueError("the page has no issue time")
+    day, month, year, time, offset = match.groups(default="")
+    issued_at = datetime.fromisoformat(f"{year}-{month}-{day}T{time}{offset}")
+    return issued_at if offset else issued_at.replace(tzinfo=PORTAL_TIME_ZONE)
