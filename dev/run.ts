@@ -1,7 +1,7 @@
 /**
  * Starts the development stack; Ctrl-C stops all of it.
  *
- * --live     uses the real Open Food Facts instead of the stub
+ * --live     uses the real Open Food Facts and tax portal instead of the stubs
  * --no-expo  starts the backend only
  *
  * Arguments after `--` go to `expo start`.
@@ -12,7 +12,10 @@ import { parseArgs } from 'node:util';
 
 import { PYTHON_EXECUTABLE, SERVER_DIRECTORY } from './serverPaths';
 
-const LIVE_ENVIRONMENT = { EXPO_PUBLIC_OPEN_FOOD_FACTS_URL: 'https://world.openfoodfacts.org' };
+const LIVE_ENVIRONMENT = {
+  EXPO_PUBLIC_OPEN_FOOD_FACTS_URL: 'https://world.openfoodfacts.org',
+  PORTAL_URL: 'https://www.sefaz.mt.gov.br/nfce/consultanfce',
+};
 
 function loadEnvironment(isLive: boolean) {
   // A variable keeps its first value: the shell's, then .env's, then the default.

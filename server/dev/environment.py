@@ -19,3 +19,5 @@ class DevEnvironment(BaseSettings):
     api_port: int
     stub_port: int
     smtp_port: int
+    # The stub portal by default.
+    portal_url: str | None = None

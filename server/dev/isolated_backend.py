@@ -5,11 +5,13 @@ import sys
 
 from dev.app import create_dev_app
 from dev.isolated_services import serve_in_thread, start_isolated_services
+from dev.worker_process import run_worker
 
 
 def serve_isolated_backend() -> None:
     with (
         start_isolated_services() as services,
+        run_worker(services.server_variables),
         serve_in_thread(create_dev_app(services.server_variables)) as api_port,
     ):
         addresses = {

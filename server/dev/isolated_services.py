@@ -39,7 +39,10 @@ def start_isolated_services() -> Iterator[IsolatedServices]:
     ):
         upgrade_database(database_url)
         environment = DevEnvironment(
-            database_url=database_url, stub_port=stub_port, smtp_port=start_smtp_sink(mailbox, 0)
+            database_url=database_url,
+            stub_port=stub_port,
+            smtp_port=start_smtp_sink(mailbox, 0),
+            portal_url=None,
         )
         variables = create_server_variables(environment, key_prefix)
         yield IsolatedServices(environment, variables, mailbox)

@@ -9,7 +9,7 @@
       /* Wide gaps keep one code at a time in the camera's frame. */
       section { display: grid; grid-template-columns: repeat(auto-fill, 18rem); gap: 6rem; }
       figure { margin: 0; }
-      img { width: 100%; }
+      img, input { width: 100%; }
       strong { display: block; }
     </style>
   </head>
@@ -23,6 +23,19 @@
         <figcaption>
           {% if sample.product %}<strong>{{ sample.product.product_name }}</strong>{% endif %}
           {{ sample.description }}
+        </figcaption>
+      </figure>
+      {% endfor %}
+    </section>
+    <h1>Sample receipts</h1>
+    <p>Scan a code, or paste its link into the app. The stub portal dates each receipt today.</p>
+    <section>
+      {% for description, qr_code, image_uri in receipts %}
+      <figure>
+        <img src="{{ image_uri }}" alt="QR code: {{ description }}" />
+        <figcaption>
+          <strong>{{ description }}</strong>
+          <input readonly aria-label="Receipt link" value="{{ qr_code }}" />
         </figcaption>
       </figure>
       {% endfor %}
