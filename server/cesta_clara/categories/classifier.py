@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from functools import lru_cache
 
 from cesta_clara.categories.category import Category
 from cesta_clara.categories.matching import match_terms
@@ -31,13 +32,21 @@ AGREEMENT_FACTOR = 0.35
 # Fresh produce has no brand: "BATATA ELMA CHIPS" is a snack.
 BRANDED_PRODUCE_FACTOR = 0.5
 MIN_BRAND_WEIGHT = 6
+NAME_CACHE_SIZE = 20_000
 
 
 def assign_category(name: str, category_tags: Collection[str] = ()) -> Category:
     """Use Open Food Facts' `category_tags` if any is known, and otherwise `name`."""
-    for category in _TAG_PRIORITY:
-        if not TAGS_BY_CATEGORY[category].isdisjoint(category_tags):
-            return category
+    if category_tags:
+        for category in _TAG_PRIORITY:
+            if not TAGS_BY_CATEGORY[category].isdisjoint(category_tags):
+                return category
+    return _classify_name(name)
+
+
+# Every read of a list classifies its names again.
+@lru_cache(maxsize=NAME_CACHE_SIZE)
+def _classify_name(name: str) -> Category:
     scores = _score_categories(split_words(name))
     return max(scores, key=scores.__getitem__, default=Category.OTHER)
 

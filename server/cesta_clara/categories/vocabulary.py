@@ -53,6 +53,7 @@ TERMS = [
 COMPLETE_WORDS = frozenset(
     term.words[0] for term in TERMS if len(term.words) == 1 and term.kind != TermKind.AMBIGUOUS
 )
+BRAND_WORDS = frozenset(term.words[0] for term in TERMS if term.kind == TermKind.BRAND)
 
 
 def _index_by_prefix() -> dict[str, list[Term]]:

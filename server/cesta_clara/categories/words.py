@@ -9,6 +9,10 @@ from cesta_clara.common.names import normalize_name
 _DATA = tomllib.loads((Path(__file__).parent / "words.toml").read_text(encoding="utf-8"))
 _FILLERS = frozenset(_DATA["fillers"])
 _REPLACEMENTS: dict[str, str] = _DATA["replacements"]
+PACKAGING_WORDS = frozenset(_DATA["packaging"])
+GENERIC_WORDS = frozenset(_DATA["generic"])
+UNABBREVIATED_WORDS = frozenset(_DATA["unabbreviated"])
+DISTINGUISHING_WORDS: dict[str, list[str]] = _DATA["distinguishing"]
 
 # A size such as "500g" or "12x1l". A bare "kg" stays, since it marks weighed goods.
 _SIZE = re.compile(r"\d[\d.,x]* ?(?:kg|gr?|ml|lt?|un|und)?(?![a-z])")

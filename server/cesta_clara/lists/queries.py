@@ -19,6 +19,7 @@ SELECT_LIST_ITEMS = (
         ListItem.price_paid,
         ListItem.line_total,
         ListItem.position,
+        ListItem.category_tags,
     )
     .where(IS_ON_LIST)
     .order_by(ListItem.position, ListItem.id)

@@ -1,6 +1,7 @@
 from pydantic import Field
 
 from cesta_clara.api.schemas import ResponseSchema
+from cesta_clara.categories.category import Category
 from cesta_clara.common.units import Unit
 
 
@@ -10,6 +11,7 @@ class Suggestion(ResponseSchema):
     name: str
     barcode: str | None
     unit: Unit
+    category: Category
     count: int = Field(description="How many times it was bought.")
 
 

@@ -13,6 +13,7 @@ _LATEST_ITEMS = (
         PurchaseItem.name,
         PurchaseItem.barcode,
         PurchaseItem.unit,
+        PurchaseItem.category,
         Purchase.purchased_at,
         func.count().over(partition_by=PurchaseItem.name_key).label("purchase_count"),
         func.row_number()
@@ -28,6 +29,7 @@ _SELECT_SUGGESTIONS = (
         _LATEST_ITEMS.c.name,
         _LATEST_ITEMS.c.barcode,
         _LATEST_ITEMS.c.unit,
+        _LATEST_ITEMS.c.category,
         _LATEST_ITEMS.c.purchase_count.label("count"),
     )
     .where(_LATEST_ITEMS.c.recency_rank == 1)

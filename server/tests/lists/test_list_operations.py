@@ -33,7 +33,7 @@ def fill_list(phone, item_count):
 def test_added_item_reads_back_unchanged(phone):
     item = phone.add_item(quantity="1.5", unit="kg", pricePaid="5.50", barcode="7890000000000")
 
-    assert phone.read_list_items() == [item]
+    assert phone.read_list_items() == [{**item, "category": "dairy"}]
 
 
 def test_barcode_is_normalized(phone):
@@ -60,7 +60,9 @@ def test_update_changes_only_the_given_fields(phone):
 
     phone.apply(build_update(item, inCart=True, pricePaid=None))
 
-    assert phone.read_list_items() == [{**item, "inCart": True, "pricePaid": None}]
+    assert phone.read_list_items() == [
+        {**item, "category": "dairy", "inCart": True, "pricePaid": None}
+    ]
 
 
 def test_items_are_ordered_by_position(phone):
@@ -78,7 +80,9 @@ def test_deleted_item_leaves_the_list(phone):
 def test_restore_undoes_a_delete(phone):
     item = phone.add_item()
 
-    assert phone.apply(build_delete(item), build_restore(item))["list"]["items"] == [item]
+    assert phone.apply(build_delete(item), build_restore(item))["list"]["items"] == [
+        {**item, "category": "dairy"}
+    ]
 
 
 def test_move_does_not_restore_a_deleted_item(phone):
@@ -113,7 +117,7 @@ def test_newer_update_restores_a_deleted_item(phone, second_phone):
 
     second_phone.apply(build_update(item, inCart=True))
 
-    assert phone.read_list_items() == [{**item, "inCart": True}]
+    assert phone.read_list_items() == [{**item, "category": "dairy", "inCart": True}]
 
 
 def test_newer_move_does_not_discard_a_tick(phone, send_older_edit):
@@ -121,7 +125,7 @@ def test_newer_move_does_not_discard_a_tick(phone, send_older_edit):
 
     result = send_older_edit(build_update(item, inCart=True), build_move(item, 7))
 
-    assert result["items"] == [{**item, "inCart": True, "position": 7}]
+    assert result["items"] == [{**item, "category": "dairy", "inCart": True, "position": 7}]
 
 
 def test_newest_list_name_wins(send_older_edit):
@@ -152,4 +156,4 @@ def test_item_of_another_user_cannot_be_edited(phone, other_user_phone):
     )
 
     assert get_rejection_codes(snapshot) == ["list_item_not_found"]
-    assert phone.read_list_items() == [item]
+    assert phone.read_list_items() == [{**item, "category": "dairy"}]

@@ -17,7 +17,7 @@ def test_spellings_of_a_name_are_one_suggestion_with_the_latest_details(phone):
     phone.buy_items({"name": "Açúcar", "unit": "kg"})
 
     assert read_suggestions(phone) == [
-        {"name": "Açúcar", "barcode": None, "unit": "kg", "count": 2}
+        {"name": "Açúcar", "barcode": None, "unit": "kg", "category": "pantry", "count": 2}
     ]
 
 

@@ -1,0 +1,135 @@
+"""Suggests which of the shopper's products each receipt line is.
+
+The shopper can accept all suggestions at once, so a wrong one costs more than a missing one.
+"""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from rapidfuzz.distance import OSA
+
+from cesta_clara.categories.category import Category
+from cesta_clara.categories.classifier import assign_category
+from cesta_clara.categories.vocabulary import BRAND_WORDS, COMPLETE_WORDS
+from cesta_clara.categories.words import (
+    DISTINGUISHING_WORDS,
+    GENERIC_WORDS,
+    PACKAGING_WORDS,
+    UNABBREVIATED_WORDS,
+    split_words,
+)
+from cesta_clara.common.stock import PackSize
+from cesta_clara.product_links.pack_sizes import read_pack_size
+
+MIN_ABBREVIATION_LENGTH = 2
+MIN_UNAIDED_ABBREVIATION_LENGTH = 3
+MIN_MISSPELLED_LENGTH = 6
+# A description is cut at 20 or 24 characters, so it can lack the end of a long product name.
+MIN_MATCHED_WORDS_OF_LONG_NAME = 3
+# "QJO MUSSARELA" is mussarela, but "BISC MARILAN MANTEIGA" is not manteiga.
+MAX_HEAD_INDEX = 1
+_NEUTRAL_FIRST_WORDS = BRAND_WORDS | GENERIC_WORDS
+
+
+@dataclass(frozen=True, slots=True)
+class LinkMatch:
+    candidate_index: int
+    pack_size: PackSize | None
+
+
+@dataclass(frozen=True, slots=True)
+class _Name:
+    words: tuple[str, ...]
+    category: Category
+
+
+def suggest_links(
+    descriptions: Sequence[str], candidate_names: Sequence[str]
+) -> list[LinkMatch | None]:
+    """Return the best candidate, or None, for each description. Ties go to the earliest."""
+    candidates = [_parse_name(name) for name in candidate_names]
+    indexes_by_key = defaultdict(list)
+    for index, candidate in enumerate(candidates):
+        if candidate.words:
+            indexes_by_key[candidate.category, candidate.words[0][0]].append(index)
+
+    def find_match(description: str) -> LinkMatch | None:
+        line = _parse_name(description)
+        keys = {
+            (category, word[0])
+            for word in line.words[: MAX_HEAD_INDEX + 1]
+            for category in (line.category, Category.OTHER)
+        }
+        indexes = sorted(index for key in keys for index in indexes_by_key.get(key, ()))
+        scores = {index: _score_match(line.words, candidates[index].words) for index in indexes}
+        best_index = max(scores, key=scores.__getitem__, default=None)
+        if best_index is None or scores[best_index] == 0:
+            return None
+        return LinkMatch(best_index, read_pack_size(description))
+
+    matches = {description: find_match(description) for description in set(descriptions)}
+    return [matches[description] for description in descriptions]
+
+
+def _parse_name(name: str) -> _Name:
+    words = tuple(word for word in split_words(name) if word not in PACKAGING_WORDS)
+    return _Name(words, assign_category(name))
+
+
+def _is_same_word(printed_word: str, word: str) -> bool:
+    if printed_word == word:
+        return True
+    if printed_word in UNABBREVIATED_WORDS:
+        return False
+    if len(printed_word) >= MIN_ABBREVIATION_LENGTH and word.startswith(printed_word):
+        return True
+    # Two known words one letter apart are different products, such as "salsa" and "salsão".
+    is_misspelling_possible = len(word) >= MIN_MISSPELLED_LENGTH and not (
+        word in COMPLETE_WORDS and printed_word in COMPLETE_WORDS
+    )
+    return is_misspelling_possible and OSA.distance(printed_word, word, score_cutoff=1) <= 1
+
+
+def _score_match(line_words: tuple[str, ...], name_words: tuple[str, ...]) -> float:
+    """Return 0 for different products, and more the more specifically the name fits the line."""
+    head = name_words[0]
+    if not any(
+        head.startswith(word) or _is_same_word(word, head)
+        for word in line_words[: MAX_HEAD_INDEX + 1]
+    ):
+        return 0
+
+    unmatched_words = list(line_words)
+    matched_words = []
+    for word in name_words:
+        printed_word = next((text for text in unmatched_words if _is_same_word(text, word)), None)
+        if printed_word is None and word == head and len(name_words) > 1:
+            # "L.COND." and "P.HIG." keep one letter of the first word.
+            printed_word = head[0] if line_words[0] == head[0] else None
+        if printed_word is not None:
+            unmatched_words.remove(printed_word)
+            matched_words.append(printed_word)
+
+    if max(map(len, matched_words), default=0) < MIN_UNAIDED_ABBREVIATION_LENGTH:
+        return 0
+    if _names_other_product(line_words, unmatched_words, head):
+        return 0
+    missing_count = len(name_words) - len(matched_words)
+    if missing_count == 0:
+        return len(matched_words)
+    is_cut_short = len(matched_words) >= MIN_MATCHED_WORDS_OF_LONG_NAME and not unmatched_words
+    return len(matched_words) - 0.5 if is_cut_short else 0
+
+
+def _names_other_product(line_words: tuple[str, ...], extra_words: list[str], head: str) -> bool:
+    """Check for a word that makes the line another product, as "condensado" does to "leite"."""
+    first_word = line_words[0]
+    if first_word in extra_words and first_word not in _NEUTRAL_FIRST_WORDS:
+        return True
+    return any(
+        word.startswith(extra_word)
+        for extra_word in extra_words
+        if len(extra_word) >= MIN_ABBREVIATION_LENGTH
+        for word in DISTINGUISHING_WORDS.get(head, ())
+    )

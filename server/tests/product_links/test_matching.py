@@ -1,0 +1,88 @@
+from decimal import Decimal
+
+import pytest
+
+from cesta_clara.common.stock import PackSize
+from cesta_clara.common.units import Unit
+from cesta_clara.product_links.matching import LinkMatch, suggest_links
+from cesta_clara.product_links.pack_sizes import read_pack_size
+
+
+def suggest_name(description, *candidate_names):
+    (match,) = suggest_links([description], candidate_names)
+    return match and candidate_names[match.candidate_index]
+
+
+@pytest.mark.parametrize(
+    ("description", "name"),
+    [
+        ("ARROZ VALE VERDE T1", "arroz"),
+        ("QJO.MUSS.SERRA FAT", "Queijo muçarela"),
+        ("QJO.MUSS.SERRA FAT", "mussarela"),
+        ("L.COND.SERRA TP", "Leite condensado"),
+        ("CR.LEITE SERRA", "Creme de leite"),
+        ("P HIG NUVEM 30M", "Papel higiênico"),
+        ("OVO BCO GRANDE", "ovos"),
+        ("DETERG BRILHO LIMAO", "detergente"),
+        ("FEIJAO SERRA PRETO", "feijão preto"),
+        ("REQUEIJAO SERRA", "requejão"),
+        ("LEITE SERRA ALTA INT", "Leite UHT Integral Serra Alta Tradicional 1L"),
+    ],
+)
+def test_line_matches_name(description, name):
+    assert suggest_name(description, name) == name
+
+
+@pytest.mark.parametrize(
+    ("description", "name"),
+    [
+        ("MOLHO TOM.SERRA", "tomate"),
+        ("CR.LEITE SERRA", "leite"),
+        ("LEITE COND SERRA", "leite"),
+        ("LEITE SERRA INTEGRAL", "leite desnatado"),
+        ("BATATA DOCE KG", "batata"),
+        ("SAL REFINADO", "salsicha"),
+        ("COXA FGO", "coxão mole"),
+        ("BISC.SERRA MANT.", "manteiga"),
+        ("123", "🙂"),
+    ],
+)
+def test_line_does_not_match_name(description, name):
+    assert suggest_name(description, name) is None
+
+
+def test_most_specific_name_wins():
+    assert suggest_name("FEIJAO SERRA PRETO", "Feijão", "Feijão preto") == "Feijão preto"
+
+
+def test_tie_goes_to_earliest_candidate():
+    assert suggest_name("ARROZ SERRA", "Arroz", "arroz") == "Arroz"
+
+
+def test_match_includes_printed_pack_size():
+    assert suggest_links(["ARROZ SERRA 5KG"], ["arroz"]) == [
+        LinkMatch(0, PackSize(Decimal(5), Unit.KG))
+    ]
+
+
+@pytest.mark.parametrize(
+    ("description", "quantity", "unit"),
+    [
+        ("REFRIG 1,5 L", "1.5", Unit.L),
+        ("MANT TAB200G", "200", Unit.G),
+        ("ARROZ T.5KG", "5", Unit.KG),
+        ("AGUA 1.500ML", "1500", Unit.ML),
+        ("CERV 6X350ML", "2100", Unit.ML),
+        ("OVOS C/30", "30", Unit.UN),
+        ("OVOS 20UN", "20", Unit.UN),
+        ("OVOS MEIA DUZIA", "6", Unit.UN),
+        ("BISC C/ 200 G", "200", Unit.G),
+    ],
+)
+def test_read_pack_size(description, quantity, unit):
+    assert read_pack_size(description) == PackSize(Decimal(quantity), unit)
+
+
+@pytest.mark.parametrize("description", ["TOMATE KG", "ARROZ T1", "CAFE SERRA 50", "SAL 0G"])
+def test_description_without_size_has_no_pack_size(description):
+    assert read_pack_size(description) is None
