@@ -1,7 +1,7 @@
 import { darkColors, lightColors } from './colors';
 
 const MIN_CONTRAST = 4.5;
-const SURFACES = ['page', 'card', 'inset'] as const;
+const SURFACES = ['page', 'sheet', 'card', 'inset'] as const;
 const TONES = ['neutral', 'brand', 'accent', 'good', 'warning', 'error'] as const;
 
 function calculateLuminance(hexColor: string) {

@@ -4,6 +4,8 @@ export type Tone = 'neutral' | 'brand' | 'accent' | 'good' | 'warning' | 'error'
 export const lightColors = {
   page: '#F2F4F2',
   transparentPage: 'rgba(242, 244, 242, 0)',
+  sheet: '#F2F4F2',
+  sheetBorder: '#F2F4F2',
   card: '#FFFFFF',
   inset: '#F5F8F5',
   border: '#DDE8DC',
@@ -40,6 +42,8 @@ export type TextTone = Tone | 'text' | 'secondary' | 'muted' | 'onBrand' | 'card
 export const darkColors: Colors = {
   page: '#050A06',
   transparentPage: 'rgba(5, 10, 6, 0)',
+  sheet: '#09100B',
+  sheetBorder: '#2F3E35',
   card: '#101713',
   inset: '#18211C',
   border: '#222E27',

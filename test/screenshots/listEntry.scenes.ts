@@ -34,3 +34,12 @@ test('list menu and pending edits', async ({ page, context, t, capture }) => {
   await page.getByText(t('sync.pendingLabel', { count: 1 })).click();
   await capture('list-pending-details');
 });
+
+test('grouped by aisle', async ({ page, t, capture }) => {
+  await openSignedInApp(page, { prepare: fillSampleList });
+  await page.getByRole('button', { name: t('listMenu.title') }).click();
+  await page.getByRole('switch').click();
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await expect(page.getByText(t('categories.produce'))).toBeVisible();
+  await capture('list-aisles');
+});

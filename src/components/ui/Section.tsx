@@ -1,17 +1,26 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Tone } from '@/constants/colors';
 import { createStyles } from '@/hooks/useTheme';
 
+import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
-type SectionProps = { title: string; trailing?: ReactNode; children?: ReactNode };
+type SectionProps = {
+  title: string;
+  icon?: IconComponent; /** The icon's tone. */
+  tone?: Tone;
+  trailing?: ReactNode;
+  children?: ReactNode;
+};
 
-export function Section({ title, trailing, children }: SectionProps) {
+export function Section({ title, icon, tone = 'neutral', trailing, children }: SectionProps) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
       <View style={styles.header}>
+        {icon && <Icon icon={icon} tone={tone} size={15} />}
         <Text accessibilityRole="header" variant="label" tone="muted" style={styles.title}>
           {title}
         </Text>

@@ -97,8 +97,8 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderTopRightRadius: radii.sheet,
     borderWidth: 1,
     borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.page,
+    borderColor: colors.sheetBorder,
+    backgroundColor: colors.sheet,
   },
   header: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { allergens } from './allergens';
+export { categories } from './categories';
 export { checkout } from './checkout';
 export { common } from './common';
 export { errors } from './errors';
@@ -12,7 +13,10 @@ export { listMenu } from './listMenu';
 export { navigation } from './navigation';
 export { nutrition } from './nutrition';
 export { product } from './product';
+export { productLink } from './productLink';
 export { purchase } from './purchase';
+export { receipt } from './receipt';
+export { receiptFailure } from './receiptFailure';
 export { scanner } from './scanner';
 export { score } from './score';
 export { signIn } from './signIn';

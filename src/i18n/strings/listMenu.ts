@@ -3,6 +3,8 @@ import { defineStrings } from '@/i18n/defineStrings';
 export const listMenu = defineStrings({
   'pt-BR': {
     title: 'Opções da lista',
+    groupByAisle: 'Agrupar por corredor',
+    groupByAisleMessage: 'Hortifrúti, padaria, limpeza…',
     rename: 'Renomear lista',
     nameLabel: 'Nome da lista',
     nameTooLong: 'Use até {{maxLength}} caracteres.',
@@ -12,6 +14,8 @@ export const listMenu = defineStrings({
   },
   en: {
     title: 'List options',
+    groupByAisle: 'Group by aisle',
+    groupByAisleMessage: 'Produce, bakery, cleaning…',
     rename: 'Rename list',
     nameLabel: 'List name',
     nameTooLong: 'Use up to {{maxLength}} characters.',

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +58,16 @@ export function HistoryPlaceholder({ history }: { history: HistoryState }) {
       title={t(hiddenCount > 0 ? 'history.emptyWindowTitle' : 'history.emptyTitle')}
       message={t('history.emptyMessage')}
     >
-      <Button label={t('navigation.openList')} onPress={() => router.navigate('/')} />
+      <Button
+        icon={QrCode}
+        label={t('history.importReceipt')}
+        onPress={() => router.navigate('/receipt/scan')}
+      />
+      <Button
+        variant="text"
+        label={t('navigation.openList')}
+        onPress={() => router.navigate('/')}
+      />
     </EmptyState>
   );
 }

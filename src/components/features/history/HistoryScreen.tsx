@@ -1,7 +1,10 @@
+import { useRouter } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
 import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
 import { TitleHeader } from '@/components/ui/TitleHeader';
@@ -13,6 +16,7 @@ import { HistoryList } from './HistoryList';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
+  const router = useRouter();
   const { status } = useSession();
   const isPro = useIsPro();
 
@@ -36,6 +40,13 @@ export function HistoryScreen() {
             title={t('history.title')}
             subtitle={t(isPro ? 'history.fullWindow' : 'history.freeWindow')}
             badge={<SyncIndicator />}
+            trailing={
+              <IconButton
+                icon={QrCode}
+                accessibilityLabel={t('history.importReceipt')}
+                onPress={() => router.navigate('/receipt/scan')}
+              />
+            }
           />
           <FilterBar />
         </>

@@ -1,14 +1,17 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useToast } from '@/components/ui/Toast';
 import { formatListAsText } from '@/domain/listText';
 import { useListItems, useListName } from '@/hooks/useList';
+import { useIsGroupedByAisle, usePreferenceActions } from '@/hooks/usePreferences';
 
 type ListOptionsSheetProps = { onRename: () => void; onClose: () => void };
 
@@ -17,6 +20,8 @@ export function ListOptionsSheet({ onRename, onClose }: ListOptionsSheetProps) {
   const showToast = useToast();
   const name = useListName() || t('list.title');
   const items = useListItems();
+  const isGroupedByAisle = useIsGroupedByAisle();
+  const { setGroupedByAisle } = usePreferenceActions();
 
   // iOS presents the share sheet from this modal, so the modal stays open until sharing ends.
   async function shareList() {
@@ -31,6 +36,14 @@ export function ListOptionsSheet({ onRename, onClose }: ListOptionsSheetProps) {
   return (
     <Sheet visible title={t('listMenu.title')} onClose={onClose}>
       <RowGroup>
+        <SwitchRow
+          icon={Signpost}
+          iconTone="warning"
+          title={t('listMenu.groupByAisle')}
+          subtitle={t('listMenu.groupByAisleMessage')}
+          checked={isGroupedByAisle}
+          onChange={setGroupedByAisle}
+        />
         <Row
           chevron
           icon={Pencil}

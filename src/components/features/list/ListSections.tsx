@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Sortable, {
   type SortableGridDragEndParams,
@@ -33,7 +32,6 @@ function startDrag() {
 }
 
 export function ListSections({ maxRowCount, scrollRef, onEditItem }: ListSectionsProps) {
-  const { t } = useTranslation();
   const { moveItem, setInCart } = useListActions();
   const { sections, freeze, unfreeze } = useSectionItemIds();
   const cells = useMemo(() => buildListCells(sections, maxRowCount), [sections, maxRowCount]);
@@ -41,7 +39,7 @@ export function ListSections({ maxRowCount, scrollRef, onEditItem }: ListSection
   const renderCell = useCallback<SortableGridRenderItem<ListCell>>(
     ({ item: cell }) =>
       cell.kind === 'header' ? (
-        <SectionHeader title={t(`list.sections.${cell.section}`)} isFirst={cell.isFirst} />
+        <SectionHeader section={cell.section} isFirst={cell.isFirst} />
       ) : (
         <RowFrame isFirst={cell.isFirst} isLast={cell.isLast}>
           <ListItemRow
@@ -52,7 +50,7 @@ export function ListSections({ maxRowCount, scrollRef, onEditItem }: ListSection
           />
         </RowFrame>
       ),
-    [t, onEditItem, freeze, unfreeze],
+    [onEditItem, freeze, unfreeze],
   );
 
   function endDrag({ key, fromIndex, toIndex, data }: SortableGridDragEndParams<ListCell>) {

@@ -1,20 +1,29 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 
 import { Section } from '@/components/ui/Section';
+import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { createStyles } from '@/hooks/useTheme';
 
-type SectionHeaderProps = { title: string; isFirst: boolean };
+import type { SectionName } from './listCells';
+
+type SectionHeaderProps = { section: SectionName; isFirst: boolean };
 
 /** The first header is fixed, so that every dropped row has a section. */
-export const SectionHeader = memo(function SectionHeader({ title, isFirst }: SectionHeaderProps) {
+export const SectionHeader = memo(function SectionHeader({ section, isFirst }: SectionHeaderProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Sortable.Handle
       mode={isFirst ? 'fixed-order' : 'non-draggable'}
       style={[styles.header, !isFirst && styles.following]}
     >
-      <Section title={title} />
+      {section === 'toBuy' || section === 'inCart' ? (
+        <Section title={t(`list.sections.${section}`)} />
+      ) : (
+        <Section title={t(`categories.${section}`)} {...CATEGORY_STYLES[section]} />
+      )}
     </Sortable.Handle>
   );
 });

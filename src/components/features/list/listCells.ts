@@ -1,19 +1,20 @@
 import type { ListSection } from '@/stores/listSelectors';
+import type { Category } from '@/types/api';
 
-export type SectionItemIds = Record<ListSection, string[]>;
+/** Grouping by aisle replaces 'toBuy' with one section per category. */
+export type SectionName = ListSection | Category;
+export type SectionItemIds = { section: SectionName; itemIds: readonly string[] };
 
-export type HeaderCell = { kind: 'header'; key: string; section: ListSection; isFirst: boolean };
+export type HeaderCell = { kind: 'header'; key: string; section: SectionName; isFirst: boolean };
 export type ItemCell = { kind: 'item'; key: string; isFirst: boolean; isLast: boolean };
 export type ListCell = HeaderCell | ItemCell;
 
-const SECTIONS: ListSection[] = ['toBuy', 'inCart'];
-
-/** Flattens the sections into one column, in which a row can slide from one to the other. */
-export function buildListCells(itemIds: SectionItemIds, maxRowCount: number): ListCell[] {
+/** Flattens the sections into one column, in which a row can slide from one to another. */
+export function buildListCells(sections: SectionItemIds[], maxRowCount: number): ListCell[] {
   const cells: ListCell[] = [];
   let remainingRowCount = maxRowCount;
-  for (const section of SECTIONS) {
-    const ids = itemIds[section].slice(0, remainingRowCount);
+  for (const { section, itemIds } of sections) {
+    const ids = itemIds.slice(0, remainingRowCount);
     if (ids.length === 0) continue;
     remainingRowCount -= ids.length;
     cells.push({ kind: 'header', key: section, section, isFirst: cells.length === 0 });

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, AccessibilityInfo } from 'react-native';
 
 import { useListActions } from '@/hooks/useList';
+import { useIsGroupedByAisle } from '@/hooks/usePreferences';
 import type { ListItem } from '@/types/api';
 
 /** Returns the screen-reader actions that stand in for a row's drag and swipe gestures. */
 export function useRowActions(item: ListItem, onDelete: () => void) {
   const { t } = useTranslation();
   const { getItems, moveItem } = useListActions();
+  const isGroupedByAisle = useIsGroupedByAisle();
 
   function moveBy(offset: 1 | -1) {
     const sectionItems = getItems().filter(({ inCart }) => inCart === item.inCart);
@@ -20,10 +22,14 @@ export function useRowActions(item: ListItem, onDelete: () => void) {
     );
   }
 
+  const moveActions = [
+    { name: 'moveUp', label: t('listItem.moveUp') },
+    { name: 'moveDown', label: t('listItem.moveDown') },
+  ];
+
   return {
     accessibilityActions: [
-      { name: 'moveUp', label: t('listItem.moveUp') },
-      { name: 'moveDown', label: t('listItem.moveDown') },
+      ...(isGroupedByAisle ? [] : moveActions),
       { name: 'delete', label: t('common.delete') },
     ],
     onAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {

@@ -1,24 +1,37 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
-import { useListItemIds } from '@/hooks/useList';
+import { useListAisles, useListItemIds } from '@/hooks/useList';
+import { useIsGroupedByAisle } from '@/hooks/usePreferences';
+
+import type { SectionItemIds } from './listCells';
 
 /** Spans the gap between one price field's blur and the next one's focus. */
 const UNFREEZE_DELAY_MS = 200;
+
+function useCurrentSections(): SectionItemIds[] {
+  const isGroupedByAisle = useIsGroupedByAisle();
+  const aisles = useListAisles();
+  const toBuy = useListItemIds('toBuy');
+  const inCart = useListItemIds('inCart');
+  return useMemo(() => {
+    const toBuySections: SectionItemIds[] = isGroupedByAisle
+      ? aisles.map(({ category, itemIds }) => ({ section: category, itemIds }))
+      : [{ section: 'toBuy', itemIds: toBuy }];
+    return [...toBuySections, { section: 'inCart', itemIds: inCart }];
+  }, [isGroupedByAisle, aisles, toBuy, inCart]);
+}
 
 /**
  * Returns the item ids of each section. A price puts its item in the cart, so the sections are
  * frozen while a price field has focus; otherwise the row would move while the shopper types.
  */
 export function useSectionItemIds() {
-  const toBuy = useListItemIds('toBuy');
-  const inCart = useListItemIds('inCart');
+  const currentSections = useCurrentSections();
   const [isFrozen, setIsFrozen] = useState(false);
-  const [sections, setSections] = useState({ toBuy, inCart });
+  const [sections, setSections] = useState(currentSections);
   const unfreezeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  if (!isFrozen && (sections.toBuy !== toBuy || sections.inCart !== inCart)) {
-    setSections({ toBuy, inCart });
-  }
+  if (!isFrozen && sections !== currentSections) setSections(currentSections);
 
   const freeze = useCallback(() => {
     clearTimeout(unfreezeTimer.current);
