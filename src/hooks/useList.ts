@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useRuntime } from '@/runtime/RuntimeProvider';
 import type { ListActions } from '@/stores/listActions';
 import {
+  createAislesSelector,
+  type ListAisle,
   type ListSection,
   type ListSummary,
   selectListItems,
@@ -25,6 +28,12 @@ export function useListStatus(): LoadStatus {
 /** Re-renders only when membership or order changes. Rows read themselves with `useListItem`. */
 export function useListItemIds(section?: ListSection): string[] {
   return useUserData(useShallow((state) => selectListItems(state, section).map(({ id }) => id)));
+}
+
+/** The items still to buy, by category. Re-renders only when membership or order changes. */
+export function useListAisles(): ListAisle[] {
+  const [selectAisles] = useState(createAislesSelector);
+  return useUserData(selectAisles);
 }
 
 export function useListItem(itemId: string): ListItem | undefined {

@@ -1,4 +1,8 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { getCachedSuggestions } from '@/services/queries/suggestionQueries';
 import { recordEdit } from '@/services/suggestions/recentItems';
+import { findSameProducts } from '@/stores/findSameProducts';
 import type { RecentItemsStore } from '@/stores/recentItemsStore';
 import { type ActionContext, SIGNED_OUT_DATA } from '@/stores/userDataStore';
 
@@ -10,12 +14,17 @@ export function createActionContext(
   { generateId, getTimeMs }: DeviceServices,
   session: Session,
   recentItems: RecentItemsStore,
+  queryClient: QueryClient,
 ): ActionContext {
   const getEngine = () => session.getScope()?.engine;
 
   return {
     generateId,
     getData: () => getEngine()?.getState() ?? SIGNED_OUT_DATA,
+    guessCategory(product) {
+      const boughtItems = getCachedSuggestions(queryClient);
+      return findSameProducts(boughtItems, product)[0]?.category ?? 'other';
+    },
     batchEdits(makeEdits) {
       const engine = getEngine();
       return engine === undefined ? makeEdits() : engine.batchEdits(makeEdits);

@@ -1,14 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
-import { AppError } from '@/services/errors';
 import { createOpenFoodFactsClient } from '@/services/products/openFoodFactsClient';
+import { refreshPurchaseDetails } from '@/services/queries/purchaseQueries';
 import { createQueryClient } from '@/services/queries/queryCache';
 import { createCheckoutActions } from '@/stores/checkoutActions';
 import { createDeviceStateStore, type DeviceState } from '@/stores/deviceStateStore';
 import { createListActions } from '@/stores/listActions';
 import { createPreferences } from '@/stores/preferencesStore';
+import { createProductLinkActions } from '@/stores/productLinkActions';
 import { createProducts } from '@/stores/productsStore';
 import { createPurchaseActions } from '@/stores/purchaseActions';
+import { createReceiptImport } from '@/stores/receiptImportStore';
 import { createRecentItemsStore } from '@/stores/recentItemsStore';
 import { createStockActions } from '@/stores/stockActions';
 import { createStoreActions } from '@/stores/storeActions';
@@ -17,9 +19,9 @@ import { SIGNED_OUT_DATA } from '@/stores/userDataStore';
 import { createActionContext } from './actionContext';
 import { createLifecycle } from './lifecycle';
 import { startPrefetchingProducts } from './prefetchProducts';
+import { createServerContext } from './serverContext';
 import { createSession } from './session';
 import type { RuntimeOptions } from './types';
-import type { UserScope } from './userScope';
 
 /** Builds the app's stores and services. They share no module state, so two can run side by side. */
 export function createRuntime(options: RuntimeOptions) {
@@ -51,18 +53,15 @@ export function createRuntime(options: RuntimeOptions) {
     clearDeviceData,
   });
 
-  function requireScope(): UserScope {
-    const scope = session.getScope();
-    if (scope === null) throw new AppError('session_expired', 'no user is signed in');
-    return scope;
-  }
-
-  const actionContext = createActionContext(options, session, recentItems);
+  const actionContext = createActionContext(options, session, recentItems, queryClient);
   const list = createListActions(actionContext);
 
-  async function syncNow(): Promise<void> {
-    await session.getScope()?.engine.syncNow();
-  }
+  const server = createServerContext(session, deviceState, getTimeMs);
+  const { syncNow } = server;
+  const receiptImport = createReceiptImport(server);
+  const productLinks = createProductLinkActions(server, () =>
+    Promise.all([receiptImport.refreshPreview(), refreshPurchaseDetails(queryClient)]),
+  );
 
   function refreshAll(): void {
     void syncNow();
@@ -86,6 +85,9 @@ export function createRuntime(options: RuntimeOptions) {
     await Promise.all([preferences.load(), session.load()]);
     cleanups.push(
       deviceState.subscribe(handleDeviceState),
+      // An import belongs to the user who started it.
+      session.store.subscribe(({ status }) => status !== 'signedIn' && receiptImport.cancel()),
+      receiptImport.cancel,
       startPrefetchingProducts(userData, products.prefetcher),
     );
     void syncNow();
@@ -110,8 +112,10 @@ export function createRuntime(options: RuntimeOptions) {
     purchases: createPurchaseActions(actionContext, list),
     stores: createStoreActions(actionContext),
     checkout: createCheckoutActions(actionContext),
+    receiptImport,
+    productLinks,
     getTimeMs,
-    getApi: () => requireScope().api,
+    getApi: () => session.requireScope().api,
     dismissRejection: (sequence: number) => session.getScope()?.engine.dismissRejection(sequence),
     syncNow,
     ...createLifecycle(startServices),

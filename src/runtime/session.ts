@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient, type SessionEndReason } from '@/services/api/apiClient';
+import { AppError } from '@/services/errors';
 import { CREDENTIALS_ENTRY, VISITOR_ENTRY } from '@/services/storage/sessionEntries';
 import { createStorageEntry } from '@/services/storage/storageEntry';
 import { type SessionActions, type SessionState, SIGNED_OUT_SESSION } from '@/stores/sessionStore';
@@ -16,6 +17,8 @@ interface SessionOptions extends UserScopeOptions {
 export interface Session extends SessionActions {
   store: StoreApi<SessionState>;
   getScope(): UserScope | null;
+  /** Throws when nobody is signed in. */
+  requireScope(): UserScope;
   /** Resumes the stored session without using the network. */
   load(): Promise<void>;
   /** Releases the running services and keeps the stored session. */
@@ -59,6 +62,10 @@ export function createSession(options: SessionOptions): Session {
   return {
     store,
     getScope: () => active?.scope ?? null,
+    requireScope() {
+      if (active === null) throw new AppError('session_expired', 'no user is signed in');
+      return active.scope;
+    },
     unload: () => closeScope('everything'),
 
     async load() {

@@ -33,3 +33,9 @@ export function classifyError(error: unknown): ErrorCode {
   // A reply without a code came from a proxy or a captive portal, not from the API.
   return error.response.data?.code ?? 'server_unavailable';
 }
+
+/** Returns the purchase that a 'receipt_already_imported' error refers to. */
+export function getConflictingPurchaseId(error: unknown): string | null {
+  if (!isAxiosError<Partial<ApiErrorBody> | null>(error)) return null;
+  return error.response?.data?.purchaseId ?? null;
+}

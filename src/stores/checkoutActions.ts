@@ -18,7 +18,9 @@ export function createCheckoutActions(context: ActionContext): CheckoutActions {
       const store = data.stores[storeId];
       if (store === undefined) return { ok: false, code: 'store_not_found' };
 
-      const items = selectListItems(data, 'inCart').map(
+      const cartItems = selectListItems(data, 'inCart');
+      const categories = cartItems.map(({ category }) => category);
+      const items = cartItems.map(
         ({ id, name, barcode, quantity, unit, pricePaid, lineTotal }) => ({
           listItemId: id,
           name,
@@ -33,7 +35,7 @@ export function createCheckoutActions(context: ActionContext): CheckoutActions {
       const purchaseId = context.generateId();
       context.enqueueEdit(
         { type: 'checkout', purchaseId, storeId, items },
-        { store, stockUpdates },
+        { store, stockUpdates, categories },
       );
       return { ok: true, purchaseId };
     },

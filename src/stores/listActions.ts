@@ -49,6 +49,7 @@ export function createListActions({
   getData,
   enqueueEdit,
   batchEdits,
+  guessCategory,
   generateId,
 }: ActionContext): ListActions {
   const getItems = () => selectListItems(getData());
@@ -92,7 +93,7 @@ export function createListActions({
     }
 
     if (getItems().length >= MAX_LIST_ITEMS) return { ok: false, code: 'list_full' };
-    enqueueEdit({ type: 'addListItem', item });
+    enqueueEdit({ type: 'addListItem', item }, { categories: [guessCategory(item)] });
     // The server may merge the item into another phone's row. Its id then still undoes this share.
     const undo = () => enqueueEdit({ type: 'deleteListItem', itemId: item.id });
     return { ok: true, itemId: item.id, isMerged: false, undo };

@@ -1,6 +1,9 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { CATEGORIES } from '@/domain/categories';
 import { calculateLineTotal, sumAmounts } from '@/domain/money';
 import type { UserData } from '@/services/sync/types';
-import type { ListItem } from '@/types/api';
+import type { Category, ListItem } from '@/types/api';
 
 import { memoizeByIdentity } from './memoizeByIdentity';
 
@@ -13,6 +16,11 @@ export interface ListSummary {
   cartCount: number;
   /** Items in the cart that have no price. */
   unpricedCount: number;
+}
+
+export interface ListAisle {
+  category: Category;
+  itemIds: string[];
 }
 
 type ListItems = UserData['listItems'];
@@ -45,4 +53,22 @@ export function selectListItems({ listItems }: UserData, section?: ListSection):
 
 export function selectListSummary({ listItems }: UserData): ListSummary {
   return summarizeItems(listItems);
+}
+
+function groupByAisle(items: ListItems): ListAisle[] {
+  const { toBuy } = groupItems(items);
+  return CATEGORIES.map((category) => ({
+    category,
+    itemIds: toBuy.filter((item) => item.category === category).map(({ id }) => id),
+  })).filter(({ itemIds }) => itemIds.length > 0);
+}
+
+/** Returns a selector whose result, and each aisle in it, keeps its identity while it is equal. */
+export function createAislesSelector(): (data: UserData) => ListAisle[] {
+  let aisles: ListAisle[] = [];
+  const getAisles = memoizeByIdentity((items: ListItems) => {
+    aisles = replaceEqualDeep(aisles, groupByAisle(items));
+    return aisles;
+  });
+  return ({ listItems }) => getAisles(listItems);
 }

@@ -1,6 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { ProductIdentity } from '@/domain/names';
 import type { SyncEngine, SyncState } from '@/services/sync/syncEngine';
+import type { Category } from '@/types/api';
 
 export type UserDataState = SyncState;
 export type UserDataStore = StoreApi<UserDataState>;
@@ -32,5 +34,7 @@ export interface ActionContext {
   getData(): UserDataState;
   enqueueEdit: SyncEngine['enqueueEdit'];
   batchEdits: SyncEngine['batchEdits'];
+  /** The server assigns categories. This stands in until it has seen the item. */
+  guessCategory(product: ProductIdentity): Category;
   generateId(): string;
 }

@@ -31,3 +31,14 @@ export type StockItemChanges = OperationOf<'updateStockItem'>['changes'];
 export type StockUpdate = Schemas['StockUpdate'];
 export type HistoryPage = Schemas['HistoryPage'];
 export type PurchaseSummary = HistoryPage['purchases'][number];
+
+export type Category = Schemas['Category'];
+export type ReceiptImportReply = Schemas['ReceiptImport'];
+export type ReceiptPreview = Schemas['ReceiptPreview'];
+export type ReceiptSaveOptions = Schemas['SaveReceiptRequest'];
+export type ReceiptLine = Schemas['ReceiptLine'];
+export type LinkedProduct = Schemas['LinkedProduct'];
+export type ProductLinkInput = Schemas['NewProductLink'];
+export type ProductLinksInput = Schemas['ProductLinksRequest'];
+export type ProductLinkKey = Pick<ProductLinksInput, 'cnpj'> & Pick<ProductLinkInput, 'storeCode'>;
+export type Suggestions = Schemas['Suggestions'];

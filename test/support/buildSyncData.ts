@@ -13,6 +13,7 @@ export function buildListItem(overrides: Partial<ListItem> = {}): ListItem {
     pricePaid: null,
     lineTotal: null,
     position: 1000,
+    category: 'pantry',
     ...overrides,
   };
 }
@@ -54,6 +55,7 @@ export function buildActionContext(
     getData: () => ({ ...replica.getState(), syncErrorCode: null }),
     enqueueEdit: (edit, details) => replica.enqueueEdit(edit, new Date(), details),
     batchEdits: (makeEdits) => makeEdits(),
+    guessCategory: () => 'other',
     generateId: () => `id-${++idCount}`,
   };
   const getOperations = () => replica.getOutbox().pendingOperations.map((entry) => entry.operation);

@@ -23,8 +23,12 @@ function predictChanges(data: UserData, pending: PendingOperation): Partial<User
   const { listItems, stockItems, stores } = data;
   const { operation } = pending;
   switch (operation.type) {
-    case 'addListItem':
-      return { listItems: insertItem(listItems, omitCategoryTags(operation.item)) };
+    case 'addListItem': {
+      const category = pending.categories?.[0] ?? 'other';
+      return {
+        listItems: insertItem(listItems, { ...omitCategoryTags(operation.item), category }),
+      };
+    }
     case 'updateListItem':
       return {
         listItems: updateItem(listItems, operation.itemId, omitCategoryTags(operation.changes)),

@@ -10,7 +10,12 @@ export interface PurchaseChanges {
   deletedIds: string[];
 }
 
-function predictPurchase({ operation, store, stockUpdates }: PendingOperation): Purchase[] {
+function predictPurchase({
+  operation,
+  store,
+  stockUpdates,
+  categories,
+}: PendingOperation): Purchase[] {
   if (operation.type !== 'checkout' || store === undefined) return [];
   const items = operation.items.map((item, index) => ({
     id: item.listItemId,
@@ -20,10 +25,20 @@ function predictPurchase({ operation, store, stockUpdates }: PendingOperation): 
     unitPrice: item.pricePaid,
     lineTotal: calculateLineTotal(item),
     stockUpdate: stockUpdates?.[index] ?? null,
+    category: categories?.[index] ?? 'other',
+    receiptLine: null,
   }));
   const { purchaseId: id, editedAt: purchasedAt } = operation;
   return [
-    { id, store, purchasedAt, source: 'manual', total: calculateTotal(operation.items), items },
+    {
+      id,
+      store,
+      purchasedAt,
+      source: 'manual',
+      discount: '0.00',
+      total: calculateTotal(operation.items),
+      items,
+    },
   ];
 }
 

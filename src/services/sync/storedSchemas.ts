@@ -1,6 +1,7 @@
 /** Validators for stored data. Each is checked against the generated API type that it describes. */
 import { z } from 'zod';
 
+import { CATEGORIES } from '@/domain/categories';
 import { UNITS } from '@/domain/quantity';
 import type { ErrorCode } from '@/services/errors';
 import type { ListItem, Operation, ShoppingList, StockItem, Store } from '@/types/api';
@@ -29,11 +30,9 @@ const itemFields = z.object({
   pricePaid: decimal.nullable(),
   lineTotal: decimal.nullable(),
 });
-const listItem = itemFields.extend({
-  id,
-  inCart: z.boolean(),
-  position: z.int(),
-}) satisfies z.ZodType<ListItem>;
+const category = z.enum(CATEGORIES).catch('other');
+const newListItem = itemFields.extend({ id, inCart: z.boolean(), position: z.int() });
+const listItem = newListItem.extend({ category }) satisfies z.ZodType<ListItem>;
 const stockItem = listItem.pick({
   id: true,
   name: true,
@@ -58,10 +57,10 @@ function defineOperation<Type extends Operation['type'], Shape extends z.ZodRawS
 
 /** Keyed by type, so that a new operation does not compile until it can be read back. */
 const OPERATION_SCHEMAS = {
-  addListItem: defineOperation('addListItem', { item: listItem.extend({ categoryTags }) }),
+  addListItem: defineOperation('addListItem', { item: newListItem.extend({ categoryTags }) }),
   updateListItem: defineOperation('updateListItem', {
     itemId: id,
-    changes: listItem.omit({ id: true, position: true }).partial().extend({ categoryTags }),
+    changes: newListItem.omit({ id: true, position: true }).partial().extend({ categoryTags }),
   }),
   moveListItem: defineOperation('moveListItem', { itemId: id, position: z.int() }),
   deleteListItem: defineOperation('deleteListItem', { itemId: id }),
@@ -96,6 +95,7 @@ const OPERATION_SCHEMAS = {
 
 const pendingOperation = z.object({
   operation: z.union(Object.values(OPERATION_SCHEMAS)),
+  categories: z.array(category).optional(),
   restoredItem: listItem.optional(),
   restoredStockItem: stockItem.optional(),
   store: store.optional(),

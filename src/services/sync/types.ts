@@ -1,5 +1,13 @@
 import type { ErrorCode } from '@/services/errors';
-import type { ListItem, Operation, Snapshot, StockItem, StockUpdate, Store } from '@/types/api';
+import type {
+  Category,
+  ListItem,
+  Operation,
+  Snapshot,
+  StockItem,
+  StockUpdate,
+  Store,
+} from '@/types/api';
 
 import type { ItemRecord } from './itemRecords';
 
@@ -10,6 +18,8 @@ export type Edit = WithoutEnvelope<Operation>;
 
 /** What an operation needs in order to be shown, but a snapshot may lack. It is never sent. */
 export interface LocalDetails {
+  /** For an added item or a checkout: the category of each item, as far as it is known. */
+  categories?: Category[];
   /** For a restore: snapshots omit deleted items. */
   restoredItem?: ListItem;
   restoredStockItem?: StockItem;
