@@ -3,6 +3,8 @@ import { defineStrings } from '@/i18n/defineStrings';
 export const checkout = defineStrings({
   'pt-BR': {
     title: 'Finalizar compra',
+    importReceipt: 'Importar nota fiscal',
+    importReceiptMessage: 'Loja, itens e preços automáticos',
     storeSection: 'Onde você comprou',
     showAllStores: 'Ver todas as {{count}} lojas',
     total: 'Total',
@@ -16,7 +18,7 @@ export const checkout = defineStrings({
     unpricedMessage: 'O que ficar sem preço é salvo na compra, mas não entra no total.',
     offlineMessage: 'Pode concluir. A compra será enviada quando a conexão voltar.',
     emptyTitle: 'Seu carrinho está vazio',
-    emptyMessage: 'Marque na lista o que você já pegou.',
+    emptyMessage: 'Marque na lista o que você já pegou, ou importe a nota da compra.',
     backToList: 'Voltar para a lista',
     signedOutTitle: 'Entre para guardar a compra',
     signedOutMessage: 'Suas compras ficam salvas na sua conta.',
@@ -35,6 +37,8 @@ export const checkout = defineStrings({
   },
   en: {
     title: 'Checkout',
+    importReceipt: 'Import receipt',
+    importReceiptMessage: 'Store, items and prices fill themselves in',
     storeSection: 'Where you shopped',
     showAllStores: 'Show all {{count}} stores',
     total: 'Total',
@@ -48,7 +52,7 @@ export const checkout = defineStrings({
     unpricedMessage: 'Items left without a price are saved, but stay out of the total.',
     offlineMessage: 'You can finish. The purchase will be sent when you are back online.',
     emptyTitle: 'Your cart is empty',
-    emptyMessage: 'Tick the items that you have picked up.',
+    emptyMessage: 'Tick the items that you have picked up, or import the receipt.',
     backToList: 'Back to the list',
     signedOutTitle: 'Sign in to keep this purchase',
     signedOutMessage: 'Purchases are saved to your account.',

@@ -1,4 +1,5 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useRouter } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/components/features/sync/OfflineBanner';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
+import { CalloutCard } from '@/components/ui/CalloutCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
@@ -20,6 +22,7 @@ import { StorePicker } from './StorePicker';
 
 export function CheckoutScreen() {
   const { t } = useTranslation();
+  const router = useRouter();
   const goBack = useGoBack();
   const { status } = useSession();
   const stores = useStores();
@@ -27,6 +30,7 @@ export function CheckoutScreen() {
   const [storeId, setStoreId] = useState(stores.length === 1 ? stores[0]?.id : undefined);
   const [purchaseId, setPurchaseId] = useState<string | null>(null);
   const header = <BackHeader title={t('checkout.title')} />;
+  const importReceipt = () => router.push('/receipt/scan');
 
   if (purchaseId !== null) return <Redirect href={`/purchase/${purchaseId}`} />;
   if (status !== 'signedIn') {
@@ -48,6 +52,7 @@ export function CheckoutScreen() {
           title={t('checkout.emptyTitle')}
           message={t('checkout.emptyMessage')}
         >
+          <Button icon={QrCode} label={t('checkout.importReceipt')} onPress={importReceipt} />
           <Button variant="secondary" label={t('checkout.backToList')} onPress={goBack} />
         </EmptyState>
       </Screen>
@@ -59,6 +64,12 @@ export function CheckoutScreen() {
       footer={<CheckoutFooter storeId={storeId} onFinished={setPurchaseId} />}
     >
       <OfflineBanner message={t('checkout.offlineMessage')} />
+      <CalloutCard
+        icon={QrCode}
+        title={t('checkout.importReceipt')}
+        message={t('checkout.importReceiptMessage')}
+        onPress={importReceipt}
+      />
       <StorePicker stores={stores} selectedStoreId={storeId} onSelect={setStoreId} />
       <CheckoutItems />
     </Screen>

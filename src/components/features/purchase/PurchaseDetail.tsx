@@ -2,60 +2,49 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/ui/BackHeader';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { FadeIn } from '@/components/ui/FadeIn';
 import { Screen } from '@/components/ui/Screen';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { type PurchaseState, usePurchase } from '@/hooks/usePurchase';
+import { usePurchase } from '@/hooks/usePurchase';
 
 import { DeletePurchaseButton } from './DeletePurchaseButton';
-import { PurchaseItems } from './PurchaseItems';
+import { PurchaseContent } from './PurchaseContent';
 import { PurchaseNotFound } from './PurchaseNotFound';
 import { PurchaseSkeleton } from './PurchaseSkeleton';
-import { PurchaseSummaryCard } from './PurchaseSummaryCard';
 import { RepeatOnListButton } from './RepeatOnListButton';
-
-function PurchaseContent({ state }: { state: PurchaseState }) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-
-  if (state.status === 'loading') return <PurchaseSkeleton />;
-  if (state.status === 'error') {
-    if (state.code === 'not_found') return <PurchaseNotFound />;
-    return (
-      <ErrorState
-        title={t('purchase.errorTitle')}
-        message={getErrorMessage(state.code)}
-        onRetry={state.retry}
-      />
-    );
-  }
-  return (
-    <>
-      <FadeIn>
-        <PurchaseSummaryCard purchase={state.purchase} isPending={state.isPending} />
-      </FadeIn>
-      <FadeIn index={1}>
-        <PurchaseItems purchase={state.purchase} />
-      </FadeIn>
-    </>
-  );
-}
 
 export function PurchaseDetail({ purchaseId }: { purchaseId: string }) {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const state = usePurchase(purchaseId);
-  const purchase = state.status === 'ready' ? state.purchase : undefined;
+  const title = t('purchase.title');
+
+  if (state.status === 'ready') {
+    const { purchase, isPending } = state;
+    return (
+      <Screen
+        scroll={false}
+        header={
+          <BackHeader title={title} trailing={<DeletePurchaseButton purchase={purchase} />} />
+        }
+        footer={<RepeatOnListButton purchase={purchase} />}
+      >
+        <PurchaseContent purchase={purchase} isPending={isPending} />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      header={
-        <BackHeader
-          title={t('purchase.title')}
-          trailing={purchase && <DeletePurchaseButton purchase={purchase} />}
-        />
-      }
-      footer={purchase && <RepeatOnListButton purchase={purchase} />}
-    >
-      <PurchaseContent state={state} />
+    <Screen header={<BackHeader title={title} />}>
+      {state.status === 'loading' && <PurchaseSkeleton />}
+      {state.status === 'error' &&
+        (state.code === 'not_found' ? (
+          <PurchaseNotFound />
+        ) : (
+          <ErrorState
+            title={t('purchase.errorTitle')}
+            message={getErrorMessage(state.code)}
+            onRetry={state.retry}
+          />
+        ))}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -8,23 +9,27 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/Toast';
+import { applyPackSize } from '@/domain/packSize';
 import { formatMeasure } from '@/domain/quantity';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStockActions, useStockFor } from '@/hooks/useStock';
 import type { PurchaseItem } from '@/types/api';
 
-export function PurchaseItemSheet({ item, onClose }: { item: PurchaseItem; onClose: () => void }) {
+type PurchaseItemSheetProps = { item: PurchaseItem; onEditLink: () => void; onClose: () => void };
+
+export function PurchaseItemSheet({ item, onEditLink, onClose }: PurchaseItemSheetProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { addItem } = useStockActions();
   const stockItem = useStockFor(item);
-  const { name, barcode, quantity, unit } = item;
+  const { name, barcode, receiptLine } = item;
+  const measure = applyPackSize(item, receiptLine?.link?.packSize ?? null);
 
   function trackInStock() {
     onClose();
-    const result = addItem({ name, barcode, quantity, unit });
+    const result = addItem({ name, barcode, ...measure });
     if (result.ok)
       showToast({ message: t('purchase.tracked', { name }), tone: 'good', onUndo: result.undo });
     else showToast({ message: getErrorMessage(result.code), tone: 'error' });
@@ -38,6 +43,16 @@ export function PurchaseItemSheet({ item, onClose }: { item: PurchaseItem; onClo
   return (
     <Sheet visible title={name} onClose={onClose}>
       <RowGroup>
+        {receiptLine && (
+          <Row
+            chevron
+            icon={Link}
+            iconTone="good"
+            title={t(receiptLine.link ? 'productLink.edit' : 'productLink.formTitle')}
+            subtitle={t('productLink.printedAs', { description: receiptLine.description })}
+            onPress={onEditLink}
+          />
+        )}
         {stockItem ? (
           <Row
             accessible
@@ -52,7 +67,7 @@ export function PurchaseItemSheet({ item, onClose }: { item: PurchaseItem; onClo
             icon={PackagePlus}
             iconTone="accent"
             title={t('purchase.track')}
-            subtitle={t('purchase.trackMessage', { amount: formatMeasure(item) })}
+            subtitle={t('purchase.trackMessage', { amount: formatMeasure(measure) })}
             onPress={trackInStock}
           />
         )}

@@ -1,0 +1,1 @@
+export { LinkScanner as default } from '@/components/features/productLink/LinkScanner';

@@ -1,0 +1,95 @@
+import { useIsFocused, useRouter } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Footnote } from '@/components/ui/Footnote';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { truncateItemName } from '@/domain/names';
+import type { Measure } from '@/domain/quantity';
+import { useCachedProduct } from '@/hooks/useProduct';
+import type { ReceiptLine } from '@/types/api';
+
+import { subscribeToBarcodes } from './barcodeChannel';
+import { PackSizeFields } from './PackSizeFields';
+import { ProductPicker } from './ProductPicker';
+import { useLinkMutation } from './useLinkMutation';
+import { usePackSizeForm } from './usePackSizeForm';
+
+/** A scanned product has no name until its look-up answers. */
+type PickedProduct = { name: string | null; barcode: string | null };
+
+type LinkSheetProps = { cnpj: string; line: ReceiptLine; bought: Measure; onClose: () => void };
+
+/** Links a receipt line in two steps: pick the product, then confirm it with a pack size. */
+export function LinkSheet({ cnpj, line, bought, onClose }: LinkSheetProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  // A modal would cover the scanner that is pushed over this screen.
+  const isFocused = useIsFocused();
+  const { saveLink, removeLink, isSaving, error } = useLinkMutation(cnpj, line.storeCode, onClose);
+  const initialLink = line.link ?? line.suggestion;
+  const [product, setProduct] = useState<PickedProduct | null>(initialLink);
+  const { control, handleSubmit } = usePackSizeForm(initialLink?.packSize ?? null);
+  const cachedProduct = useCachedProduct(product?.barcode ?? null);
+  const name = truncateItemName(product?.name ?? cachedProduct?.name ?? line.description);
+
+  useEffect(() => subscribeToBarcodes((barcode) => setProduct({ name: null, barcode })), []);
+
+  if (product === null) {
+    return (
+      <Sheet visible={isFocused} title={t('productLink.pickTitle')} onClose={onClose}>
+        <ProductPicker
+          description={line.description}
+          onPick={setProduct}
+          onScan={() => router.push('/link-scanner')}
+        />
+      </Sheet>
+    );
+  }
+
+  const submitLink = handleSubmit((packSize) =>
+    saveLink({ name, barcode: product.barcode, packSize }),
+  );
+  const footer = (
+    <>
+      {error !== null && <FieldError message={error} />}
+      <Button label={t('productLink.save')} loading={isSaving} onPress={submitLink} />
+      {line.link && (
+        <Button
+          variant="secondary"
+          label={t('productLink.remove')}
+          disabled={isSaving}
+          onPress={removeLink}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet visible={isFocused} title={t('productLink.formTitle')} onClose={onClose} footer={footer}>
+      <RowGroup>
+        <Row
+          icon={Link}
+          iconTone="good"
+          title={name}
+          subtitle={t('productLink.printedAs', { description: line.description })}
+          trailing={
+            <Button
+              variant="tonal"
+              size="small"
+              label={t('productLink.change')}
+              onPress={() => setProduct(null)}
+            />
+          }
+        />
+      </RowGroup>
+      {bought.unit === 'un' && <PackSizeFields control={control} bought={bought} />}
+      <Footnote icon={Info} text={t('productLink.scope')} />
+    </Sheet>
+  );
+}

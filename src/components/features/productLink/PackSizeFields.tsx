@@ -1,0 +1,53 @@
+import Package from 'lucide-react-native/icons/package';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Footnote } from '@/components/ui/Footnote';
+import { QuantityField } from '@/components/ui/QuantityField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { UnitField } from '@/components/ui/UnitField';
+import { applyPackSize } from '@/domain/packSize';
+import { formatMeasure, type Measure } from '@/domain/quantity';
+
+import { packSizeSchema, type usePackSizeForm } from './usePackSizeForm';
+
+type PackSizeFieldsProps = {
+  control: ReturnType<typeof usePackSizeForm>['control'];
+  bought: Measure;
+};
+
+export function PackSizeFields({ control, bought }: PackSizeFieldsProps) {
+  const { t } = useTranslation();
+  const { field: hasPackSize } = useController({ control, name: 'hasPackSize' });
+  const values = useWatch({ control });
+  const packSize = packSizeSchema.safeParse(values).data;
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          title={t('productLink.packSize')}
+          subtitle={t('productLink.packSizeHint')}
+          checked={hasPackSize.value}
+          onChange={hasPackSize.onChange}
+        />
+      </RowGroup>
+      {hasPackSize.value && (
+        <>
+          <QuantityField control={control} name="quantity" unit={values.unit} />
+          <UnitField control={control} name="unit" />
+        </>
+      )}
+      {packSize && (
+        <Footnote
+          icon={Package}
+          text={t('productLink.packTotal', {
+            bought: formatMeasure(bought),
+            total: formatMeasure(applyPackSize(bought, packSize)),
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Package from 'lucide-react-native/icons/package';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footnote } from '@/components/ui/Footnote';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { TextField } from '@/components/ui/TextField';
+import { cleanName, MAX_ITEM_NAME_LENGTH, type ProductIdentity } from '@/domain/names';
+import { useListItems } from '@/hooks/useList';
+import { useStockItems } from '@/hooks/useStock';
+
+import { findLinkCandidates } from './linkCandidates';
+
+type ProductPickerProps = {
+  description: string;
+  onPick: (product: ProductIdentity) => void;
+  onScan: () => void;
+};
+
+export function ProductPicker({ description, onPick, onScan }: ProductPickerProps) {
+  const { t } = useTranslation();
+  const listItems = useListItems();
+  const stockItems = useStockItems();
+  const [query, setQuery] = useState('');
+  const typedName = cleanName(query);
+  const sources = [
+    {
+      key: 'list',
+      icon: ListChecks,
+      tone: 'brand',
+      products: findLinkCandidates(listItems, description, query),
+    },
+    {
+      key: 'stock',
+      icon: Package,
+      tone: 'accent',
+      products: findLinkCandidates(stockItems, description, query),
+    },
+  ] as const;
+
+  return (
+    <>
+      <Footnote icon={ReceiptText} text={t('productLink.printedAs', { description })} />
+      <TextField
+        hideLabel
+        label={t('productLink.search')}
+        placeholder={t('productLink.search')}
+        leading={<Icon icon={Search} tone="muted" />}
+        maxLength={MAX_ITEM_NAME_LENGTH}
+        returnKeyType="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <RowGroup>
+        {typedName === '' ? (
+          <Row
+            chevron
+            icon={ScanBarcode}
+            iconTone="neutral"
+            title={t('productLink.scan')}
+            onPress={onScan}
+          />
+        ) : (
+          <Row
+            chevron
+            icon={PencilLine}
+            iconTone="neutral"
+            title={t('productLink.useName', { name: typedName })}
+            onPress={() => onPick({ name: typedName, barcode: null })}
+          />
+        )}
+      </RowGroup>
+      {sources
+        .filter(({ products }) => products.length > 0)
+        .map(({ key, icon, tone, products }) => (
+          <Section key={key} title={t(`productLink.sources.${key}`)}>
+            <RowGroup>
+              {products.map(({ id, name, barcode }) => (
+                <Row
+                  key={id}
+                  chevron
+                  icon={icon}
+                  iconTone={tone}
+                  title={name}
+                  onPress={() => onPick({ name, barcode })}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AcceptSuggestionsCard } from '@/components/features/productLink/AcceptSuggestionsCard';
+import { useReceiptLinks } from '@/components/features/productLink/useReceiptLinks';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { Footnote } from '@/components/ui/Footnote';
+import type { Purchase, PurchaseItem } from '@/types/api';
+
+import { DiscountSummary } from './DiscountSummary';
+import { PurchaseItemList } from './PurchaseItemList';
+import { PurchaseItemSheet } from './PurchaseItemSheet';
+import { PurchaseSummaryCard } from './PurchaseSummaryCard';
+
+export function PurchaseContent({
+  purchase,
+  isPending,
+}: {
+  purchase: Purchase;
+  isPending: boolean;
+}) {
+  const { t } = useTranslation();
+  const [selectedItem, setSelectedItem] = useState<PurchaseItem | null>(null);
+  const links = useReceiptLinks(purchase.store.cnpj, purchase.items);
+
+  function editLink(item: PurchaseItem) {
+    setSelectedItem(null);
+    links.editLink(item);
+  }
+
+  return (
+    <>
+      <PurchaseItemList
+        items={purchase.items}
+        header={
+          <>
+            <FadeIn>
+              <PurchaseSummaryCard purchase={purchase} isPending={isPending} />
+            </FadeIn>
+            <AcceptSuggestionsCard
+              count={links.suggestionCount}
+              onPress={links.acceptAllSuggestions}
+            />
+          </>
+        }
+        footer={
+          <>
+            <DiscountSummary total={purchase.total} discount={purchase.discount} />
+            <Footnote icon={Info} text={t(`purchase.itemHint.${purchase.source}`)} />
+          </>
+        }
+        onSelect={setSelectedItem}
+        onAcceptSuggestion={links.acceptSuggestion}
+      />
+      {selectedItem && (
+        <PurchaseItemSheet
+          item={selectedItem}
+          onEditLink={() => editLink(selectedItem)}
+          onClose={() => setSelectedItem(null)}
+        />
+      )}
+      {links.linkSheet}
+    </>
+  );
+}

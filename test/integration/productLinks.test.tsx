@@ -1,0 +1,101 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { pressButton, replaceText } from '../support/listSteps';
+import { renderSignedInApp, scanCode, setOnline } from '../support/renderApp';
+import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
+import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
+import { saveReceipt } from '../support/saveReceipt';
+
+async function openReceipt({ qrCode = SAMPLE_RECEIPTS.valid, stockNames = [] } = {}) {
+  let purchaseId;
+  const app = await renderSignedInApp({
+    prepare: async (runtime) => {
+      stockNames.forEach((name) => runtime.stock.addItem({ name }));
+      purchaseId = await saveReceipt(runtime, qrCode);
+    },
+  });
+  await screen.findByText('My list');
+  await act(() => router.push(`/purchase/${purchaseId}`));
+  await screen.findByText('Total paid');
+  return app;
+}
+
+async function pickTypedName(description, name) {
+  await pressButton(new RegExp(`^${description}`));
+  await pressButton(/^Link product/);
+  await replaceText('Search or type a name', name);
+  await pressButton(`Use “${name}”`);
+}
+
+test('a discount is shown under the lines', async () => {
+  await openReceipt({ qrCode: SAMPLE_RECEIPTS.discounted });
+
+  expect(screen.getByText('− R$ 3,30')).toBeOnTheScreen();
+});
+
+test('one tap accepts a suggestion, and the printed description stays', async () => {
+  await openReceipt({ stockNames: ['Tomate'] });
+
+  await pressButton('Link to Tomate');
+
+  expect(
+    await screen.findByRole('button', { name: /^TOMATE SALADA KG.*Tomate/ }),
+  ).toBeOnTheScreen();
+});
+
+test('all suggestions are accepted at once', async () => {
+  await openReceipt({ stockNames: ['Tomate', 'Arroz'] });
+
+  await pressButton(/^Accept all 2 suggestions/);
+
+  expect(await screen.findByText('2 items linked')).toBeOnTheScreen();
+});
+
+test('a link can state a pack size', async () => {
+  await openReceipt();
+  await pickTypedName('OVO BCO', 'Ovos');
+
+  await userEvent.press(screen.getByRole('switch'));
+  await replaceText('Quantity', '30');
+  await pressButton('Link');
+
+  expect(await screen.findByText('Ovos · 30 un')).toBeOnTheScreen();
+});
+
+test('a scanned barcode links the line to that product', async () => {
+  await openReceipt();
+  await pressButton(/^OVO BCO/);
+  await pressButton(/^Link product/);
+  await pressButton('Scan the barcode');
+
+  await scanCode(SAMPLE_BARCODES.glutenTag);
+  await screen.findByText('Biscoito recheado de chocolate');
+  await pressButton('Link');
+
+  expect(await screen.findByRole('button', { name: /^OVO BCO.*Biscoito/ })).toBeOnTheScreen();
+});
+
+test('a link can be removed', async () => {
+  await openReceipt();
+  await pickTypedName('OVO BCO', 'Ovos');
+  await pressButton('Link');
+  await pressButton(/^OVO BCO.*Ovos/);
+  await pressButton(/^Edit link/);
+
+  await pressButton('Remove link');
+
+  await waitFor(() => expect(screen.queryByText('Ovos')).toBeNull());
+  expect(screen.getByText('Link removed')).toBeOnTheScreen();
+});
+
+test('offline, the sheet stays open and says why', async () => {
+  const { device } = await openReceipt();
+  await pickTypedName('OVO BCO', 'Ovos');
+  await setOnline(device, false);
+
+  await pressButton('Link');
+
+  expect(await screen.findByText(/connection/i)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Link' })).toBeOnTheScreen();
+});

@@ -1,0 +1,34 @@
+import { expect, test } from '../browser/fixtures';
+import { openSignedInApp } from '../browser/shopper';
+import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
+import { saveReceipt } from '../support/saveReceipt';
+import { fillSampleList } from './sampleList';
+
+test('linking a saved receipt', async ({ page, t, capture }) => {
+  let purchaseId = '';
+  await openSignedInApp(page, {
+    prepare: async (runtime) => {
+      fillSampleList(runtime);
+      purchaseId = await saveReceipt(runtime, SAMPLE_RECEIPTS.valid);
+    },
+  });
+  await page.goto(`/purchase/${purchaseId}`);
+  await expect(page.getByText(t('purchase.totalPaid'))).toBeVisible();
+  await capture('purchase-receipt');
+
+  await page.getByRole('button', { name: /^OVO BCO/ }).click();
+  await capture('purchase-receipt-item');
+
+  await page.getByRole('button', { name: t('productLink.formTitle') }).click();
+  await capture('link-picker');
+
+  await page.getByLabel(t('productLink.search')).fill('Ovos');
+  await page.getByRole('button', { name: t('productLink.useName', { name: 'Ovos' }) }).click();
+  await page.getByRole('switch').click();
+  await page.getByRole('textbox', { name: t('fields.quantity') }).fill('30');
+  await capture('link-pack-size');
+
+  await page.getByRole('button', { name: t('productLink.save'), exact: true }).click();
+  await page.getByText('Ovos · 30 un').scrollIntoViewIfNeeded();
+  await capture('purchase-receipt-linked');
+});
