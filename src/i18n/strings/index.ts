@@ -16,7 +16,7 @@ export { product } from './product';
 export { productLink } from './productLink';
 export { purchase } from './purchase';
 export { receipt } from './receipt';
-export { receiptFailure } from './receiptFailure';
+export { receiptAdvice } from './receiptAdvice';
 export { scanner } from './scanner';
 export { score } from './score';
 export { signIn } from './signIn';

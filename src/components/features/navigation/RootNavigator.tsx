@@ -23,6 +23,7 @@ export function RootNavigator() {
         <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Screen name="scanner" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="receipt/scan" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );
 }

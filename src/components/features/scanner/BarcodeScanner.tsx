@@ -7,10 +7,12 @@ import { triggerHaptic } from '@/components/ui/haptics';
 import { parseBarcode } from '@/domain/barcode';
 
 import { BarcodeEntrySheet } from './BarcodeEntrySheet';
+import { readQrText } from './readQrText';
 import { createScanGate } from './scanGate';
 import { ScannerView } from './ScannerView';
 
 const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e'];
+const BARCODE_AND_QR_TYPES: BarcodeType[] = [...BARCODE_TYPES, 'qr'];
 
 export interface BarcodeScan {
   /** The normalized barcode, or the digits of a store's weighing label. */
@@ -24,6 +26,8 @@ interface BarcodeScannerProps {
   isPaused?: boolean;
   /** Called once for each physical scan or typed code. */
   onScan: (scan: BarcodeScan) => void;
+  /** When given, QR codes are read too, and reported on every frame that shows one. */
+  onQrCode?: (text: string) => void;
   children?: ReactNode;
 }
 
@@ -36,12 +40,20 @@ function toBarcodeScan(text: string, scannerType?: string): BarcodeScan | null {
 }
 
 /** Reads product barcodes from the camera or the keyboard. */
-export function BarcodeScanner({ title, isPaused = false, onScan, children }: BarcodeScannerProps) {
+export function BarcodeScanner({
+  title,
+  isPaused = false,
+  onScan,
+  onQrCode,
+  children,
+}: BarcodeScannerProps) {
   const { t } = useTranslation();
   const [gate] = useState(createScanGate);
   const [isTyping, setIsTyping] = useState(false);
 
-  function handleCameraScan({ data, type }: ScanningResult) {
+  function handleCameraScan(result: ScanningResult) {
+    const { data, type } = result;
+    if (type === 'qr') return onQrCode?.(readQrText(result));
     // Despite its type, an event can lack `data`.
     const scan = data ? toBarcodeScan(data, type) : null;
     if (!scan) return;
@@ -66,7 +78,7 @@ export function BarcodeScanner({ title, isPaused = false, onScan, children }: Ba
       <ScannerView
         title={title}
         hint={t('scanner.hint')}
-        barcodeTypes={BARCODE_TYPES}
+        barcodeTypes={onQrCode ? BARCODE_AND_QR_TYPES : BARCODE_TYPES}
         frameShape="wide"
         manualEntry={{
           label: t('scanner.manualEntry.open'),

@@ -1,15 +1,20 @@
 import { useRouter } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { ReceiptOffer } from '@/components/features/receipt/ReceiptOffer';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { findReceiptCode } from '@/domain/receiptCode';
 
 import { type BarcodeScan, BarcodeScanner } from './BarcodeScanner';
 
-/** Opens the Product sheet of the first code that it reads. */
+/** Opens the Product sheet of the first barcode that it reads, and offers to import a receipt. */
 export function ProductScanner() {
   const { t } = useTranslation();
   const router = useRouter();
   // A ref, because the camera can report a neighbouring package before the next render.
   const hasScanned = useRef(false);
+  const [receiptCode, setReceiptCode] = useState<string | null>(null);
 
   function openProduct({ code }: BarcodeScan) {
     if (hasScanned.current) return;
@@ -18,5 +23,17 @@ export function ProductScanner() {
     router.replace(`/product/${code}`);
   }
 
-  return <BarcodeScanner title={t('scanner.title')} onScan={openProduct} />;
+  function offerReceipt(text: string) {
+    // Packages carry QR codes of their own, which are ignored.
+    const qrCode = findReceiptCode(text);
+    if (qrCode === null || qrCode === receiptCode) return;
+    triggerHaptic('scan');
+    setReceiptCode(qrCode);
+  }
+
+  return (
+    <BarcodeScanner title={t('scanner.title')} onScan={openProduct} onQrCode={offerReceipt}>
+      {receiptCode !== null && <ReceiptOffer qrCode={receiptCode} />}
+    </BarcodeScanner>
+  );
 }

@@ -1,0 +1,1 @@
+export { ReceiptImportScreen as default } from '@/components/features/receipt/ReceiptImportScreen';

@@ -1,0 +1,1 @@
+export { ReceiptScannerScreen as default } from '@/components/features/receipt/ReceiptScannerScreen';

@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+
+import { AcceptSuggestionsCard } from '@/components/features/productLink/AcceptSuggestionsCard';
+import { useReceiptLinks } from '@/components/features/productLink/useReceiptLinks';
+import { DiscountSummary } from '@/components/features/purchase/DiscountSummary';
+import { PurchaseItemList } from '@/components/features/purchase/PurchaseItemList';
+import { TotalLine } from '@/components/features/purchase/TotalLine';
+import { BackHeader } from '@/components/ui/BackHeader';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import type { ReceiptPreview } from '@/types/api';
+
+import { ReceiptStoreCard } from './ReceiptStoreCard';
+import { SaveOptions } from './SaveOptions';
+import { useSaveChoices } from './useSaveChoices';
+import { useSaveReceipt } from './useSaveReceipt';
+
+interface ReceiptPreviewScreenProps {
+  preview: ReceiptPreview;
+  isSaving: boolean;
+}
+
+export function ReceiptPreviewScreen({ preview, isSaving }: ReceiptPreviewScreenProps) {
+  const { t } = useTranslation();
+  const links = useReceiptLinks(preview.store.cnpj, preview.items);
+  const choices = useSaveChoices(preview);
+  const saveReceipt = useSaveReceipt();
+
+  // The choices come before the lines, where a long receipt cannot push them out of sight.
+  const summary = (
+    <>
+      <ReceiptStoreCard preview={preview} />
+      {preview.isOutsideWindow && (
+        <Banner
+          tone="warning"
+          icon={History}
+          title={t('receipt.outsideWindow.title')}
+          message={t('receipt.outsideWindow.message')}
+        />
+      )}
+      <AcceptSuggestionsCard count={links.suggestionCount} onPress={links.acceptAllSuggestions} />
+      <SaveOptions preview={preview} choices={choices} />
+    </>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      header={<BackHeader title={t('receipt.previewTitle')} />}
+      footer={
+        <>
+          <TotalLine label={t('purchase.totalPaid')} amount={preview.total} />
+          <Button
+            icon={Check}
+            label={t('common.save')}
+            loading={isSaving}
+            onPress={() => saveReceipt(choices.options)}
+          />
+        </>
+      }
+    >
+      <PurchaseItemList
+        items={preview.items}
+        header={summary}
+        footer={<DiscountSummary total={preview.total} discount={preview.discount} />}
+        onSelect={links.editLink}
+        onAcceptSuggestion={links.acceptSuggestion}
+      />
+      {links.linkSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+
+import { Footnote } from '@/components/ui/Footnote';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { formatMoney } from '@/domain/money';
+import type { ReceiptPreview } from '@/types/api';
+
+import type { SaveChoices } from './useSaveChoices';
+
+const MAX_LISTED_NAMES = 4;
+
+export function SaveOptions({
+  preview,
+  choices,
+}: {
+  preview: ReceiptPreview;
+  choices: SaveChoices;
+}) {
+  const { t } = useTranslation();
+  const { matchedListItems, replaceablePurchases } = preview;
+  if (matchedListItems.length === 0 && replaceablePurchases.length === 0) return null;
+
+  const names = matchedListItems
+    .slice(0, MAX_LISTED_NAMES)
+    .map(({ name }) => name)
+    .join(', ');
+  const unlistedCount = matchedListItems.length - MAX_LISTED_NAMES;
+
+  return (
+    <Section title={t('receipt.onSave')}>
+      <RowGroup>
+        {matchedListItems.length > 0 && (
+          <SwitchRow
+            title={t('receipt.removeFromList')}
+            subtitle={
+              unlistedCount > 0 ? t('receipt.moreItems', { names, count: unlistedCount }) : names
+            }
+            checked={choices.removesListItems}
+            onChange={choices.setRemovesListItems}
+          />
+        )}
+        {replaceablePurchases.map(({ id, total, storeName, itemCount }) => (
+          <SwitchRow
+            key={id}
+            title={t('receipt.replacePurchase', { total: formatMoney(total) })}
+            subtitle={`${storeName} · ${t('common.itemCount', { count: itemCount })}`}
+            checked={choices.options.replacePurchaseId === id}
+            onChange={(isChecked) => choices.setReplacePurchaseId(isChecked ? id : null)}
+          />
+        ))}
+      </RowGroup>
+      {replaceablePurchases.length > 0 && <Footnote icon={Info} text={t('receipt.replaceHint')} />}
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { triggerHaptic } from '@/components/ui/haptics';
+import { useToast } from '@/components/ui/Toast';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useReceiptImportActions } from '@/hooks/useReceiptImport';
+import type { ReceiptSaveOptions } from '@/types/api';
+
+/** Returns a function that saves the previewed receipt and opens its purchase. */
+export function useSaveReceipt(): (options: ReceiptSaveOptions) => Promise<void> {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { save } = useReceiptImportActions();
+
+  function openPurchase(purchaseId: string) {
+    if (!router.canDismiss()) return router.replace(`/purchase/${purchaseId}`);
+    // Checkout may be underneath, with a cart that this receipt has just settled.
+    router.dismissAll();
+    router.push(`/purchase/${purchaseId}`);
+  }
+
+  return async (options) => {
+    const result = await save(options);
+    triggerHaptic(result.ok ? 'success' : 'error');
+    if (!result.ok) return showToast({ tone: 'error', message: getErrorMessage(result.code) });
+    showToast({ tone: 'good', message: t('receipt.saved') });
+    if (navigation.isFocused()) openPurchase(result.purchaseId);
+  };
+}
