@@ -15,6 +15,7 @@ from cesta_clara.users.changes import record_change
 from cesta_clara.users.models import User
 from dev.seeds.operations import Operation
 from dev.seeds.presets import Preset, build_preset
+from dev.seeds.receipts import add_receipt_purchase
 
 PRO_DURATION = timedelta(days=365)
 
@@ -28,6 +29,7 @@ def create_account(email: str, preset: Preset) -> UUID:
     execute(insert(User).values(id=user_id, email=email, created_at=datetime.now(UTC)))
     apply_operations(user_id, build_preset(preset))
     if preset == "pro":
+        add_receipt_purchase(user_id)
         set_pro_expiry(user_id, datetime.now(UTC) + PRO_DURATION)
     return user_id
 
