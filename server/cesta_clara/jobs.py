@@ -1,9 +1,11 @@
 """The Celery application. Tasks are declared with `shared_task` in each domain's `tasks`."""
 
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
-from flask import Flask
+from flask import Flask, current_app
+from kombu.exceptions import OperationalError
 
 from cesta_clara.domains import import_domain_modules
 from cesta_clara.redis_options import REDIS_TIMEOUT_SECONDS
@@ -21,6 +23,29 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery.set_default()
     import_domain_modules("tasks")
     app.extensions["celery"] = celery
+
+
+def publish_task(
+    name: str, arguments: tuple[str, ...], expires_after: timedelta | None = None
+) -> bool:
+    """Queue a task with one attempt, after the commit. Return False if Redis is unavailable."""
+    celery: Celery[Task[..., object]] = current_app.extensions["celery"]
+    try:
+        with celery.connection_for_write(transport_options={"max_retries": 0}) as connection:
+            celery.send_task(
+                name,
+                arguments,
+                connection=connection,
+                retry=False,
+                expires=expires_after.total_seconds() if expires_after else None,
+                ignore_result=True,
+                # Workers log this text instead of the arguments, which are the users' data.
+                argsrepr="(redacted)",
+            )
+    except OperationalError:
+        current_app.logger.error("Task %s not queued: Redis is unavailable", name)
+        return False
+    return True
 
 
 def _build_configuration(settings: Settings) -> dict[str, Any]:

@@ -28,6 +28,11 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
 
+    portal_url: str = Field(
+        default="https://www.sefaz.mt.gov.br/nfce/consultanfce", pattern=r"^https?://[^?#]+$"
+    )
+    portal_timeout_seconds: float = Field(default=15, gt=0, le=15)
+
     proxy_count: int = Field(default=0, ge=0)
     sign_in_ip_limit: str = "20/minute;200/hour"
 

@@ -15,6 +15,7 @@ from dev.database import create_temporary_database
 from dev.environment import DevEnvironment
 from tests.support.mailbox import start_mailbox
 from tests.support.phone import sign_in_phone
+from tests.support.ports import find_free_port
 from tests.support.query_log import record_queries
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -51,6 +52,7 @@ def settings(database_url, smtp_server):
         smtp_port=smtp_server.port,
         smtp_security="none",
         smtp_sender="Cesta Clara <login@example.com>",
+        portal_url=f"http://127.0.0.1:{find_free_port()}/nfce/consultanfce",
         sign_in_ip_limit="100000/minute",
     )
 

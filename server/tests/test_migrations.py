@@ -1,6 +1,7 @@
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from sqlalchemy import CheckConstraint, inspect
 
 from cesta_clara.database import Base
 from cesta_clara.migration import build_alembic_config
@@ -23,3 +24,13 @@ def test_migrations_apply_again_after_a_full_downgrade():
         command.upgrade(config, "head")
 
         assert command.check(config) is None
+
+
+def test_migrations_create_the_check_constraints_of_the_models(engine):
+    """Alembic's own comparison leaves check constraints out."""
+    inspector = inspect(engine)
+    for table in Base.metadata.sorted_tables:
+        checks = [each for each in table.constraints if isinstance(each, CheckConstraint)]
+        stored_checks = inspector.get_check_constraints(table.name)
+
+        assert {check["name"] for check in stored_checks} == {check.name for check in checks}

@@ -1,6 +1,7 @@
 """Gives every failure the same reply shape."""
 
 from http import HTTPStatus
+from uuid import UUID
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify
@@ -28,7 +29,7 @@ def register_error_handlers(app: APIFlask) -> None:
 
 
 def _handle_api_error(error: ApiError) -> Response:
-    return _build_response(error.code, str(error), error.code.status)
+    return _build_response(error.code, str(error), error.code.status, error.purchase_id)
 
 
 def _handle_validation_error(error: HTTPError) -> Response:
@@ -49,7 +50,11 @@ def _handle_database_outage(error: exc.SQLAlchemyError) -> Response:
     return _build_response(code, "the database is unavailable; retry the request", code.status)
 
 
-def _build_response(code: ErrorCode, message: str, status: int) -> Response:
-    response = jsonify(ErrorResponse(code=code, message=message[:MAX_MESSAGE_LENGTH]))
+def _build_response(
+    code: ErrorCode, message: str, status: int, purchase_id: UUID | None = None
+) -> Response:
+    response = jsonify(
+        ErrorResponse(code=code, message=message[:MAX_MESSAGE_LENGTH], purchase_id=purchase_id)
+    )
     response.status_code = status
     return response

@@ -2,6 +2,9 @@
 
 from enum import StrEnum
 from http import HTTPStatus
+from uuid import UUID
+
+from pydantic import Field
 
 from cesta_clara.api.schemas import ResponseSchema
 
@@ -52,16 +55,20 @@ class ErrorCode(StrEnum):
     RECEIPT_NOT_TRANSMITTED = "receipt_not_transmitted", HTTPStatus.NOT_FOUND
     TOO_MANY_RECEIPT_ITEMS = "too_many_receipt_items", HTTPStatus.UNPROCESSABLE_ENTITY
     PORTAL_UNAVAILABLE = "portal_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+    RECEIPT_ALREADY_IMPORTED = "receipt_already_imported", HTTPStatus.CONFLICT
+    RECEIPT_IMPORT_EXPIRED = "receipt_import_expired", HTTPStatus.NOT_FOUND
 
 
 class ApiError(Exception):
     """Ends a request with an error reply or, inside a sync batch, rejects one operation."""
 
-    def __init__(self, code: ErrorCode, message: str) -> None:
+    def __init__(self, code: ErrorCode, message: str, purchase_id: UUID | None = None) -> None:
         super().__init__(message)
         self.code = code
+        self.purchase_id = purchase_id
 
 
 class ErrorResponse(ResponseSchema):
     code: ErrorCode
     message: str
+    purchase_id: UUID | None = Field(default=None, description="With `receipt_already_imported`.")

@@ -45,6 +45,9 @@ def _flatten_schema_names(document_text: str) -> JsonObject:
     schemas: JsonObject = {}
     for qualified_name, schema in document["components"]["schemas"].items():
         name = qualified_name.rpartition(".")[2]
+        # APIFlask substitutes this placeholder when Pydantic fails to describe a model.
+        if schema.keys() == {"type", "title"}:
+            raise ValueError(f"schema {name} could not be generated")
         if schemas.setdefault(name, schema) != schema:
             raise ValueError(f"two different schemas are named {name}")
     document["components"]["schemas"] = dict(sorted(schemas.items()))

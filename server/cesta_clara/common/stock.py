@@ -10,12 +10,29 @@ from cesta_clara.common.names import normalize_name
 from cesta_clara.common.units import MAX_QUANTITY, Unit, convert_quantity
 
 
+@dataclass(frozen=True)
+class PackSize:
+    """What one purchased unit contains, such as 30 un or 5 kg."""
+
+    quantity: Decimal
+    unit: Unit
+
+
 @dataclass(kw_only=True)
 class ProductAmount:
     name: str
     barcode: str | None
     quantity: Decimal
     unit: Unit
+    pack_size: PackSize | None = None
+
+    def convert_to(self, unit: Unit) -> Decimal | None:
+        """Prefer the contents: 2 trays are 60 un of eggs, and 2 bags of 5 kg are 10 kg or 2 un."""
+        if pack := self.pack_size:
+            contents = convert_quantity(self.quantity * pack.quantity, pack.unit, unit)
+            if contents is not None:
+                return contents
+        return convert_quantity(self.quantity, self.unit, unit)
 
 
 @dataclass(kw_only=True)
@@ -24,7 +41,7 @@ class StockEntry(ProductAmount):
 
     def add_amount(self, amount: ProductAmount) -> Decimal | None:
         """Return the quantity really added, or None if the units do not convert."""
-        delta = convert_quantity(amount.quantity, amount.unit, self.unit)
+        delta = amount.convert_to(self.unit)
         if delta is None:
             return None
         added_quantity = min(delta, MAX_QUANTITY - self.quantity)

@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
@@ -31,20 +30,18 @@ _DELETE_PURCHASE = delete(Purchase).where(
 def apply_purchase_deletion(context: OperationContext, operation: DeletePurchaseOperation) -> None:
     """A purchase that is already deleted, or hidden from the user, is left as it is."""
     parameters = {**build_visibility_parameters(context.user), "purchase": operation.purchase_id}
-    if execute(_SELECT_VISIBLE_ID, parameters).first():
-        delete_purchase(
-            context.user_id,
-            operation.purchase_id,
-            context.edited_at,
-            revert_stock=operation.revert_stock,
-        )
+    if execute(_SELECT_VISIBLE_ID, parameters).first() is None:
+        return
+    if operation.revert_stock:
+        updates = read_stock_updates(context.user_id, operation.purchase_id)
+        subtract_from_stock(context.user_id, updates, context.edited_at)
+    delete_purchase(context.user_id, operation.purchase_id)
 
 
-def delete_purchase(
-    user_id: UUID, purchase_id: UUID, deleted_at: datetime, *, revert_stock: bool
-) -> None:
-    key = {"user": user_id, "purchase": purchase_id}
-    if revert_stock:
-        rows = execute(_SELECT_STOCK_UPDATES, key).all()
-        subtract_from_stock(user_id, [StockUpdate.model_validate(row) for row in rows], deleted_at)
-    execute(_DELETE_PURCHASE, key)
+def read_stock_updates(user_id: UUID, purchase_id: UUID) -> list[StockUpdate]:
+    rows = execute(_SELECT_STOCK_UPDATES, {"user": user_id, "purchase": purchase_id})
+    return [StockUpdate.model_validate(row) for row in rows]
+
+
+def delete_purchase(user_id: UUID, purchase_id: UUID) -> None:
+    execute(_DELETE_PURCHASE, {"user": user_id, "purchase": purchase_id})

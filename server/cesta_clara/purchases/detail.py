@@ -6,8 +6,10 @@ from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.json_queries import build_json_object, select_json_array
 from cesta_clara.database import execute
+from cesta_clara.product_links.receipt_lines import PrintedLine, build_receipt_lines
+from cesta_clara.product_links.service import read_links
 from cesta_clara.purchases import schemas
-from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.stores.models import Store
 from cesta_clara.stores.queries import STORE_JSON
@@ -27,6 +29,9 @@ _SELECT_ITEMS = (
         PurchaseItem.unit,
         PurchaseItem.unit_price,
         PurchaseItem.line_total,
+        PurchaseItem.category,
+        PurchaseItem.description,
+        PurchaseItem.store_code,
         case((PurchaseItem.stock_item_id.is_not(None), _STOCK_UPDATE_JSON)).label("stock_update"),
     )
     .where(
@@ -41,6 +46,7 @@ _SELECT_PURCHASE = (
         Purchase.purchased_at,
         Purchase.source,
         Purchase.total,
+        Purchase.discount,
         STORE_JSON.label("store"),
         select_json_array(_SELECT_ITEMS).label("items"),
     )
@@ -54,4 +60,11 @@ def read_purchase(user: CurrentUser, purchase_id: UUID) -> schemas.Purchase:
     row = execute(_SELECT_PURCHASE, parameters).first()
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"no purchase has id {purchase_id}")
+    if row.source == PurchaseSource.RECEIPT:
+        lines = [PrintedLine(item["description"], item["store_code"]) for item in row.items]
+        link_by_code = read_links(user.id, row.store["cnpj"], {line.store_code for line in lines})
+        for item, line in zip(
+            row.items, build_receipt_lines(user, lines, link_by_code), strict=True
+        ):
+            item["receipt_line"] = line
     return schemas.Purchase.model_validate(row)

@@ -3,9 +3,10 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Numeric
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Numeric, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from cesta_clara.categories.category import Category
 from cesta_clara.common.units import Unit
 from cesta_clara.database import Base, MoneyColumn, QuantityColumn, build_enum_constraint
 from cesta_clara.users.models import OwnerKey
@@ -29,6 +30,8 @@ class Purchase(Base):
         CheckConstraint("total >= 0", name="total_not_negative"),
         CheckConstraint("item_count BETWEEN 1 AND 990", name="item_count_range"),
         build_enum_constraint("source", PurchaseSource),
+        CheckConstraint("(source = 'receipt') = (receipt_key IS NOT NULL)", name="receipt_has_key"),
+        UniqueConstraint("user_id", "receipt_key"),
         Index(None, "user_id", "purchased_at", "id"),
     )
 
@@ -39,6 +42,12 @@ class Purchase(Base):
     source: Mapped[PurchaseSource]
     total: Mapped[MoneyColumn]
     item_count: Mapped[int]
+
+    # From the receipt. `total` is the amount paid, with the discount already taken off.
+    discount: Mapped[MoneyColumn] = mapped_column(server_default="0")
+    receipt_key: Mapped[str | None]
+    issuer_name: Mapped[str | None]
+    issuer_city: Mapped[str | None]
 
 
 class PurchaseItem(Base):
@@ -59,14 +68,27 @@ class PurchaseItem(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     purchase_id: Mapped[UUID]
     position: Mapped[int]
+
+    # The product, as a product link names it if the line has one.
     name: Mapped[str]
     name_key: Mapped[str]
     barcode: Mapped[str | None]
+    category: Mapped[Category]
+    # The price per un, kg or l of the contents: with a pack size, that of 1 kg and not of the bag.
+    comparable_price: Mapped[Decimal | None] = mapped_column(Numeric(24, 4))
+    comparable_unit: Mapped[Unit]
+
+    # As scanned or printed, whatever the link says.
+    source_barcode: Mapped[str | None]
+    description: Mapped[str | None]
+    store_code: Mapped[str | None]
     # Three more decimals than a list item has, so that g and ml convert exactly.
     quantity: Mapped[Decimal] = mapped_column(Numeric(12, 7))
     unit: Mapped[Unit]
     unit_price: Mapped[MoneyColumn | None]
     line_total: Mapped[MoneyColumn | None]
+    # The line's share of the purchase's total, after discounts and fees.
+    net_total: Mapped[MoneyColumn]
 
     # What this item added to stock. No foreign key: the record outlives the stock item.
     stock_item_id: Mapped[UUID | None]

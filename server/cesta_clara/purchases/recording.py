@@ -8,22 +8,15 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import insert
 
-from cesta_clara.common.names import normalize_name
-from cesta_clara.common.stock import ProductAmount
 from cesta_clara.database import execute
+from cesta_clara.purchases.allocation import allocate_total
+from cesta_clara.purchases.items import NewPurchaseItem, build_product_columns
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
 from cesta_clara.stock.purchases import add_to_stock
 from cesta_clara.stock.schemas import StockUpdate
 
 _INSERT_PURCHASE = insert(Purchase)
 _INSERT_ITEM = insert(PurchaseItem)
-
-
-@dataclass(kw_only=True)
-class NewPurchaseItem(ProductAmount):
-    id: UUID = field(default_factory=uuid4)
-    unit_price: Decimal | None
-    line_total: Decimal | None
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,29 +26,45 @@ class NewPurchase:
     store_id: UUID
     purchased_at: datetime
     source: PurchaseSource
+    total: Decimal
+    discount: Decimal = Decimal(0)
+    receipt_key: str | None = None
+    issuer_name: str | None = None
+    issuer_city: str | None = None
 
 
-def record_purchase(purchase: NewPurchase, items: Sequence[NewPurchaseItem]) -> None:
-    """The caller holds the user's lock, and records the change to stock and purchases."""
-    total = sum(item.line_total or Decimal(0) for item in items)
-    execute(_INSERT_PURCHASE, {**vars(purchase), "total": total, "item_count": len(items)})
-    stock_updates = add_to_stock(purchase.user_id, items, purchase.purchased_at)
+def record_purchase(
+    purchase: NewPurchase, items: Sequence[NewPurchaseItem], edited_at: datetime
+) -> list[StockUpdate | None]:
+    """Return what each item did to stock. The caller locks the user and records the change."""
+    execute(_INSERT_PURCHASE, {**vars(purchase), "item_count": len(items)})
+    stock_updates = add_to_stock(purchase.user_id, items, edited_at)
+    net_totals = allocate_total(purchase.total, [item.line_total or Decimal(0) for item in items])
     rows = [
         {
-            **vars(item),
-            **_build_stock_columns(stock_update),
             "user_id": purchase.user_id,
             "purchase_id": purchase.id,
             "position": index,
-            "name_key": normalize_name(item.name),
+            "net_total": net_totals[index],
+            **_build_item_columns(item, stock_updates[index]),
         }
-        for index, (item, stock_update) in enumerate(zip(items, stock_updates, strict=True))
+        for index, item in enumerate(items)
     ]
     execute(_INSERT_ITEM, rows)
+    return stock_updates
 
 
-def _build_stock_columns(update: StockUpdate | None) -> dict[str, object]:
+def _build_item_columns(item: NewPurchaseItem, update: StockUpdate | None) -> dict[str, object]:
     return {
+        **build_product_columns(item),
+        "id": item.id,
+        "source_barcode": item.source_barcode,
+        "description": item.description,
+        "store_code": item.store_code,
+        "quantity": item.quantity,
+        "unit": item.unit,
+        "unit_price": item.unit_price,
+        "line_total": item.line_total,
         "stock_item_id": update and update.stock_item_id,
         "stock_added_quantity": update and update.added_quantity,
         "stock_unit": update and update.unit,

@@ -5,7 +5,9 @@ from pydantic import AwareDatetime, Field, field_validator
 
 from cesta_clara.api.fields import Barcode, ItemName, MoneyOutput, Price, Quantity, QuantityOutput
 from cesta_clara.api.schemas import RequestSchema, ResponseSchema
+from cesta_clara.categories.category import Category
 from cesta_clara.common.units import Unit
+from cesta_clara.product_links.schemas import ReceiptLine
 from cesta_clara.purchases.models import PurchaseSource
 from cesta_clara.stock.schemas import StockUpdate
 from cesta_clara.stores.schemas import Store
@@ -57,7 +59,9 @@ class PurchaseItem(ResponseSchema):
     unit: Unit
     unit_price: MoneyOutput | None
     line_total: MoneyOutput | None
+    category: Category
     stock_update: StockUpdate | None
+    receipt_line: ReceiptLine | None = None
 
 
 class Purchase(ResponseSchema):
@@ -66,4 +70,5 @@ class Purchase(ResponseSchema):
     purchased_at: AwareDatetime
     source: PurchaseSource
     total: MoneyOutput
+    discount: MoneyOutput
     items: list[PurchaseItem]

@@ -1,6 +1,6 @@
 """The one rule for which purchases a user may see. Every query that reveals one applies it."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import and_, bindparam
 
@@ -19,6 +19,10 @@ IS_HIDDEN_PURCHASE = and_(_IS_OWN_PURCHASE, Purchase.purchased_at < bindparam("v
 
 def build_visibility_parameters(user: CurrentUser) -> dict[str, object]:
     """Return the parameters of `IS_VISIBLE_PURCHASE` and `IS_HIDDEN_PURCHASE`."""
+    return {"user": user.id, "visible_since": get_visible_since(user)}
+
+
+def get_visible_since(user: CurrentUser) -> datetime:
     if is_pro(user.pro_expires_at):
-        return {"user": user.id, "visible_since": EARLIEST_INSTANT}
-    return {"user": user.id, "visible_since": get_current_time() - FREE_HISTORY_WINDOW}
+        return EARLIEST_INSTANT
+    return get_current_time() - FREE_HISTORY_WINDOW

@@ -16,7 +16,7 @@ _FREE_TEXT_HEADING = re.compile(r"contribuinte|consumidor", re.IGNORECASE)
 
 def check_not_cancelled(page: BeautifulSoup) -> None:
     free_text_elements = [
-        *page.find_all(id=["u20", "tabResult"]),
+        *page.find_all(id="u20"),
         *(
             heading.parent
             for heading in page.select("#infos h4")

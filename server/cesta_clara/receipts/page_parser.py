@@ -35,9 +35,11 @@ def parse_receipt_page(content: bytes) -> ParsedReceipt:
     page = BeautifulSoup(content, "lxml")
     for element in page.find_all(_is_invisible):
         element.extract()
-    check_not_cancelled(page)
+    # Detached, so that item descriptions are not read as notices and later searches are short.
+    table = page.find(id="tabResult")
+    rows = [row for row in table.extract().find_all("tr") if row.td] if table else []
 
-    rows = [row for row in page.select("#tabResult tr") if row.find("td")]
+    check_not_cancelled(page)
     if not rows:
         raise explain_missing_receipt(page)
     if len(rows) > MAX_PURCHASE_ITEMS:
@@ -83,8 +85,14 @@ def _read_receipt(page: BeautifulSoup, rows: list[Tag]) -> ParsedReceipt:
 
 
 def _read_item(row: Tag) -> ParsedItem:
+    span_by_class = {
+        class_name: span
+        for span in reversed(row.find_all("span"))
+        for class_name in span.get_attribute_list("class")
+    }
+
     def read_span(class_name: str) -> str:
-        return _get_text(row.find("span", class_=class_name), f"span.{class_name}")
+        return _get_text(span_by_class.get(class_name), f"span.{class_name}")
 
     store_code = _remove_label(read_span("RCod")).removesuffix(")")
     store_code = _shorten(store_code, MAX_STORE_CODE_LENGTH)

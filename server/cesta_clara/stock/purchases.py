@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import any_, bindparam, func, or_, select, update
@@ -33,10 +34,21 @@ _SET_QUANTITY = (
 )
 
 
+class StockPlan(NamedTuple):
+    updates: list[StockUpdate | None]
+    new_quantity_by_id: dict[UUID, Decimal]
+
+
 def add_to_stock(
     user_id: UUID, amounts: Sequence[ProductAmount], edited_at: datetime
 ) -> list[StockUpdate | None]:
     """Add each amount to the stock item that it matches, if any. Return one result per amount."""
+    plan = plan_stock_updates(user_id, amounts)
+    _save_quantities(user_id, plan.new_quantity_by_id, edited_at)
+    return plan.updates
+
+
+def plan_stock_updates(user_id: UUID, amounts: Sequence[ProductAmount]) -> StockPlan:
     parameters = {
         "user": user_id,
         "barcodes": [amount.barcode for amount in amounts if amount.barcode],
@@ -56,8 +68,7 @@ def add_to_stock(
         updates.append(StockUpdate(stock_item_id=entry.id, added_quantity=added, unit=entry.unit))
         if added:
             quantity_by_id[entry.id] = entry.quantity
-    _save_quantities(user_id, quantity_by_id, edited_at)
-    return updates
+    return StockPlan(updates, quantity_by_id)
 
 
 def subtract_from_stock(

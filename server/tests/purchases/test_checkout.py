@@ -67,6 +67,10 @@ def test_unpriced_item_is_saved_with_a_null_price(phone):
     assert (purchase["items"][1]["unitPrice"], purchase["total"]) == (None, "1.00")
 
 
+def test_category_comes_from_the_tags_of_the_scanned_product(phone):
+    assert buy_item(phone, name="Aurora", categoryTags=["en:beverages"])["category"] == "beverages"
+
+
 def test_offline_purchase_keeps_its_time_on_the_server_clock(clock, phone):
     phone.clock_offset = timedelta(hours=5)
 
@@ -78,7 +82,9 @@ def test_offline_purchase_keeps_its_time_on_the_server_clock(clock, phone):
 def test_only_the_bought_items_leave_the_list(phone, store, cart_item):
     remaining_item = phone.add_item(name="Arroz")
 
-    assert phone.apply(build_checkout(store, [cart_item]))["list"]["items"] == [remaining_item]
+    phone.apply(build_checkout(store, [cart_item]))
+
+    assert [item["id"] for item in phone.read_list_items()] == [remaining_item["id"]]
 
 
 def test_late_edit_does_not_restore_a_bought_item(phone, second_phone, store, cart_item):
@@ -95,7 +101,7 @@ def test_cart_without_a_price_is_rejected_and_stays_on_the_list(phone, store):
     snapshot = phone.sync(build_checkout(store, [item]))
 
     assert get_rejection_codes(snapshot) == ["no_priced_item"]
-    assert snapshot["list"]["items"] == [item]
+    assert snapshot["list"]["items"] == [{**item, "category": "dairy"}]
 
 
 def test_item_listed_twice_is_rejected(phone, store, cart_item):
