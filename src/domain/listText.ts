@@ -28,7 +28,7 @@ export function parsePastedList(text: string): ListEntry[] {
     .filter((entry) => entry.name !== '');
 }
 
-function formatEntry(entry: ListEntry): string {
+export function formatEntry(entry: ListEntry): string {
   const { name, quantity, unit } = entry;
   const explicitText =
     unit === 'un' ? `${formatQuantity(quantity)}x ${name}` : `${formatMeasure(entry)} de ${name}`;
