@@ -6,6 +6,8 @@ import { finishPurchase } from '../support/phoneSteps';
 test('the server arrives at the list that the phone predicted', async () => {
   const phone = await startSignedInPhone();
   ['Arroz', 'Feijão', 'Sal'].forEach((name) => phone.list.addItem({ name }));
+  // Only the server assigns categories.
+  await phone.syncNow();
   const [rice, beans, salt] = phone.list.getItems();
   phone.list.updateItem(rice!.id, { quantity: '1.5', unit: 'kg', pricePaid: '6.90' });
   phone.list.moveItem(salt!.id, null);
@@ -35,6 +37,7 @@ test('the server saves the purchase that the phone showed as pending', async () 
   const phone = await startSignedInPhone();
   phone.list.addItem({ name: 'Queijo', quantity: '333', unit: 'g', pricePaid: '49.90' });
   phone.list.addItem({ name: 'Sal', inCart: true });
+  await phone.syncNow();
   const pendingPurchase = finishPurchase(phone);
 
   await phone.syncNow();

@@ -1,4 +1,4 @@
-import { renderHook } from '@testing-library/react-native';
+import { renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import { RuntimeProvider } from '@/runtime/RuntimeProvider';
@@ -20,4 +20,22 @@ export function renderPhoneHook<Result>(phone: Phone, useHook: () => Result) {
     <RuntimeProvider runtime={phone}>{children}</RuntimeProvider>
   );
   return renderHook(useHook, { wrapper });
+}
+
+export function previewReceipt(phone: Phone, qrCode: string) {
+  phone.receiptImport.start(qrCode, 'America/Cuiaba');
+  return waitFor(() => getReceiptPreview(phone));
+}
+
+export function getReceiptPreview(phone: Phone) {
+  const state = phone.receiptImport.store.getState();
+  if (state.status !== 'ready') throw new Error(`the import is ${JSON.stringify(state)}`);
+  return state.preview;
+}
+
+export async function importReceipt(phone: Phone, qrCode: string) {
+  await previewReceipt(phone, qrCode);
+  const result = await phone.receiptImport.save({});
+  if (!result.ok) throw new Error(`save returned ${result.code}`);
+  return result.purchaseId;
 }
