@@ -1,7 +1,7 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Link from 'lucide-react-native/icons/link';
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -24,10 +24,16 @@ import { usePackSizeForm } from './usePackSizeForm';
 /** A scanned product has no name until its look-up answers. */
 type PickedProduct = { name: string | null; barcode: string | null };
 
-type LinkSheetProps = { cnpj: string; line: ReceiptLine; bought: Measure; onClose: () => void };
+type LinkSheetProps = {
+  cnpj: string;
+  line: ReceiptLine;
+  bought: Measure;
+  actions?: ReactNode;
+  onClose: () => void;
+};
 
 /** Links a receipt line in two steps: pick the product, then confirm it with a pack size. */
-export function LinkSheet({ cnpj, line, bought, onClose }: LinkSheetProps) {
+export function LinkSheet({ cnpj, line, bought, actions, onClose }: LinkSheetProps) {
   const { t } = useTranslation();
   const router = useRouter();
   // A modal would cover the scanner that is pushed over this screen.
@@ -45,6 +51,7 @@ export function LinkSheet({ cnpj, line, bought, onClose }: LinkSheetProps) {
     return (
       <Sheet visible={isFocused} title={t('productLink.pickTitle')} onClose={onClose}>
         <ProductPicker
+          actions={actions}
           description={line.description}
           onPick={setProduct}
           onScan={() => router.push('/link-scanner')}
@@ -90,6 +97,7 @@ export function LinkSheet({ cnpj, line, bought, onClose }: LinkSheetProps) {
       </RowGroup>
       {bought.unit === 'un' && <PackSizeFields control={control} bought={bought} />}
       <Footnote icon={Info} text={t('productLink.scope')} />
+      {actions}
     </Sheet>
   );
 }

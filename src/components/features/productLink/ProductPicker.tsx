@@ -4,7 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footnote } from '@/components/ui/Footnote';
@@ -21,11 +21,13 @@ import { findLinkCandidates } from './linkCandidates';
 
 type ProductPickerProps = {
   description: string;
+  /** Shown above the products until a search starts. */
+  actions: ReactNode;
   onPick: (product: ProductIdentity) => void;
   onScan: () => void;
 };
 
-export function ProductPicker({ description, onPick, onScan }: ProductPickerProps) {
+export function ProductPicker({ description, actions, onPick, onScan }: ProductPickerProps) {
   const { t } = useTranslation();
   const listItems = useListItems();
   const stockItems = useStockItems();
@@ -78,6 +80,7 @@ export function ProductPicker({ description, onPick, onScan }: ProductPickerProp
           />
         )}
       </RowGroup>
+      {typedName === '' && actions}
       {sources
         .filter(({ products }) => products.length > 0)
         .map(({ key, icon, tone, products }) => (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { triggerHaptic } from '@/components/ui/haptics';
@@ -20,12 +20,18 @@ function getSuggestedLinks(items: PurchaseItem[]) {
 }
 
 /** The link actions of a receipt, saved or in preview. Render `linkSheet` in the screen. */
-export function useReceiptLinks(cnpj: string | null, items: PurchaseItem[]) {
+export function useReceiptLinks(
+  cnpj: string | null,
+  items: PurchaseItem[],
+  /** Further actions on an item, which its sheet shows along with the link. */
+  ItemActions?: ComponentType<{ item: PurchaseItem; onClose: () => void }>,
+) {
   const { t } = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { saveLinks } = useProductLinkActions();
   const [editedItem, editLink] = useState<PurchaseItem | null>(null);
+  const closeSheet = () => editLink(null);
 
   async function acceptSuggestions(acceptedItems: PurchaseItem[]) {
     if (cnpj === null) return;
@@ -47,7 +53,8 @@ export function useReceiptLinks(cnpj: string | null, items: PurchaseItem[]) {
         cnpj={cnpj}
         line={editedItem.receiptLine}
         bought={editedItem}
-        onClose={() => editLink(null)}
+        onClose={closeSheet}
+        actions={ItemActions && <ItemActions item={editedItem} onClose={closeSheet} />}
       />
     ),
   };

@@ -6,11 +6,12 @@ import { AcceptSuggestionsCard } from '@/components/features/productLink/AcceptS
 import { useReceiptLinks } from '@/components/features/productLink/useReceiptLinks';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Footnote } from '@/components/ui/Footnote';
+import { Sheet } from '@/components/ui/Sheet';
 import type { Purchase, PurchaseItem } from '@/types/api';
 
 import { DiscountSummary } from './DiscountSummary';
+import { PurchaseItemActions } from './PurchaseItemActions';
 import { PurchaseItemList } from './PurchaseItemList';
-import { PurchaseItemSheet } from './PurchaseItemSheet';
 import { PurchaseSummaryCard } from './PurchaseSummaryCard';
 
 export function PurchaseContent({
@@ -22,12 +23,8 @@ export function PurchaseContent({
 }) {
   const { t } = useTranslation();
   const [selectedItem, setSelectedItem] = useState<PurchaseItem | null>(null);
-  const links = useReceiptLinks(purchase.store.cnpj, purchase.items);
-
-  function editLink(item: PurchaseItem) {
-    setSelectedItem(null);
-    links.editLink(item);
-  }
+  const links = useReceiptLinks(purchase.store.cnpj, purchase.items, PurchaseItemActions);
+  const closeSheet = () => setSelectedItem(null);
 
   return (
     <>
@@ -50,15 +47,13 @@ export function PurchaseContent({
             <Footnote icon={Info} text={t(`purchase.itemHint.${purchase.source}`)} />
           </>
         }
-        onSelect={setSelectedItem}
+        onSelect={purchase.source === 'receipt' ? links.editLink : setSelectedItem}
         onAcceptSuggestion={links.acceptSuggestion}
       />
       {selectedItem && (
-        <PurchaseItemSheet
-          item={selectedItem}
-          onEditLink={() => editLink(selectedItem)}
-          onClose={() => setSelectedItem(null)}
-        />
+        <Sheet visible title={selectedItem.name} onClose={closeSheet}>
+          <PurchaseItemActions item={selectedItem} onClose={closeSheet} />
+        </Sheet>
       )}
       {links.linkSheet}
     </>
