@@ -14,7 +14,7 @@ export const lightColors = {
   muted: '#5C7162',
   onBrand: '#FFFFFF',
   neutral: '#3A5040',
-  neutralTint: '#EEF3EE',
+  neutralTint: '#E8EEE8',
   brand: '#3B7513',
   brandTint: '#EBF8D6',
   accent: '#0F766E',

@@ -50,3 +50,11 @@ test('a toast with Undo stays longer', async () => {
 
   expect(screen.getByText('Undo')).toBeOnTheScreen();
 });
+
+test('a tap on the message dismisses the toast', async () => {
+  await renderToast({ message: 'Saved' });
+
+  await fireEvent.press(screen.getByText('Saved'));
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});

@@ -37,7 +37,12 @@ function ToastCard({ message, tone = 'good', onUndo, action }: ToastOptions) {
   return (
     <FadeIn style={styles.card}>
       <Icon icon={tone === 'good' ? CircleCheck : CircleAlert} tone={tone} />
-      <Text variant="chip" style={styles.message}>
+      <Text
+        variant="chip"
+        suppressHighlighting
+        onPress={() => showToast(null)}
+        style={styles.message}
+      >
         {message}
       </Text>
       {button && <Button variant="text" size="small" label={button.label} onPress={runAction} />}
