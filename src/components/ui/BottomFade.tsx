@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
-const FADE_HEIGHT = 32;
+const FADE_HEIGHT = 24;
 
 /** Fades scrolling content into the page, so that it does not show between floating bars. */
 export function BottomFade({ height }: { height: number }) {

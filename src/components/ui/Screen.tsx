@@ -70,7 +70,7 @@ export function Screen({
           children
         )}
       </FloatingBarsHeightContext>
-      {tabBarHeight > 0 && <BottomFade height={clearance + barHeight} />}
+      {tabBarHeight > 0 && <BottomFade height={clearance + barHeight + spacing.lg} />}
       {Boolean(floatingFooter) && (
         <View onLayout={measureBar} style={[styles.floating, floatingFooterPosition]}>
           {floatingFooter}
