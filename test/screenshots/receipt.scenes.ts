@@ -66,6 +66,14 @@ test('discounted receipt, imported twice', async ({ page, t, capture }) => {
   await capture('receipt-already-imported');
 });
 
+test('receipt with the most lines', async ({ page, t, capture }) => {
+  await openSignedInApp(page, { url });
+  await pasteLink(page, t, SAMPLE_RECEIPTS.large);
+  await expect(page.getByText(t('common.itemCount', { count: 990 }))).toBeVisible();
+  expect(await page.getByRole('button').count()).toBeLessThan(60);
+  await capture('receipt-preview-large');
+});
+
 test('receipt failures', async ({ page, t, capture }) => {
   await openSignedInApp(page, { url });
   const failures = [
@@ -76,7 +84,7 @@ test('receipt failures', async ({ page, t, capture }) => {
   ] as const;
   for (const [sample, code] of failures) {
     await pasteLink(page, t, SAMPLE_RECEIPTS[sample]);
-    await expect(page.getByText(t(`errors.${code}`))).toBeVisible();
+    await expect(page.getByText(t(`errors.${code}`), { exact: true })).toBeVisible();
     await capture(`receipt-${code.replace('receipt_', '').replaceAll('_', '-')}`);
     await page.getByRole('button', { name: t('receipt.scanAnother') }).click();
   }

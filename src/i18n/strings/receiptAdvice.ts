@@ -8,7 +8,7 @@ export const receiptAdvice = defineStrings({
       'Por enquanto só importamos notas de Mato Grosso. Você pode registrar esta compra pela lista.',
     invalid_receipt: 'O código está incompleto ou não confere. Estique o papel e escaneie de novo.',
     test_receipt: 'Ela foi emitida em ambiente de teste e não tem valor fiscal.',
-    receipt_cancelled: 'Esta nota não vale mais. Se a loja emitiu outra, escaneie a nova.',
+    receipt_cancelled: 'Ela não vale mais. Se a loja emitiu outra, escaneie a nova.',
     receipt_not_transmitted:
       'A loja ainda não enviou esta nota à Sefaz. Guarde o cupom e tente mais tarde.',
     too_many_receipt_items: 'Uma nota pode ter até 990 itens.',

@@ -46,6 +46,9 @@ export function ReceiptLinkSheet({ visible, onSubmit, onClose }: ReceiptLinkShee
         name="text"
         label={t('receipt.link.label')}
         hint={t('receipt.link.hint')}
+        // A single-line input can drop line breaks, which would join the link to the next word.
+        multiline
+        submitBehavior="blurAndSubmit"
         inputMode="url"
         returnKeyType="go"
         autoCapitalize="none"
