@@ -34,7 +34,7 @@ test('an item says what it added to stock', async () => {
 test('an item says when its unit did not convert', async () => {
   await openPurchase({ stock: [{ name: 'Leite', unit: 'l' }] });
 
-  expect(screen.getByText('unit differs from stock')).toBeOnTheScreen();
+  expect(screen.getByText('stock: other unit')).toBeOnTheScreen();
 });
 
 test('repeating sums quantities and copies no price', async () => {

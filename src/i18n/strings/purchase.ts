@@ -8,7 +8,7 @@ export const purchase = defineStrings({
     pending: 'Aguardando envio',
     noPrice: 'Sem preço',
     stockAdded: 'estoque +{{amount}}',
-    unitMismatch: 'unidade diferente do estoque',
+    unitMismatch: 'estoque: outra unidade',
     subtotal: 'Subtotal',
     discount: 'Descontos',
     itemHint: {
@@ -51,7 +51,7 @@ export const purchase = defineStrings({
     pending: 'Waiting to be sent',
     noPrice: 'No price',
     stockAdded: 'stock +{{amount}}',
-    unitMismatch: 'unit differs from stock',
+    unitMismatch: 'stock: other unit',
     subtotal: 'Subtotal',
     discount: 'Discounts',
     itemHint: {

@@ -1,8 +1,10 @@
+import { useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Footnote } from '@/components/ui/Footnote';
@@ -20,6 +22,7 @@ import { StoreEditorSheet } from './StoreEditorSheet';
 
 export function StoreList() {
   const { t } = useTranslation();
+  const router = useRouter();
   const stores = useStores();
   // Stores arrive in the same snapshot as the list.
   const status = useListStatus();
@@ -34,7 +37,13 @@ export function StoreList() {
         icon={StoreIcon}
         title={t('stores.emptyTitle')}
         message={t('stores.emptyMessage')}
-      />
+      >
+        <Button
+          variant="secondary"
+          label={t('purchase.viewList')}
+          onPress={() => router.dismissTo('/')}
+        />
+      </EmptyState>
     );
   }
   return (
