@@ -10,7 +10,7 @@ export const receiptAdvice = defineStrings({
     test_receipt: 'Ela foi emitida em ambiente de teste e não tem valor fiscal.',
     receipt_cancelled: 'Ela não vale mais. Se a loja emitiu outra, escaneie a nova.',
     receipt_not_transmitted:
-      'A loja ainda não enviou esta nota à Sefaz. Guarde o cupom e tente mais tarde.',
+      'Ela pode levar algumas horas para chegar à Sefaz. Guarde o cupom e tente mais tarde.',
     too_many_receipt_items: 'Uma nota pode ter até 990 itens.',
     portal_unavailable: 'Nada foi salvo. Para tentar agora, não precisa escanear de novo.',
     receipt_already_imported: 'Esta compra já está guardada na sua conta.',
@@ -27,7 +27,7 @@ export const receiptAdvice = defineStrings({
     test_receipt: 'It was issued in a test environment and records no real purchase.',
     receipt_cancelled: 'This receipt is void. If the store issued another, scan the new one.',
     receipt_not_transmitted:
-      'The store has not sent it to the tax portal. Keep the receipt and try later.',
+      'It can take a few hours to reach the tax portal. Keep the receipt and try later.',
     too_many_receipt_items: 'A receipt can have up to 990 items.',
     portal_unavailable: 'Nothing was saved. To try now, you need not scan again.',
     receipt_already_imported: 'This purchase is already in your account.',
