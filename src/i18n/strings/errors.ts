@@ -43,6 +43,11 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     too_many_receipt_items: 'A nota passa do limite de 990 itens',
     portal_unavailable: 'Portal da Sefaz indisponível, tente mais tarde',
     receipt_already_imported: 'Nota já importada',
+    pro_required: 'Este recurso faz parte do Cesta Clara Pro.',
+    invalid_purchase_token: 'Não foi possível confirmar esta assinatura.',
+    subscription_linked_elsewhere: 'Esta assinatura já está em uso em outra conta.',
+    verifier_unavailable:
+      'Não foi possível confirmar a assinatura agora. Tente de novo em instantes.',
     receipt_import_expired: 'A leitura desta nota expirou',
   },
   en: {
@@ -86,6 +91,10 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     too_many_receipt_items: 'The receipt is over the limit of 990 items',
     portal_unavailable: 'Tax portal unavailable, try later',
     receipt_already_imported: 'Receipt already imported',
+    pro_required: 'This feature is part of Cesta Clara Pro.',
+    invalid_purchase_token: 'This subscription could not be confirmed.',
+    subscription_linked_elsewhere: 'This subscription is already in use on another account.',
+    verifier_unavailable: 'The subscription could not be confirmed right now. Try again shortly.',
     receipt_import_expired: 'This receipt preview has expired',
   },
 });
