@@ -7,14 +7,19 @@ from typing import Literal
 
 DOMAIN_NAMES = (
     "auth",
+    "comparison",
     "history",
     "lists",
+    "price_history",
     "product_links",
     "purchases",
     "receipts",
+    "reference_prices",
     "stock",
     "stores",
+    "subscriptions",
     "suggestions",
+    "summary",
     "sync",
     "users",
 )

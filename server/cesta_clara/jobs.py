@@ -4,12 +4,20 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
 from cesta_clara.domains import import_domain_modules
 from cesta_clara.redis_options import REDIS_TIMEOUT_SECONDS
 from cesta_clara.settings import Settings
+
+BEAT_SCHEDULE = {
+    "refresh-reference-prices": {
+        "task": "cesta_clara.reference_prices.tasks.refresh_all_prices",
+        "schedule": crontab(hour=3, minute=0),
+    },
+}
 
 
 def init_celery(app: Flask, settings: Settings) -> None:
@@ -59,4 +67,6 @@ def _build_configuration(settings: Settings) -> dict[str, Any]:
         "broker_connection_retry_on_startup": True,
         "broker_connection_max_retries": None,
         "task_ignore_result": True,
+        "timezone": "America/Cuiaba",
+        "beat_schedule": BEAT_SCHEDULE,
     }

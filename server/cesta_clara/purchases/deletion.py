@@ -6,6 +6,7 @@ from cesta_clara.database import execute
 from cesta_clara.purchases.models import Purchase, PurchaseItem
 from cesta_clara.purchases.schemas import DeletePurchaseOperation
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
+from cesta_clara.reference_prices.scheduling import schedule_purchase_refresh
 from cesta_clara.stock.purchases import subtract_from_stock
 from cesta_clara.stock.schemas import StockUpdate
 from cesta_clara.sync.operations import OperationContext
@@ -44,4 +45,5 @@ def read_stock_updates(user_id: UUID, purchase_id: UUID) -> list[StockUpdate]:
 
 
 def delete_purchase(user_id: UUID, purchase_id: UUID) -> None:
+    schedule_purchase_refresh(user_id, purchase_id)
     execute(_DELETE_PURCHASE, {"user": user_id, "purchase": purchase_id})

@@ -12,6 +12,7 @@ from cesta_clara.database import execute
 from cesta_clara.purchases.allocation import allocate_total
 from cesta_clara.purchases.items import NewPurchaseItem, build_product_columns
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
+from cesta_clara.reference_prices.scheduling import schedule_purchase_refresh
 from cesta_clara.stock.purchases import add_to_stock
 from cesta_clara.stock.schemas import StockUpdate
 
@@ -51,6 +52,7 @@ def record_purchase(
         for index, item in enumerate(items)
     ]
     execute(_INSERT_ITEM, rows)
+    schedule_purchase_refresh(purchase.user_id, purchase.id)
     return stock_updates
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, delete, insert, select, update
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.database import execute
 from cesta_clara.purchases.models import Purchase
+from cesta_clara.reference_prices.scheduling import schedule_store_refresh
 from cesta_clara.stores.models import Store, StoreAlias
 from cesta_clara.stores.schemas import MergeStoresOperation, RenameStoreOperation
 from cesta_clara.stores.service import build_name_key, resolve_store_id
@@ -38,6 +39,7 @@ def rename_store(context: OperationContext, operation: RenameStoreOperation) -> 
             renamed_at=context.edited_at,
         )
     )
+    schedule_store_refresh(store.cnpj or store.name_key, store.cnpj or name_key)
 
 
 def merge_stores(context: OperationContext, operation: MergeStoresOperation) -> None:
@@ -61,6 +63,7 @@ def merge_stores(context: OperationContext, operation: MergeStoresOperation) -> 
     execute(delete(Store).where(is_source))
     execute(insert(StoreAlias).values(user_id=user_id, id=source.id, store_id=target.id))
     execute(update(Store).where(is_target).values(cnpj=target.cnpj or source.cnpj))
+    schedule_store_refresh(source.cnpj or source.name_key, target.cnpj or target.name_key)
 
 
 def _build_store_condition(user_id: UUID, store_id: UUID) -> ColumnElement[bool]:

@@ -1,7 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKeyConstraint,
+    Index,
+    UniqueConstraint,
+    func,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cesta_clara.database import Base
@@ -26,6 +34,14 @@ class Store(Base):
     # The normalized name and city; see `build_name_key`.
     name_key: Mapped[str]
     renamed_at: Mapped[datetime | None]
+
+
+def build_store_key() -> ColumnElement[str]:
+    """Identifies a store across users. A name key contains a tab, so it never equals a CNPJ."""
+    return func.coalesce(Store.cnpj, Store.name_key)
+
+
+Index("ix_stores_store_key", build_store_key())
 
 
 class StoreAlias(Base):

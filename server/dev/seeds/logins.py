@@ -4,6 +4,7 @@ from typing import get_args
 
 from cesta_clara.database import db
 from dev.seeds.accounts import create_account, find_user_id
+from dev.seeds.neighbors import seed_neighbors
 from dev.seeds.presets import Preset
 
 
@@ -13,4 +14,5 @@ def seed_test_logins() -> None:
         email = f"{preset}@example.com"
         if find_user_id(email) is None:
             create_account(email, preset)
+    seed_neighbors()
     db.session.commit()

@@ -1,0 +1,91 @@
+"""Computes a store's reference prices, from one sample per user and barcode."""
+
+import statistics
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import timedelta
+from decimal import Decimal
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import distinct_on, insert
+
+from cesta_clara.common.clock import get_current_time
+from cesta_clara.common.money import round_to_cents
+from cesta_clara.common.units import Unit
+from cesta_clara.database import execute
+from cesta_clara.purchases.joins import IS_ITEM_OF_PURCHASE, IS_STORE_OF_PURCHASE
+from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.reference_prices.models import MIN_SAMPLE_COUNT, ReferencePrice
+from cesta_clara.reference_prices.store_labels import find_public_label
+from cesta_clara.stores.models import Store, build_store_key
+
+SAMPLE_WINDOW = timedelta(days=90)
+
+_INSERT_PRICE = insert(ReferencePrice)
+_UPSERT_PRICE = _INSERT_PRICE.on_conflict_do_update(
+    index_elements=[ReferencePrice.barcode, ReferencePrice.store_key],
+    set_={
+        name: _INSERT_PRICE.excluded[name]
+        for name in ("store_name", "store_city", "median_price", "sample_count", "updated_at")
+    },
+)
+
+
+def list_shared_store_keys() -> list[str]:
+    """Return the keys of the stores that enough users have for a reference price."""
+    statement = (
+        select(build_store_key())
+        .group_by(build_store_key())
+        .having(func.count() >= MIN_SAMPLE_COUNT)
+    )
+    return list(execute(statement).scalars())
+
+
+def refresh_reference_prices(store_key: str, barcodes: Collection[str] = ()) -> None:
+    """Refresh `barcodes`, or all of the store's. A row that lacks samples is left as it is."""
+    # Otherwise a slow task could overwrite a newer result with the samples that it read earlier.
+    execute(select(func.pg_advisory_xact_lock(func.hashtextextended(store_key, 0))))
+    label = find_public_label(store_key)
+    if label is None:
+        return
+    rows = [
+        {
+            "barcode": barcode,
+            "store_key": store_key,
+            "store_name": label.name,
+            "store_city": label.city,
+            "median_price": round_to_cents(statistics.median(samples)),
+            "sample_count": len(samples),
+            "updated_at": get_current_time(),
+        }
+        for barcode, samples in _read_samples(store_key, barcodes).items()
+        if len(samples) >= MIN_SAMPLE_COUNT
+    ]
+    if rows:
+        execute(_UPSERT_PRICE, rows)
+
+
+def _read_samples(store_key: str, barcodes: Collection[str]) -> dict[str, list[Decimal]]:
+    """Return each user's latest price, by barcode. A product link's barcode does not count."""
+    barcode = PurchaseItem.source_barcode
+    statement = (
+        select(barcode, PurchaseItem.unit_price)
+        .ext(distinct_on(barcode, Store.user_id))
+        .select_from(Store)
+        .join(Purchase, IS_STORE_OF_PURCHASE)
+        .join(PurchaseItem, IS_ITEM_OF_PURCHASE)
+        .where(
+            build_store_key() == store_key,
+            Purchase.purchased_at >= get_current_time() - SAMPLE_WINDOW,
+            barcode.in_(barcodes) if barcodes else barcode.is_not(None),
+            PurchaseItem.unit == Unit.UN,
+            PurchaseItem.unit_price.is_not(None),
+        )
+        .order_by(
+            barcode, Store.user_id, Purchase.purchased_at.desc(), PurchaseItem.position.desc()
+        )
+    )
+    samples_by_barcode = defaultdict(list)
+    for row in execute(statement):
+        samples_by_barcode[row.source_barcode].append(row.unit_price)
+    return samples_by_barcode
