@@ -1,0 +1,148 @@
+"""The one statement behind Comparison: each list item's latest price at each store."""
+
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Numeric,
+    Select,
+    and_,
+    bindparam,
+    case,
+    exists,
+    func,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from cesta_clara.common.json_queries import select_json_array
+from cesta_clara.common.units import Unit
+from cesta_clara.lists.models import ListItem
+from cesta_clara.lists.queries import IS_ON_LIST
+from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.prices import HAS_PRICE
+from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE
+from cesta_clara.stores.queries import SELECT_STORES
+
+_PRICING_UNIT = case({Unit.G: Unit.KG, Unit.ML: Unit.L}, value=ListItem.unit, else_=ListItem.unit)
+_PRICING_QUANTITY = case(
+    (ListItem.unit.in_([Unit.G, Unit.ML]), ListItem.quantity / 1000), else_=ListItem.quantity
+)
+
+# "2 leite" counts packs, while the line's link says that each pack holds 1 l.
+_IS_BY_PACK = and_(
+    PurchaseItem.comparable_unit != _PRICING_UNIT, PurchaseItem.unit == _PRICING_UNIT
+)
+
+
+def _select_lines(is_same_product: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    pack_quantity = PurchaseItem.unit_price / PurchaseItem.comparable_price
+    return (
+        select(
+            ListItem.id.label("item_id"),
+            _PRICING_QUANTITY.label("quantity"),
+            Purchase.store_id,
+            Purchase.purchased_at,
+            PurchaseItem.comparable_price,
+            PurchaseItem.comparable_unit,
+            case((_IS_BY_PACK, pack_quantity)).label("pack_quantity"),
+            or_(PurchaseItem.comparable_unit == _PRICING_UNIT, _IS_BY_PACK).label("is_convertible"),
+        )
+        .join_from(ListItem, PurchaseItem, is_same_product)
+        .join(Purchase)
+        .where(
+            IS_ON_LIST, IS_VISIBLE_PURCHASE, PurchaseItem.user_id == bindparam("user"), HAS_PRICE
+        )
+    )
+
+
+# The same-product rule as two equality joins, which PostgreSQL can hash.
+_LINES = union_all(
+    _select_lines(PurchaseItem.barcode == ListItem.barcode),
+    _select_lines(
+        and_(
+            PurchaseItem.name_key == ListItem.name_key,
+            or_(PurchaseItem.barcode.is_(None), ListItem.barcode.is_(None)),
+        )
+    ),
+).subquery()
+
+_LATEST = (
+    select(_LINES)
+    .ext(distinct_on(_LINES.c.item_id, _LINES.c.store_id))
+    .order_by(
+        _LINES.c.item_id,
+        _LINES.c.store_id,
+        _LINES.c.is_convertible.desc(),
+        _LINES.c.purchased_at.desc(),
+        _LINES.c.comparable_price,
+    )
+    .cte("latest")
+)
+
+# A bag of 1 kg must not beat a bag of 5 kg, so every pack is priced at the latest one's size.
+_PACKS = (
+    select(_LATEST.c.item_id, _LATEST.c.pack_quantity, _LATEST.c.comparable_unit.label("pack_unit"))
+    .where(_LATEST.c.pack_quantity.is_not(None))
+    .ext(distinct_on(_LATEST.c.item_id))
+    .order_by(_LATEST.c.item_id, _LATEST.c.purchased_at.desc(), _LATEST.c.store_id)
+    .cte("packs")
+)
+
+_UNIT_PRICE = _LATEST.c.comparable_price * case(
+    (_LATEST.c.pack_quantity.is_(None), 1),
+    (_LATEST.c.comparable_unit == _PACKS.c.pack_unit, _PACKS.c.pack_quantity),
+    else_=_LATEST.c.pack_quantity,
+)
+_IS_STALE = _LATEST.c.purchased_at < bindparam("stale_before")
+_PRICE_ORDER = (_IS_STALE, func.round(_UNIT_PRICE, 2))
+
+_SELECT_PRICES = (
+    select(
+        _LATEST.c.item_id,
+        _LATEST.c.store_id,
+        _LATEST.c.purchased_at,
+        func.round(_UNIT_PRICE, 2, type_=Numeric).label("unit_price"),
+        func.round(_UNIT_PRICE * _LATEST.c.quantity, 2, type_=Numeric).label("line_total"),
+        _IS_STALE.label("is_stale"),
+        and_(
+            func.rank().over(partition_by=_LATEST.c.item_id, order_by=_PRICE_ORDER) == 1,
+            func.count().over(partition_by=_LATEST.c.item_id) > 1,
+        ).label("is_cheapest"),
+    )
+    .outerjoin(_PACKS, _PACKS.c.item_id == _LATEST.c.item_id)
+    .where(_LATEST.c.is_convertible)
+    .order_by(*_PRICE_ORDER, _LATEST.c.store_id)
+)
+
+_OTHER_UNITS = (
+    select(_LATEST.c.item_id, func.min(_LATEST.c.comparable_unit).label("other_unit"))
+    .where(~_LATEST.c.is_convertible)
+    .group_by(_LATEST.c.item_id)
+    .subquery()
+)
+
+_SELECT_ITEMS = (
+    select(
+        ListItem.id,
+        ListItem.name,
+        ListItem.quantity,
+        ListItem.unit,
+        func.round(_PACKS.c.pack_quantity, 3, type_=Numeric).label("pack_quantity"),
+        _PACKS.c.pack_unit,
+        _OTHER_UNITS.c.other_unit,
+    )
+    .outerjoin(_PACKS, _PACKS.c.item_id == ListItem.id)
+    .outerjoin(_OTHER_UNITS, _OTHER_UNITS.c.item_id == ListItem.id)
+    .where(IS_ON_LIST)
+    .order_by(ListItem.position, ListItem.id)
+)
+
+SELECT_COMPARISON = select(
+    select_json_array(_SELECT_ITEMS).label("list_items"),
+    select_json_array(_SELECT_PRICES).label("prices"),
+    select_json_array(SELECT_STORES).label("stores"),
+    exists().where(IS_VISIBLE_PURCHASE).label("has_purchases"),
+)

@@ -1,0 +1,16 @@
+from apiflask import APIBlueprint
+
+from cesta_clara.auth.guard import get_current_user
+from cesta_clara.comparison.schemas import Comparison
+from cesta_clara.comparison.service import read_comparison
+from cesta_clara.subscriptions.guard import pro_required
+
+blueprint = APIBlueprint("comparison", __name__)
+
+
+@blueprint.get("/comparison")
+@pro_required
+@blueprint.output(Comparison)
+def get_comparison() -> Comparison:
+    """Compare the latest prices of the list's items across the shopper's stores."""
+    return read_comparison(get_current_user())

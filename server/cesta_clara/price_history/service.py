@@ -1,0 +1,100 @@
+"""What the user has paid for one product, by store and over time."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date, datetime
+from decimal import Decimal
+from statistics import mean
+from typing import NamedTuple
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import and_, bindparam, case, select
+
+from cesta_clara.auth.sessions import CurrentUser
+from cesta_clara.common.local_time import format_month, get_local_month
+from cesta_clara.common.money import round_to_cents
+from cesta_clara.common.units import Unit
+from cesta_clara.database import execute
+from cesta_clara.price_history.schemas import (
+    MonthPrice,
+    PriceHistory,
+    PriceHistoryQuery,
+    StorePrice,
+)
+from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.prices import HAS_PRICE, get_stale_price_cutoff
+from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
+from cesta_clara.stores.queries import SELECT_STORES
+from cesta_clara.stores.schemas import Store
+
+
+class PaidPrice(NamedTuple):
+    store_id: UUID
+    purchased_at: datetime
+    price: Decimal
+    unit: Unit
+
+
+# A barcode names a package, so a bag linked as "5 kg" keeps the price of the bag.
+_IS_MEASURED_PACK = and_(PurchaseItem.unit == Unit.UN, PurchaseItem.comparable_unit != Unit.UN)
+
+_SELECT_PAID_PRICES = (
+    select(
+        Purchase.store_id,
+        Purchase.purchased_at,
+        case((_IS_MEASURED_PACK, PurchaseItem.unit_price), else_=PurchaseItem.comparable_price),
+        case((_IS_MEASURED_PACK, PurchaseItem.unit), else_=PurchaseItem.comparable_unit),
+    )
+    .join_from(PurchaseItem, Purchase)
+    .where(IS_VISIBLE_PURCHASE, PurchaseItem.barcode == bindparam("barcode"), HAS_PRICE)
+    # Of two lines in one purchase, the cheaper counts as the latest, as in Comparison.
+    .order_by(Purchase.purchased_at, PurchaseItem.comparable_price.desc())
+)
+
+
+def read_price_history(user: CurrentUser, query: PriceHistoryQuery) -> PriceHistory:
+    """Report the prices in the latest purchase's unit, since other units do not convert."""
+    parameters = {**build_visibility_parameters(user), "barcode": query.barcode}
+    all_prices = [PaidPrice(*row) for row in execute(_SELECT_PAID_PRICES, parameters)]
+    if not all_prices:
+        return PriceHistory(unit=Unit.UN, stores=[], months=[])
+    unit = all_prices[-1].unit
+    prices = [paid for paid in all_prices if paid.unit == unit]
+    return PriceHistory(
+        unit=unit,
+        stores=_read_store_prices(user.id, prices),
+        months=_average_by_month(prices, query.time_zone),
+    )
+
+
+def _read_store_prices(user_id: UUID, prices: Sequence[PaidPrice]) -> list[StorePrice]:
+    stores = {store.id: store for store in execute(SELECT_STORES, {"user": user_id})}
+    # A store can have been merged away between the two queries.
+    latest_by_store = {paid.store_id: paid for paid in prices if paid.store_id in stores}
+    cutoff = get_stale_price_cutoff()
+
+    def get_rank(paid: PaidPrice) -> tuple[bool, Decimal]:
+        return paid.purchased_at < cutoff, round_to_cents(paid.price)
+
+    ranked = sorted(latest_by_store.values(), key=get_rank)
+    return [
+        StorePrice(
+            store=Store.model_validate(stores[paid.store_id]),
+            latest_price=round_to_cents(paid.price),
+            purchased_at=paid.purchased_at,
+            is_stale=paid.purchased_at < cutoff,
+            is_cheapest=len(ranked) > 1 and get_rank(paid) == get_rank(ranked[0]),
+        )
+        for paid in ranked
+    ]
+
+
+def _average_by_month(prices: Sequence[PaidPrice], time_zone: ZoneInfo) -> list[MonthPrice]:
+    prices_by_month = defaultdict[date, list[Decimal]](list)
+    for paid in prices:
+        prices_by_month[get_local_month(paid.purchased_at, time_zone)].append(paid.price)
+    return [
+        MonthPrice(month=format_month(month), average_price=round_to_cents(mean(month_prices)))
+        for month, month_prices in prices_by_month.items()
+    ]

@@ -1,0 +1,186 @@
+from datetime import timedelta
+
+import pytest
+
+from cesta_clara.common.clock import get_current_time
+from tests.support.history import grant_pro
+from tests.support.prices import buy_at_store, import_linked_line
+
+BARCODE = "7890000000017"
+
+
+@pytest.fixture(autouse=True)
+def pro_subscription(phone):
+    grant_pro(phone, timedelta(days=30))
+
+
+def compare_list(phone, *names, **item_fields):
+    for position, name in enumerate(names):
+        phone.add_item(name=name, position=position, **item_fields)
+    response = phone.get("/comparison")
+    assert response.status_code == 200, response.json
+    return response.json
+
+
+def get_prices(comparison, *fields):
+    return [tuple(price[field] for field in fields) for price in comparison["items"][0]["prices"]]
+
+
+def get_common_totals(comparison):
+    return [(entry["store"]["name"], entry["commonTotal"]) for entry in comparison["stores"]]
+
+
+class TestItemPrices:
+    def test_shopper_without_purchases_has_no_data(self, phone):
+        comparison = compare_list(phone, "Arroz")
+
+        assert (comparison["hasPurchases"], get_prices(comparison)) == (False, [])
+
+    def test_latest_price_at_each_store_is_compared(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "1.00"}, days_ago=9)
+        buy_at_store(phone, "Ipê", {"Arroz": "6.00"})
+        buy_at_store(phone, "Buriti", {"ARROZ": "5.00"})
+
+        prices = get_prices(compare_list(phone, "arroz"), "unitPrice", "isCheapest")
+
+        assert prices == [("5.00", True), ("6.00", False)]
+
+    def test_only_price_is_not_called_cheapest(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00"})
+
+        assert get_prices(compare_list(phone, "Arroz"), "isCheapest") == [(False,)]
+
+    def test_stale_price_does_not_beat_recent_one(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "1.00"}, days_ago=91)
+        buy_at_store(phone, "Buriti", {"Arroz": "5.00"})
+
+        prices = get_prices(compare_list(phone, "Arroz"), "unitPrice", "isStale", "isCheapest")
+
+        assert prices == [("5.00", False, True), ("1.00", True, False)]
+
+    @pytest.mark.parametrize("price", [None, "0.00"])
+    def test_unpriced_or_free_item_is_ignored(self, phone, price):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00"}, days_ago=9)
+        buy_at_store(phone, "Ipê", {"Arroz": price, "Sal": "2.00"})
+
+        assert get_prices(compare_list(phone, "Arroz"), "unitPrice") == [("5.00",)]
+
+    def test_barcode_decides_when_both_have_one(self, phone):
+        buy_at_store(phone, "Ipê", {"Integral": "5.00"}, barcode=BARCODE)
+        buy_at_store(phone, "Buriti", {"Leite": "4.00"}, barcode="78900004")
+
+        comparison = compare_list(phone, "Leite", barcode=BARCODE)
+
+        assert get_prices(comparison, "unitPrice") == [("5.00",)]
+
+    def test_prices_of_other_users_are_excluded(self, phone, other_user_phone):
+        buy_at_store(other_user_phone, "Ipê", {"Arroz": "5.00"})
+
+        assert get_prices(compare_list(phone, "Arroz")) == []
+
+
+class TestUnits:
+    def test_grams_are_priced_per_kilogram(self, phone):
+        buy_at_store(phone, "Ipê", {"Queijo": "40.01"}, unit="kg")
+
+        comparison = compare_list(phone, "Queijo", quantity="500", unit="g")
+
+        assert get_prices(comparison, "unitPrice", "lineTotal") == [("40.01", "20.01")]
+
+    def test_unit_that_does_not_convert_is_reported(self, phone):
+        buy_at_store(phone, "Ipê", {"Tomate": "7.00"}, unit="kg")
+
+        (item,) = compare_list(phone, "Tomate")["items"]
+
+        assert (item["prices"], item["otherUnit"]) == ([], "kg")
+
+    def test_pack_size_gives_price_of_contents(self, phone):
+        import_linked_line(
+            phone, "20", {"name": "Ovos", "packSize": {"quantity": "30", "unit": "un"}}
+        )
+
+        comparison = compare_list(phone, "Ovos", quantity="30")
+
+        assert get_prices(comparison, "unitPrice", "lineTotal") == [("0.67", "20.00")]
+
+    def test_small_pack_is_scaled_to_latest_pack(self, phone):
+        small_pack, large_pack = ({"packSize": {"quantity": size, "unit": "kg"}} for size in "15")
+        yesterday = get_current_time() - timedelta(days=1)
+        import_linked_line(phone, "6", small_pack, cnpj="00333444000100", issued_at=yesterday)
+        import_linked_line(phone, "25", large_pack)
+
+        comparison = compare_list(phone, "Arroz")
+
+        assert get_prices(comparison, "unitPrice") == [("25.00",), ("30.00",)]
+        assert comparison["items"][0]["packQuantity"] == "5"
+
+
+class TestRanking:
+    def test_missing_prices_do_not_make_store_cheaper(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00", "Carne": "40.00"})
+        buy_at_store(phone, "Buriti", {"Arroz": "6.00"})
+
+        comparison = compare_list(phone, "Arroz", "Carne")
+
+        assert get_common_totals(comparison) == [("Ipê", "5.00"), ("Buriti", "6.00")]
+        assert comparison["ranking"]["lead"] == "1.00"
+
+    def test_store_total_reports_its_coverage(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00", "Carne": "40.00"})
+
+        (store,) = compare_list(phone, "Arroz", "Carne", "Sal", quantity="2")["stores"]
+
+        assert (store["total"], store["itemCount"]) == ("90.00", 2)
+
+    def test_store_with_little_in_common_is_not_ranked(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00", "Sal": "2.00", "Pão": "3.00"})
+        buy_at_store(phone, "Buriti", {"Arroz": "6.00", "Sal": "2.00", "Pão": "3.00"})
+        buy_at_store(phone, "Padaria", {"Pão": "1.00"})
+
+        totals = get_common_totals(compare_list(phone, "Arroz", "Sal", "Pão"))
+
+        assert totals == [("Ipê", "10.00"), ("Buriti", "11.00"), ("Padaria", None)]
+
+    def test_stores_with_nothing_in_common_have_no_ranking(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00"})
+        buy_at_store(phone, "Buriti", {"Sal": "2.00"})
+
+        assert compare_list(phone, "Arroz", "Sal")["ranking"] is None
+
+    def test_stale_price_does_not_decide_ranking(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00", "Carne": "40.00"})
+        buy_at_store(phone, "Buriti", {"Arroz": "6.00"})
+        buy_at_store(phone, "Buriti", {"Carne": "20.00"}, days_ago=400)
+
+        totals = get_common_totals(compare_list(phone, "Arroz", "Carne"))
+
+        assert totals == [("Ipê", "5.00"), ("Buriti", "6.00")]
+
+    def test_ranking_on_stale_prices_is_marked(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00"}, days_ago=100)
+        buy_at_store(phone, "Buriti", {"Arroz": "6.00"}, days_ago=100)
+
+        assert compare_list(phone, "Arroz")["ranking"]["isStale"] is True
+
+    def test_tie_names_both_stores(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00"})
+        buy_at_store(phone, "Buriti", {"Arroz": "5.00"})
+
+        assert len(compare_list(phone, "Arroz")["ranking"]["cheapestStoreIds"]) == 2
+
+    def test_split_saving_is_measured_against_cheapest_store(self, phone):
+        buy_at_store(phone, "Ipê", {"Arroz": "5.00", "Sal": "2.50"})
+        buy_at_store(phone, "Buriti", {"Arroz": "9.00", "Sal": "2.00"})
+
+        assert compare_list(phone, "Arroz", "Sal", quantity="2")["ranking"]["splitSaving"] == "1.00"
+
+
+def test_comparison_takes_one_query_besides_authentication(phone, query_log):
+    for store_name in ("Ipê", "Buriti"):
+        buy_at_store(phone, store_name, {"Arroz": "5.00", "Sal": "2.00"})
+    compare_list(phone, "Arroz", "Sal")
+    query_log.clear()
+
+    phone.get("/comparison")
+
+    assert len(query_log) == 2
