@@ -11,11 +11,15 @@ from cesta_clara.domains import import_domain_modules
 from cesta_clara.jobs import init_celery
 from cesta_clara.live.publisher import init_publisher
 from cesta_clara.settings import Settings
+from cesta_clara.subscriptions.commands import pro_commands
+from cesta_clara.subscriptions.verifier import SubscriptionVerifier
 
 
-def create_app(settings: Settings) -> APIFlask:
+def create_app(settings: Settings, subscription_verifier: SubscriptionVerifier) -> APIFlask:
     app = create_api()
     app.extensions["settings"] = settings
+    app.extensions["subscription_verifier"] = subscription_verifier
+    app.cli.add_command(pro_commands)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)
 
     import_domain_modules("models")

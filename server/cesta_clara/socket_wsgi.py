@@ -3,6 +3,7 @@
 from cesta_clara.app import create_app
 from cesta_clara.live.sockets import init_sockets
 from cesta_clara.settings import load_settings
+from cesta_clara.subscriptions.verifier import RejectingVerifier
 
-app = create_app(load_settings())
+app = create_app(load_settings(), RejectingVerifier())
 init_sockets(app, async_mode="gevent")

@@ -13,6 +13,8 @@ from cesta_clara.migration import upgrade_database
 from cesta_clara.settings import Settings
 from dev.database import create_temporary_database
 from dev.environment import DevEnvironment
+from dev.fake_verifier import FakeVerifier
+from dev.isolated_services import create_temporary_key_prefix
 from tests.support.mailbox import start_mailbox
 from tests.support.phone import sign_in_phone
 from tests.support.ports import find_free_port
@@ -42,11 +44,17 @@ def mailbox(smtp_server):
 
 
 @pytest.fixture(scope="session")
-def settings(database_url, smtp_server):
+def redis_key_prefix():
+    with create_temporary_key_prefix(DevEnvironment().redis_url) as key_prefix:
+        yield key_prefix
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, redis_key_prefix, smtp_server):
     return Settings(
         database_url=database_url,
         redis_url=DevEnvironment().redis_url,
-        redis_key_prefix=f"cesta-clara-test-{uuid4().hex}",
+        redis_key_prefix=redis_key_prefix,
         jwt_secret=uuid4().hex,
         smtp_host="127.0.0.1",
         smtp_port=smtp_server.port,
@@ -59,7 +67,7 @@ def settings(database_url, smtp_server):
 
 @pytest.fixture(scope="session")
 def shared_app(settings):
-    return create_app(settings)
+    return create_app(settings, FakeVerifier())
 
 
 @pytest.fixture(scope="session")

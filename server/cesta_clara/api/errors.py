@@ -58,6 +58,11 @@ class ErrorCode(StrEnum):
     RECEIPT_ALREADY_IMPORTED = "receipt_already_imported", HTTPStatus.CONFLICT
     RECEIPT_IMPORT_EXPIRED = "receipt_import_expired", HTTPStatus.NOT_FOUND
 
+    PRO_REQUIRED = "pro_required", HTTPStatus.FORBIDDEN
+    INVALID_PURCHASE_TOKEN = "invalid_purchase_token", HTTPStatus.UNPROCESSABLE_ENTITY
+    SUBSCRIPTION_LINKED_ELSEWHERE = "subscription_linked_elsewhere", HTTPStatus.CONFLICT
+    VERIFIER_UNAVAILABLE = "verifier_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+
 
 class ApiError(Exception):
     """Ends a request with an error reply or, inside a sync batch, rejects one operation."""

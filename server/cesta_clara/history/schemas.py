@@ -7,6 +7,7 @@ from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, With
 
 from cesta_clara.api.fields import DECIMAL_SCHEMA, DECIMAL_STRING, MoneyOutput
 from cesta_clara.api.schemas import RequestSchema, ResponseSchema
+from cesta_clara.categories.category import Category
 from cesta_clara.common.local_time import TimeZone
 from cesta_clara.history.cursor import CursorInput
 from cesta_clara.purchases.models import PurchaseSource
@@ -41,6 +42,9 @@ class HistoryQuery(RequestSchema):
     last_day: LocalDate | None = Field(default=None, alias="to", description="Inclusive.")
     min_total: Amount | None = None
     max_total: Amount | None = None
+    category: Category | None = Field(
+        default=None, description="Month totals then count only the items of this category."
+    )
     cursor: CursorInput | None = None
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
@@ -52,6 +56,7 @@ class HistoryPurchase(ResponseSchema):
     month: Month
     source: PurchaseSource
     total: MoneyOutput
+    category_total: MoneyOutput | None = Field(description="Null without a category filter.")
     item_count: int
 
 

@@ -15,13 +15,14 @@ from cesta_clara.common.local_time import (
 )
 from cesta_clara.database import execute
 from cesta_clara.history.cursor import FIRST_PAGE_CURSOR, PageCursor, format_cursor
-from cesta_clara.history.queries import SELECT_MONTH_TOTALS, SELECT_PAGE
+from cesta_clara.history.queries import CATEGORY_STATEMENTS, PURCHASE_STATEMENTS, HistoryStatements
 from cesta_clara.history.schemas import HistoryMonth, HistoryPage, HistoryPurchase, HistoryQuery
 from cesta_clara.purchases.visibility import build_visibility_parameters
 
 
 def read_history(user: CurrentUser, query: HistoryQuery) -> HistoryPage:
     filters = {**build_visibility_parameters(user), **_build_filter_parameters(query)}
+    statements = CATEGORY_STATEMENTS if query.category else PURCHASE_STATEMENTS
     cursor = query.cursor or FIRST_PAGE_CURSOR
     page_parameters = {
         "cursor_time": cursor.purchased_at,
@@ -29,7 +30,7 @@ def read_history(user: CurrentUser, query: HistoryQuery) -> HistoryPage:
         # The extra row shows whether another page follows.
         "row_limit": query.limit + 1,
     }
-    page = execute(SELECT_PAGE, {**filters, **page_parameters}).one()
+    page = execute(statements.select_page, {**filters, **page_parameters}).one()
 
     rows = page.purchases[: query.limit]
     months = [
@@ -43,7 +44,7 @@ def read_history(user: CurrentUser, query: HistoryQuery) -> HistoryPage:
     has_next_page = len(page.purchases) > query.limit
     return HistoryPage(
         purchases=purchases,
-        months=_read_month_totals(sorted(set(months)), filters, query.time_zone),
+        months=_read_month_totals(statements, sorted(set(months)), filters, query.time_zone),
         hidden_count=page.hidden_count,
         next_cursor=_format_next_cursor(purchases[-1]) if has_next_page else None,
     )
@@ -53,6 +54,7 @@ def _build_filter_parameters(query: HistoryQuery) -> dict[str, Any]:
     zone = query.time_zone
     return {
         "stores": query.store_ids or None,
+        "category": query.category,
         "start": get_day_start(query.first_day, zone) if query.first_day else EARLIEST_INSTANT,
         "end": get_day_end(query.last_day, zone) if query.last_day else LATEST_INSTANT,
         "min_total": query.min_total or Decimal(0),
@@ -65,7 +67,7 @@ def _format_next_cursor(last_purchase: HistoryPurchase) -> str:
 
 
 def _read_month_totals(
-    months: list[date], filters: dict[str, Any], time_zone: ZoneInfo
+    statements: HistoryStatements, months: list[date], filters: dict[str, Any], time_zone: ZoneInfo
 ) -> list[HistoryMonth]:
     """Sum whole months, since the first and last ones can continue on other pages."""
     if not months:
@@ -82,5 +84,5 @@ def _read_month_totals(
             total=row.total,
             purchase_count=row.purchase_count,
         )
-        for row in execute(SELECT_MONTH_TOTALS, {**filters, **range_parameters})
+        for row in execute(statements.select_month_totals, {**filters, **range_parameters})
     ]

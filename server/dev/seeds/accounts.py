@@ -4,14 +4,14 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import insert, select
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.database import execute
+from cesta_clara.subscriptions.service import set_pro_grant
 from cesta_clara.sync.batches import apply_batch
 from cesta_clara.sync.devices import load_progress
 from cesta_clara.sync.schemas import SyncRequest
-from cesta_clara.users.changes import record_change
 from cesta_clara.users.models import User
 from dev.seeds.operations import Operation
 from dev.seeds.presets import Preset, build_preset
@@ -30,13 +30,8 @@ def create_account(email: str, preset: Preset) -> UUID:
     apply_operations(user_id, build_preset(preset))
     if preset == "pro":
         add_receipt_purchase(user_id)
-        set_pro_expiry(user_id, datetime.now(UTC) + PRO_DURATION)
+        set_pro_grant(user_id, datetime.now(UTC) + PRO_DURATION)
     return user_id
-
-
-def set_pro_expiry(user_id: UUID, expires_at: datetime | None) -> None:
-    execute(update(User).where(User.id == user_id).values(pro_expires_at=expires_at))
-    record_change(user_id)
 
 
 def apply_operations(user_id: UUID, operations: Sequence[Operation]) -> None:

@@ -8,7 +8,8 @@ from pydantic import AwareDatetime
 from cesta_clara.api.schemas import RequestSchema
 from cesta_clara.auth.guard import public
 from cesta_clara.database import db
-from dev.seeds.accounts import apply_operations, create_account, find_user_id, set_pro_expiry
+from cesta_clara.subscriptions.service import set_pro_grant
+from dev.seeds.accounts import apply_operations, create_account, find_user_id
 from dev.seeds.operations import Fields, build_checkout, build_create_store, build_store
 from dev.seeds.presets import Preset
 
@@ -46,6 +47,6 @@ def seed_account() -> dict[str, object]:
         apply_operations(user_id, [build_create_store(store), checkout])
         purchase_ids.append(checkout["purchaseId"])
     if "pro_expires_at" in seed.model_fields_set:
-        set_pro_expiry(user_id, seed.pro_expires_at)
+        set_pro_grant(user_id, seed.pro_expires_at)
     db.session.commit()
     return {"email": seed.email, "purchaseIds": purchase_ids}

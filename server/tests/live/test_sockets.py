@@ -9,6 +9,7 @@ import socketio
 from redis import Redis
 from werkzeug.serving import make_server
 
+from dev.fake_verifier import FakeVerifier
 from cesta_clara.app import create_app
 from cesta_clara.database import db
 from cesta_clara.live.publisher import get_channel_name, init_publisher
@@ -20,7 +21,7 @@ TIMEOUT_SECONDS = 10
 
 @pytest.fixture(scope="module")
 def socket_url(settings):
-    socket_app = create_app(settings)
+    socket_app = create_app(settings, FakeVerifier())
     init_sockets(socket_app, async_mode="threading")
     server = make_server("127.0.0.1", 0, socket_app, threaded=True)
     Thread(target=server.serve_forever, daemon=True).start()

@@ -1,8 +1,6 @@
-from sqlalchemy import update
-
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import db, execute
-from cesta_clara.users.models import User
+from cesta_clara.database import db
+from cesta_clara.subscriptions.service import set_pro_grant
 
 
 def read_history(phone, **query):
@@ -18,5 +16,5 @@ def read_history_totals(phone, **query):
 def grant_pro(phone, duration):
     with phone.app.app_context():
         expires_at = get_current_time() + duration
-        execute(update(User).where(User.id == phone.user_id).values(pro_expires_at=expires_at))
+        set_pro_grant(phone.user_id, expires_at)
         db.session.commit()
