@@ -6,10 +6,12 @@ import { useSessionActions } from '@/hooks/useSession';
 import { classifyError } from '@/services/errors';
 
 import { STUB_URL } from './addresses';
+import { BillingControls } from './BillingControls';
+import type { FakeBilling } from './FakeBilling';
 import { signInAsTestLogin, TEST_LOGINS } from './testLogins';
 
 /** Sits outside the app's theme and router, so it uses plain React Native parts. */
-export function DevMenu(): ReactNode {
+export function DevMenu({ billing }: { billing: FakeBilling }): ReactNode {
   const session = useSessionActions();
   const [isOpen, setIsOpen] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
@@ -43,6 +45,7 @@ export function DevMenu(): ReactNode {
               <Button key={email} title={`Sign in as ${email}`} onPress={() => signIn(email)} />
             ))}
             <Button title="Open sample barcodes" onPress={() => Linking.openURL(STUB_URL)} />
+            <BillingControls billing={billing} />
             {failure !== null && <Text style={styles.failure}>{failure}</Text>}
             <Button title="Close" color="dimgray" onPress={() => setIsOpen(false)} />
           </View>

@@ -11,11 +11,14 @@ import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 
 import { API_URL, OPEN_FOOD_FACTS_URL } from './addresses';
 import { DevMenu } from './DevMenu';
+import { FakeBilling } from './FakeBilling';
 
+const billing = new FakeBilling({ ...deviceServices, dialogDurationMs: 1_200 });
 const runtime = createRuntime({
   ...deviceServices,
   // A browser has no keychain, so ordinary storage stands in for it.
   secureStorage: Platform.OS === 'web' ? deviceServices.storage : deviceServices.secureStorage,
+  billing,
   apiUrl: API_URL,
   openFoodFactsUrl: OPEN_FOOD_FACTS_URL,
 });
@@ -25,7 +28,7 @@ function DevApp(): ReactNode {
   return (
     <RuntimeProvider runtime={runtime}>
       <ExpoRoot context={routes} />
-      <DevMenu />
+      <DevMenu billing={billing} />
     </RuntimeProvider>
   );
 }

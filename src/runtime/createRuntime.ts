@@ -1,10 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import { isProAt } from '@/domain/pro';
+import { createApiClient } from '@/services/api/apiClient';
+import { addTimeouts } from '@/services/billing/addTimeouts';
 import { createOpenFoodFactsClient } from '@/services/products/openFoodFactsClient';
 import { refreshPurchaseDetails } from '@/services/queries/purchaseQueries';
 import { createQueryClient } from '@/services/queries/queryCache';
 import { createCheckoutActions } from '@/stores/checkoutActions';
-import { createDeviceStateStore, type DeviceState } from '@/stores/deviceStateStore';
+import { createDeviceStateStore } from '@/stores/deviceStateStore';
 import { createListActions } from '@/stores/listActions';
 import { createPreferences } from '@/stores/preferencesStore';
 import { createProductLinkActions } from '@/stores/productLinkActions';
@@ -12,13 +15,16 @@ import { createProducts } from '@/stores/productsStore';
 import { createPurchaseActions } from '@/stores/purchaseActions';
 import { createReceiptImport } from '@/stores/receiptImportStore';
 import { createRecentItemsStore } from '@/stores/recentItemsStore';
+import type { SessionState } from '@/stores/sessionStore';
 import { createStockActions } from '@/stores/stockActions';
 import { createStoreActions } from '@/stores/storeActions';
+import { createSubscriptionActions } from '@/stores/subscriptionActions';
 import { SIGNED_OUT_DATA } from '@/stores/userDataStore';
 
 import { createActionContext } from './actionContext';
 import { createLifecycle } from './lifecycle';
 import { startPrefetchingProducts } from './prefetchProducts';
+import { startRefreshTriggers } from './refreshTriggers';
 import { createServerContext } from './serverContext';
 import { createSession } from './session';
 import type { RuntimeOptions } from './types';
@@ -63,18 +69,21 @@ export function createRuntime(options: RuntimeOptions) {
     Promise.all([receiptImport.refreshPreview(), refreshPurchaseDetails(queryClient)]),
   );
 
+  const isPro = () => isProAt(userData.getState().proExpiresAt, getTimeMs());
+  const billing = addTimeouts(options.billing);
+  const subscription = createSubscriptionActions({ billing, server, isPro });
+
   function refreshAll(): void {
     void syncNow();
     void queryClient.invalidateQueries();
+    void subscription.refreshEntitlement();
     products.prefetcher.retryNow();
   }
 
-  function handleDeviceState(state: DeviceState, previous: DeviceState): void {
-    const hasReconnected = state.isOnline && !previous.isOnline;
-    const hasPendingEdits = userData.getState().pendingOperations.length > 0;
-    if (hasReconnected || (state.isActive && !previous.isActive)) refreshAll();
-    // Timers pause in the background, so edits that are waiting for their batch go now.
-    else if (hasPendingEdits) void syncNow();
+  function handleSession({ status }: SessionState): void {
+    if (status === 'signedIn') void subscription.refreshEntitlement();
+    // An import belongs to the user who started it.
+    else receiptImport.cancel();
   }
 
   async function startServices(): Promise<() => Promise<void>> {
@@ -84,13 +93,13 @@ export function createRuntime(options: RuntimeOptions) {
     ];
     await Promise.all([preferences.load(), session.load()]);
     cleanups.push(
-      deviceState.subscribe(handleDeviceState),
-      // An import belongs to the user who started it.
-      session.store.subscribe(({ status }) => status !== 'signedIn' && receiptImport.cancel()),
+      startRefreshTriggers({ deviceState, userData, syncNow, refreshAll }),
+      session.store.subscribe(handleSession),
       receiptImport.cancel,
       startPrefetchingProducts(userData, products.prefetcher),
     );
     void syncNow();
+    handleSession(session.store.getState());
 
     return async () => {
       cleanups.forEach((cleanup) => cleanup());
@@ -114,6 +123,10 @@ export function createRuntime(options: RuntimeOptions) {
     checkout: createCheckoutActions(actionContext),
     receiptImport,
     productLinks,
+    subscription,
+    connectToApi: server.connectToApi,
+    publicApi: createApiClient(options.apiUrl),
+    isPro,
     getTimeMs,
     getApi: () => session.requireScope().api,
     dismissRejection: (sequence: number) => session.getScope()?.engine.dismissRejection(sequence),

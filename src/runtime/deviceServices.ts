@@ -5,6 +5,8 @@ import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 
+import { unavailableBilling } from '@/services/billing/unavailableBilling';
+
 import type { DeviceServices } from './types';
 
 const DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -20,6 +22,7 @@ export const deviceServices: DeviceServices = {
     setItem: (key, value) => SecureStore.setItemAsync(key, value, DEVICE_ONLY),
     removeItem: (key) => SecureStore.deleteItemAsync(key, DEVICE_ONLY),
   },
+  billing: unavailableBilling,
   generateId: randomUUID,
   getTimeMs: () => Date.now(),
   subscribeToConnectivity: (listener) =>

@@ -1,3 +1,4 @@
+import type { Billing } from '@/services/billing/billing';
 import type { KeyValueStorage } from '@/services/storage/types';
 
 type Unsubscribe = () => void;
@@ -8,6 +9,7 @@ export interface DeviceServices {
   storage: KeyValueStorage;
   /** Encrypted, and excluded from device backups. */
   secureStorage: KeyValueStorage;
+  billing: Billing;
   generateId(): string;
   getTimeMs(): number;
   subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;

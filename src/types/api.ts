@@ -42,3 +42,8 @@ export type ProductLinkInput = Schemas['NewProductLink'];
 export type ProductLinksInput = Schemas['ProductLinksRequest'];
 export type ProductLinkKey = Pick<ProductLinksInput, 'cnpj'> & Pick<ProductLinkInput, 'storeCode'>;
 export type Suggestions = Schemas['Suggestions'];
+
+export type Comparison = Schemas['Comparison'];
+export type Summary = Schemas['Summary'];
+export type PriceHistory = Schemas['PriceHistory'];
+export type ReferencePrices = Schemas['ReferencePrices'];

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { DeviceServices } from '@/runtime/types';
+import type { Billing } from '@/services/billing/billing';
+
+import { FakeBilling } from '../../dev/FakeBilling';
 
 export function createMemoryStorage() {
   const entries = new Map<string, string>();
@@ -18,9 +21,13 @@ export function createFakeDevice() {
   const appStateListeners = new Set<(isActive: boolean) => void>();
   let isOnline = true;
 
+  const storage = createMemoryStorage();
+  const billing = new FakeBilling({ storage, generateId: randomUUID });
+
   const services = {
     appVersion: '1.0.0',
-    storage: createMemoryStorage(),
+    storage,
+    billing: billing as Billing,
     secureStorage: createMemoryStorage(),
     generateId: (): string => randomUUID(),
     getTimeMs: () => Date.now(),
@@ -37,6 +44,7 @@ export function createFakeDevice() {
 
   return {
     services,
+    billing,
     setOnline(value: boolean) {
       isOnline = value;
       connectivityListeners.forEach((listener) => listener(value));

@@ -6,7 +6,16 @@ const store = { id: 'store', name: 'Mercado Buriti', city: null, cnpj: null };
 
 function buildRow(id: string, day: number, total: string): PurchaseSummary {
   const purchasedAt = `2027-01-${day}T15:00:00Z`;
-  return { id, store, purchasedAt, month: '2027-01', source: 'manual', total, itemCount: 1 };
+  return {
+    id,
+    store,
+    purchasedAt,
+    month: '2027-01',
+    source: 'manual',
+    total,
+    categoryTotal: null,
+    itemCount: 1,
+  };
 }
 
 const newer = buildRow('newer', 15, '10.00');
@@ -64,6 +73,7 @@ test.each([
   { storeIds: ['other'] },
   { from: '2027-01-22' },
   { to: '2027-01-18' },
+  { category: 'dairy' },
   { minTotal: '5.51' },
   { maxTotal: '5.49' },
 ])('the filter %j leaves a pending purchase out', (filters) => {
@@ -82,4 +92,18 @@ test('a locked purchase is hidden, with everything older', () => {
     hiddenCount: 1,
     hasNextPage: false,
   });
+});
+
+test("under a category filter, a pending purchase adds only that category's share", () => {
+  const items = [
+    { category: 'dairy', lineTotal: '2.00' },
+    { category: 'pantry', lineTotal: '3.50' },
+  ] as Purchase['items'];
+
+  const history = build({
+    filters: { category: 'dairy' },
+    addedPurchases: [{ ...pending, items }],
+  });
+
+  expect(history.months).toMatchObject([{ total: '102.00' }]);
 });

@@ -2,7 +2,7 @@ import { sumAmounts } from '@/domain/money';
 import type { PurchaseChanges } from '@/services/sync/pendingPurchases';
 import type { HistoryPage, PurchaseSummary, Store } from '@/types/api';
 
-import type { HistoryFilters } from './filters';
+import { getCountedAmount, type HistoryFilters } from './filters';
 import { applyPurchaseChanges } from './historyPages';
 
 export interface HistoryPurchase extends PurchaseSummary {
@@ -63,7 +63,7 @@ export function buildHistory(
     month,
     total:
       serverMonths.find((entry) => entry.month === month)?.total ??
-      sumAmounts(purchases.map(({ total }) => total)),
+      sumAmounts(purchases.map(getCountedAmount)),
     purchases,
   }));
   return { months, hiddenCount: (pages[0]?.hiddenCount ?? 0) + lockedCount, hasNextPage };

@@ -4,17 +4,21 @@ import { sumAmounts } from '@/domain/money';
 import type { PurchaseChanges } from '@/services/sync/pendingPurchases';
 import type { HistoryPage, Purchase, PurchaseSummary } from '@/types/api';
 
-import { type HistoryFilters, matchesFilters } from './filters';
+import { getCountedAmount, type HistoryFilters, matchesFilters } from './filters';
 
-function summarizePurchase(purchase: Purchase): PurchaseSummary {
+function summarizePurchase(purchase: Purchase, { category }: HistoryFilters): PurchaseSummary {
   const { id, store, purchasedAt, source, total, items } = purchase;
   const month = format(purchasedAt, 'yyyy-MM');
-  return { id, store, purchasedAt, month, source, total, itemCount: items.length };
+  const lineTotals = items
+    .filter((item) => item.category === category)
+    .map((item) => item.lineTotal);
+  const categoryTotal = lineTotals.length > 0 ? sumAmounts(lineTotals) : null;
+  return { id, store, purchasedAt, month, source, total, categoryTotal, itemCount: items.length };
 }
 
 /** A month that spans pages has its whole total on each, so every page is adjusted. */
 function countInMonth(page: HistoryPage, purchase: PurchaseSummary, sign: 1 | -1): HistoryPage {
-  const amount = sign === 1 ? purchase.total : `-${purchase.total}`;
+  const amount = `${sign === 1 ? '' : '-'}${getCountedAmount(purchase)}`;
   const months = page.months.map((entry) =>
     entry.month === purchase.month
       ? {
@@ -64,7 +68,7 @@ export function applyPurchaseChanges(
   filters: HistoryFilters,
 ): HistoryPage[] {
   const pagesWithAdditions = addedPurchases
-    .map(summarizePurchase)
+    .map((purchase) => summarizePurchase(purchase, filters))
     .filter((purchase) => matchesFilters(purchase, filters))
     .reduce(addPurchase, pages);
   return deletedIds.reduce(removePurchase, pagesWithAdditions);

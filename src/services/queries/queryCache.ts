@@ -40,8 +40,10 @@ export async function persistQueries(
     ...options,
     dehydrateOptions: {
       // The default drops a result as soon as one refresh of it fails, which is when it is needed.
-      shouldDehydrateQuery: ({ state }) =>
-        state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        meta?.isPersisted !== false &&
+        state.data !== undefined &&
+        Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS,
     },
   });
 }
