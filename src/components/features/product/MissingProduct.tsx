@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StockBadge } from '@/components/features/list/StockBadge';
+import { ProductPrices } from '@/components/features/prices/ProductPrices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -57,6 +58,7 @@ export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps
           <Button variant="tonal" icon={RefreshCw} label={t('common.retry')} onPress={onRetry} />
         )}
       </EmptyState>
+      {barcode && <ProductPrices barcode={barcode} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { ProductPrices } from '@/components/features/prices/ProductPrices';
 import { FadeIn } from '@/components/ui/FadeIn';
 import type { Product } from '@/domain/product';
 
@@ -26,6 +27,7 @@ export function ProductDetails({ product }: { product: Product }) {
       </FadeIn>
       <IngredientsCard product={product} />
       <NutritionTable product={product} />
+      <ProductPrices barcode={product.barcode} />
       <ProductCredit barcode={product.barcode} />
     </>
   );

@@ -1,0 +1,32 @@
+import { useRouter } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function EmptyComparison({ reason }: { reason: 'emptyList' | 'noPurchases' }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon={Scale}
+      title={t(`comparison.${reason}Title`)}
+      message={t(`comparison.${reason}Message`)}
+    >
+      {reason === 'noPurchases' && (
+        <Button
+          icon={QrCode}
+          label={t('checkout.importReceipt')}
+          onPress={() => router.push('/receipt/scan')}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t('checkout.backToList')}
+        onPress={() => router.dismissTo('/')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StorePriceLine } from '@/components/features/prices/StorePriceLine';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatMeasure, getPricingUnit, getUnitLabel } from '@/domain/quantity';
+import { createStyles } from '@/hooks/useTheme';
+import type { Comparison } from '@/types/api';
+
+/** Beyond this many, the stores without a price share one line. */
+const MAX_UNPRICED_LINE_COUNT = 2;
+
+type ComparisonItem = Comparison['items'][number];
+
+/** Returns what the prices are per, such as "kg" or "5 kg", or null for one plain unit. */
+function getPriceBasis({ unit, packQuantity, packUnit }: ComparisonItem): string | null {
+  if (packQuantity !== null && packUnit !== null)
+    return formatMeasure({ quantity: packQuantity, unit: packUnit });
+  return unit === 'un' ? null : getUnitLabel(getPricingUnit(unit));
+}
+
+type ItemPricesCardProps = { item: ComparisonItem; stores: Comparison['stores'] };
+
+export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: ItemPricesCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const priceBasis = getPriceBasis(item);
+  const storeNames = new Map(stores.map(({ store }) => [store.id, store.name]));
+  const unpricedStores = stores.filter(
+    ({ store }) => !item.prices.some(({ storeId }) => storeId === store.id),
+  );
+
+  function getUnpricedLabels(): string[] {
+    if (item.prices.length === 0) return [t('comparison.allStores')];
+    if (unpricedStores.length <= MAX_UNPRICED_LINE_COUNT)
+      return unpricedStores.map(({ store }) => store.name);
+    return [t('comparison.otherStores', { count: unpricedStores.length })];
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text accessibilityRole="header" variant="rowTitle">
+        {item.name}
+        {priceBasis !== null && (
+          <Text
+            variant="caption"
+            tone="muted"
+          >{` ${t('comparison.perUnit', { unit: priceBasis })}`}</Text>
+        )}
+      </Text>
+      {item.prices.map((price) => (
+        <StorePriceLine
+          key={price.storeId}
+          storeName={storeNames.get(price.storeId) ?? ''}
+          price={{ ...price, amount: price.unitPrice }}
+        />
+      ))}
+      {getUnpricedLabels().map((label, index) => (
+        <StorePriceLine key={index} storeName={label} price={null} />
+      ))}
+      {item.otherUnit !== null && (
+        <Text variant="caption" tone="warning">
+          {t('comparison.otherUnit', {
+            otherUnit: getUnitLabel(item.otherUnit),
+            unit: getUnitLabel(item.unit),
+          })}
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createStyles(({ spacing }) => ({ card: { marginBottom: spacing.md } }));

@@ -1,0 +1,77 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
+
+import { useChartTheme } from '@/components/ui/useChartTheme';
+import { formatMoney } from '@/domain/money';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
+import { useDateFormat } from '@/i18n/useDateFormat';
+import type { PriceHistory } from '@/types/api';
+
+import { getPriceTicks } from './priceAxis';
+
+const HEIGHT = 160;
+const TICK_CHARACTER_WIDTH = 7.5;
+/** The right padding fits half of the last month's label. */
+const PADDING = { top: 10, right: 28, bottom: 30 };
+
+const formatCents = (cents: number) => formatMoney(String(cents / 100));
+
+/** The average price of each month with a purchase. Needs at least two months. */
+export function PriceChart({ months }: { months: PriceHistory['months'] }) {
+  const { t } = useTranslation();
+  const theme = useChartTheme();
+  const formatDate = useDateFormat();
+  const { width, onLayout } = useLayoutWidth();
+  const first = months[0];
+  const last = months.at(-1);
+  if (first === undefined || last === undefined) return null;
+
+  const startDate = parseISO(first.month);
+  const getMonthOffset = (month: string) => differenceInCalendarMonths(parseISO(month), startDate);
+  const formatMonth = (offset: number) =>
+    formatDate(addMonths(startDate, offset), 'shortMonthWithYear');
+  const lastOffset = getMonthOffset(last.month);
+  const points = months.map(({ month, averagePrice }) => ({
+    x: getMonthOffset(month),
+    y: Math.round(Number(averagePrice) * 100),
+  }));
+  const priceTicks = getPriceTicks(points.map(({ y }) => y));
+  const padding = {
+    ...PADDING,
+    left: formatCents(Math.max(...priceTicks)).length * TICK_CHARACTER_WIDTH + 4,
+  };
+
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={t('prices.chartLabel', {
+        firstPrice: formatMoney(first.averagePrice),
+        firstMonth: formatMonth(0),
+        lastPrice: formatMoney(last.averagePrice),
+        lastMonth: formatMonth(lastOffset),
+      })}
+      onLayout={onLayout}
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <VictoryChart theme={theme} width={width} height={HEIGHT} padding={padding}>
+          <VictoryAxis dependentAxis tickValues={priceTicks} tickFormat={formatCents} />
+          <VictoryAxis
+            tickValues={[...new Set([0, Math.round(lastOffset / 2), lastOffset])]}
+            tickFormat={formatMonth}
+          />
+          <VictoryLine data={points} />
+          <VictoryScatter data={points.slice(-1)} size={5} />
+        </VictoryChart>
+      )}
+    </View>
+  );
+}
+
+// The chart's container would otherwise capture the touches that scroll the sheet.
+const styles = StyleSheet.create({ chart: { height: HEIGHT, pointerEvents: 'none' } });
