@@ -45,5 +45,6 @@ export type Suggestions = Schemas['Suggestions'];
 
 export type Comparison = Schemas['Comparison'];
 export type Summary = Schemas['Summary'];
+export type MonthSpending = Summary['months'][number];
 export type PriceHistory = Schemas['PriceHistory'];
 export type ReferencePrices = Schemas['ReferencePrices'];

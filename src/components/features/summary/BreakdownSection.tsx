@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { IconComponent } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Tone } from '@/constants/colors';
+import { formatMoney } from '@/domain/money';
+import { createStyles } from '@/hooks/useTheme';
+
+import { calculateShare, findLargest, formatShare } from './summaryFigures';
+
+interface BreakdownRow {
+  key: string;
+  name: string;
+  detail?: string;
+  icon: IconComponent;
+  tone: Tone;
+  total: string;
+  onPress: () => void;
+}
+
+interface BreakdownSectionProps {
+  title: string;
+  rows: BreakdownRow[];
+  /** The sum of the rows' totals. */
+  total: string;
+}
+
+/** Horizontal bars, each drawn against the largest and labelled with its share of the total. */
+export function BreakdownSection({ title, rows, total }: BreakdownSectionProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (rows.length === 0) return null;
+  const largestTotal = findLargest(rows).total;
+
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {rows.map((row) => (
+          <Touchable
+            key={row.key}
+            accessibilityHint={t('summary.openHistory')}
+            style={styles.row}
+            onPress={row.onPress}
+          >
+            <IconTile icon={row.icon} tone={row.tone} />
+            <View style={styles.body}>
+              <View style={styles.line}>
+                <View style={styles.fill}>
+                  <Text variant="rowTitle">{row.name}</Text>
+                  {row.detail && (
+                    <Text variant="caption" tone="muted">
+                      {row.detail}
+                    </Text>
+                  )}
+                </View>
+                <Text variant="rowTitle" tabular>
+                  {formatMoney(row.total)}
+                </Text>
+              </View>
+              <View style={styles.barLine}>
+                <View style={styles.fill}>
+                  <ProgressBar progress={calculateShare(row.total, largestTotal)} />
+                </View>
+                <Text variant="pill" tone="muted" align="right" tabular style={styles.share}>
+                  {formatShare(calculateShare(row.total, total))}
+                </Text>
+              </View>
+            </View>
+          </Touchable>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: sizes.rowPadding,
+    paddingVertical: spacing.md,
+  },
+  body: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  barLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  fill: { flexGrow: 1, flexBasis: 96 },
+  share: { minWidth: 34 },
+}));

@@ -1,0 +1,90 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Text } from '@/components/ui/Text';
+import { formatMoney } from '@/domain/money';
+import { createStyles } from '@/hooks/useTheme';
+import { useDateFormat } from '@/i18n/useDateFormat';
+import type { MonthSpending, Summary } from '@/types/api';
+
+import { MonthChart } from './MonthChart';
+import { calculateMonthlyAverage, findLargest } from './summaryFigures';
+
+function Figure({
+  label,
+  amount,
+  tone,
+}: {
+  label: string;
+  amount: string;
+  tone: 'text' | 'accent';
+}) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text variant="heading" tone={tone} tabular>
+        {formatMoney(amount)}
+      </Text>
+    </View>
+  );
+}
+
+interface MonthsCardProps {
+  summary: Summary;
+  onSelect: (month: MonthSpending) => void;
+}
+
+export function MonthsCard({ summary: { total, months }, onSelect }: MonthsCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatDate = useDateFormat();
+  const highestMonth = findLargest(months);
+  const currentMonth = months[months.length - 1];
+
+  return (
+    <Card variant="main">
+      <View accessible>
+        <Text variant="caption" tone="muted">
+          {t('summary.period')}
+        </Text>
+        <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(total)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t('summary.average', { amount: formatMoney(calculateMonthlyAverage(months)) })}
+        </Text>
+      </View>
+      <MonthChart months={months} onSelect={onSelect} />
+      <Divider />
+      {/* The chart has no value axis, so these two amounts give it its scale. */}
+      <View style={styles.figures}>
+        <Figure
+          label={t('summary.highestMonth', {
+            month: formatDate(parseISO(highestMonth.from), 'month'),
+          })}
+          amount={highestMonth.total}
+          tone="text"
+        />
+        {currentMonth && (
+          <Figure label={t('summary.thisMonth')} amount={currentMonth.total} tone="accent" />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  figure: { flexShrink: 1 },
+}));

@@ -1,0 +1,34 @@
+import Big from 'big.js';
+
+import { sumAmounts } from '@/domain/money';
+
+interface MonthTotal {
+  total: string;
+  purchaseCount: number;
+}
+
+/** Averages from the first month with a purchase, so that a new shopper's is not diluted. */
+export function calculateMonthlyAverage(months: MonthTotal[]): string {
+  const firstIndex = Math.max(
+    0,
+    months.findIndex(({ purchaseCount }) => purchaseCount > 0),
+  );
+  const sum = sumAmounts(months.map(({ total }) => total));
+  return new Big(sum).div(months.length - firstIndex).toFixed(2, Big.roundHalfUp);
+}
+
+/** Returns `amount` as a fraction of `whole`, for drawing only. A `whole` of zero gives 0. */
+export function calculateShare(amount: string, whole: string): number {
+  return Number(whole) === 0 ? 0 : Number(amount) / Number(whole);
+}
+
+export function formatShare(share: number): string {
+  const percent = Math.round(share * 100);
+  return percent === 0 && share > 0 ? '<1%' : `${percent}%`;
+}
+
+export function findLargest<Entry extends { total: string }>(entries: Entry[]): Entry {
+  return entries.reduce((largest, entry) =>
+    Number(entry.total) > Number(largest.total) ? entry : largest,
+  );
+}

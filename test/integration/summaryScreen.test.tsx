@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../support/pressButton';
+import { renderSignedInApp } from '../support/renderApp';
+import { seedAccount, type SeedPurchase } from '../support/seedAccount';
+
+const PURCHASES: SeedPurchase[] = [
+  {
+    daysAgo: 0,
+    storeName: 'Mercado Ipê',
+    items: [
+      { name: 'Arroz', pricePaid: '30.00' },
+      { name: 'Detergente', pricePaid: '5.00' },
+    ],
+  },
+  { daysAgo: 120, storeName: 'Atacado Sol', items: [{ name: 'Picanha', pricePaid: '65.00' }] },
+  { daysAgo: 400, storeName: 'Atacado Sol', items: [{ name: 'Picanha', pricePaid: '59.00' }] },
+];
+
+async function openSummary(purchases = PURCHASES) {
+  const { email } = await seedAccount({
+    purchases,
+    proExpiresAt: new Date(Date.now() + 86_400_000),
+  });
+  return renderSignedInApp({ url: '/summary', email });
+}
+
+test('totals the last 12 months and leaves older purchases out', async () => {
+  await openSummary();
+
+  expect(await screen.findByText('R$ 100,00')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^\w+ \d{4}: R\$/)).toHaveLength(12);
+});
+
+test("a month's bar opens History on that month", async () => {
+  await openSummary();
+
+  await pressButton(/^\w+ \d{4}: R\$.65,00/);
+
+  expect(await screen.findByText(/ · R\$ 65,00$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Mercado Ipê')).not.toBeOnTheScreen();
+});
+
+test("a category's bar opens History with the same amount", async () => {
+  await openSummary();
+
+  await pressButton(/^Cleaning/);
+
+  expect(await screen.findByText(/ · R\$ 5,00$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Atacado Sol')).not.toBeOnTheScreen();
+});
+
+test("a store's bar opens History for the summary's period", async () => {
+  await openSummary();
+
+  await pressButton(/^Atacado Sol/);
+
+  expect(await screen.findByText(/ · R\$ 65,00$/)).toBeOnTheScreen();
+  expect(screen.queryByText('R$ 59,00')).not.toBeOnTheScreen();
+});
+
+test('a shopper with no purchases is told how to start', async () => {
+  await openSummary([]);
+
+  expect(await screen.findByText('No purchases in the last 12 months')).toBeOnTheScreen();
+});
