@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { pressButton } from '../support/pressButton';
 import { renderSignedInApp } from '../support/renderApp';
@@ -79,6 +80,23 @@ test('filters that match nothing can be cleared', async () => {
   await pressButton('Clear filters');
 
   await expectStores(['Feira', 'Atacado', 'Padaria']);
+});
+
+test('a category filter shows the share of each purchase in that category', async () => {
+  const items = [
+    { name: 'Tomate', pricePaid: '8.00' },
+    { name: 'Detergente', pricePaid: '3.00' },
+  ];
+  const { email } = await seedAccount({
+    proExpiresAt: addDays(new Date(), 1),
+    purchases: [{ daysAgo: 1, items }],
+  });
+
+  await renderSignedInApp({ email, url: '/history?category=produce' });
+
+  expect(
+    await screen.findByRole('button', { name: /total R\$\s11,00.*R\$\s8,00/ }),
+  ).toBeOnTheScreen();
 });
 
 test('malformed filters in a link are ignored', async () => {

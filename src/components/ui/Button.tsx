@@ -84,7 +84,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.full,
   },
   regular: { minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: 18 },
-  small: { minHeight: 44, gap: 6, paddingHorizontal: 14 },
+  small: { minHeight: sizes.chip, gap: 6, paddingHorizontal: 14 },
   // Keeps buttons with and without a border the same height.
   overBorder: { margin: -1 },
   label: { flexShrink: 1 },

@@ -7,7 +7,7 @@ import { BrandGradient } from './BrandGradient';
 import { Icon, type IconComponent } from './Icon';
 import { useTintStyles } from './toneStyles';
 
-const ICON_SIZES = { regular: 42, large: 56 };
+const ICON_SIZES = { small: 32, regular: 42, large: 56 };
 
 type HeroIconProps = { icon: IconComponent; tone?: Tone; size?: keyof typeof ICON_SIZES };
 
@@ -29,6 +29,8 @@ export function HeroIcon({ icon, tone = 'brand', size = 'regular' }: HeroIconPro
 const useStyles = createStyles(({ colors }) => ({
   halo: { alignSelf: 'center', padding: 13 },
   tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card },
+  smallHalo: { padding: 10, borderRadius: 31 },
+  small: { width: 64, height: 64, borderRadius: 21 },
   regularHalo: { borderRadius: 40 },
   regular: { width: 84, height: 84, borderRadius: 27 },
   largeHalo: { borderRadius: 49 },

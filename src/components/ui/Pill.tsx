@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { createStyles } from '@/hooks/useTheme';
+import { createStyles, useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -13,17 +13,28 @@ const HIT_SLOP = { top: 13, bottom: 13, left: 8, right: 8 };
 type PillProps = {
   label: string;
   tone?: Tone | 'inverse';
+  /** Fills the pill with the tone's colour, for use on a tinted card. */
+  solid?: boolean;
   icon?: IconComponent;
   onPress?: () => void;
   accessibilityLabel?: string;
 };
 
-export function Pill({ label, tone = 'neutral', icon, onPress, accessibilityLabel }: PillProps) {
+export function Pill({
+  label,
+  tone = 'neutral',
+  solid = false,
+  icon,
+  onPress,
+  accessibilityLabel,
+}: PillProps) {
   const styles = useStyles();
   const tints = useTintStyles();
+  const { colors } = useTheme();
   const isInverse = tone === 'inverse';
-  const labelTone = isInverse ? 'card' : tone;
-  const style = [styles.pill, isInverse ? styles.inverse : tints[tone]];
+  const labelTone = isInverse || solid ? 'card' : tone;
+  const solidStyle = solid && !isInverse && { backgroundColor: colors[tone] };
+  const style = [styles.pill, isInverse ? styles.inverse : tints[tone], solidStyle];
   const content = (
     <>
       {icon && <Icon icon={icon} tone={labelTone} size={13} />}

@@ -13,6 +13,7 @@ import { useSession } from '@/hooks/useSession';
 
 import { AvoidanceToggles } from './AvoidanceToggles';
 import { SignOutRow } from './SignOutRow';
+import { SubscriptionSection } from './SubscriptionSection';
 
 export function AccountScreen() {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function AccountScreen() {
       <Section title={t('account.avoidances')}>
         <AvoidanceToggles />
       </Section>
+      {user && <SubscriptionSection />}
       {user && (
         <RowGroup>
           <Row

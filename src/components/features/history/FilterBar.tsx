@@ -5,6 +5,7 @@ import { ChipStrip } from '@/components/ui/ChipStrip';
 import { FilterChip } from '@/components/ui/FilterChip';
 import type { HistoryFilters } from '@/hooks/useHistory';
 
+import { CategoryFilterSheet } from './CategoryFilterSheet';
 import { PeriodFilterSheet } from './PeriodFilterSheet';
 import { StoreFilterSheet } from './StoreFilterSheet';
 import { TotalFilterSheet } from './TotalFilterSheet';
@@ -15,6 +16,7 @@ const FILTERS = [
   { name: 'stores', Sheet: StoreFilterSheet, cleared: { storeIds: undefined } },
   { name: 'period', Sheet: PeriodFilterSheet, cleared: { from: undefined, to: undefined } },
   { name: 'total', Sheet: TotalFilterSheet, cleared: { minTotal: undefined, maxTotal: undefined } },
+  { name: 'category', Sheet: CategoryFilterSheet, cleared: { category: undefined } },
 ] as const;
 
 export function FilterBar() {

@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
+import { ProScreenButton } from '@/components/features/paywall/ProScreenButton';
 import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -41,11 +43,14 @@ export function HistoryScreen() {
             subtitle={t(isPro ? 'history.fullWindow' : 'history.freeWindow')}
             badge={<SyncIndicator />}
             trailing={
-              <IconButton
-                icon={QrCode}
-                accessibilityLabel={t('history.importReceipt')}
-                onPress={() => router.navigate('/receipt/scan')}
-              />
+              <>
+                <ProScreenButton icon={ChartColumn} label={t('paywall.summary')} href="/summary" />
+                <IconButton
+                  icon={QrCode}
+                  accessibilityLabel={t('history.importReceipt')}
+                  onPress={() => router.navigate('/receipt/scan')}
+                />
+              </>
             }
           />
           <FilterBar />

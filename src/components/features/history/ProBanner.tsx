@@ -1,18 +1,20 @@
+import { useRouter } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { CalloutCard } from '@/components/ui/CalloutCard';
 import { useIsPro } from '@/hooks/useIsPro';
 
 export function ProBanner({ hiddenCount }: { hiddenCount: number }) {
   const { t } = useTranslation();
+  const router = useRouter();
   if (useIsPro()) return null;
   return (
-    <Banner
-      tone="brand"
+    <CalloutCard
       icon={Sparkles}
       title={t('history.proTitle')}
       message={t('history.proMessage', { count: hiddenCount })}
+      onPress={() => router.navigate('/paywall')}
     />
   );
 }

@@ -14,8 +14,12 @@ export function PurchaseRow({ purchase }: { purchase: HistoryPurchase }) {
   const { t } = useTranslation();
   const router = useRouter();
   const formatDate = useDateFormat();
-  const { id, store, purchasedAt, itemCount, total, source, isPending } = purchase;
+  const { id, store, purchasedAt, itemCount, total, categoryTotal, source, isPending } = purchase;
   const isReceipt = source === 'receipt';
+  // Under a category filter the row shows that category's share, which the month's total adds up.
+  const detail = categoryTotal
+    ? t('history.shareOfTotal', { total: formatMoney(total) })
+    : t('common.itemCount', { count: itemCount });
   return (
     <Row
       chevron
@@ -23,9 +27,9 @@ export function PurchaseRow({ purchase }: { purchase: HistoryPurchase }) {
       iconTone={isReceipt ? 'accent' : 'brand'}
       accessibilityHint={isReceipt ? t('history.fromReceipt') : undefined}
       title={store.name}
-      subtitle={`${formatDate(purchasedAt, 'day')} · ${t('common.itemCount', { count: itemCount })}`}
+      subtitle={`${formatDate(purchasedAt, 'day')} · ${detail}`}
       badges={isPending && <Pill tone="warning" icon={CloudUpload} label={t('history.pending')} />}
-      value={formatMoney(total)}
+      value={formatMoney(categoryTotal ?? total)}
       onPress={() => router.navigate(`/purchase/${id}`)}
     />
   );

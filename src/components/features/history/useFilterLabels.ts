@@ -42,9 +42,10 @@ export function useFilterLabels(filters: HistoryFilters) {
     return describeRange(from && describeDay(from), to && describeDay(to));
   }
 
-  const { minTotal, maxTotal } = filters;
+  const { category, minTotal, maxTotal } = filters;
   return {
     stores: describeStores(filters.storeIds),
+    category: category ? t(`categories.${category}`) : null,
     period: describePeriod(filters),
     total: describeRange(minTotal && formatMoney(minTotal), maxTotal && formatMoney(maxTotal)),
   };

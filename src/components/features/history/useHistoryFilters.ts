@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
+import { CATEGORIES } from '@/domain/categories';
 import type { HistoryFilters } from '@/hooks/useHistory';
 
 /** A link can carry anything, so a malformed parameter counts as absent. */
@@ -18,6 +19,7 @@ const filtersSchema = z.object({
       .transform((text) => text.split(','))
       .pipe(z.array(z.guid())),
   ),
+  category: optionalParameter(z.enum(CATEGORIES)),
   from: optionalParameter(z.iso.date()),
   to: optionalParameter(z.iso.date()),
   minTotal: optionalParameter(totalSchema),
@@ -38,10 +40,10 @@ const NO_FILTERS = Object.fromEntries(
 /** The filters live in the route's parameters, so that other screens can link to a filtered History. */
 export function useHistoryFilters() {
   const router = useRouter();
-  const { storeIds, from, to, minTotal, maxTotal } = useLocalSearchParams();
+  const { storeIds, category, from, to, minTotal, maxTotal } = useLocalSearchParams();
   const filters: HistoryFilters = useMemo(
-    () => filtersSchema.parse({ storeIds, from, to, minTotal, maxTotal }),
-    [storeIds, from, to, minTotal, maxTotal],
+    () => filtersSchema.parse({ storeIds, category, from, to, minTotal, maxTotal }),
+    [storeIds, category, from, to, minTotal, maxTotal],
   );
 
   function changeFilters(changes: HistoryFilters) {

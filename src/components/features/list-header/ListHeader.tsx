@@ -1,5 +1,7 @@
+import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
+import { ProScreenButton } from '@/components/features/paywall/ProScreenButton';
 import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TitleHeader } from '@/components/ui/TitleHeader';
@@ -7,9 +9,19 @@ import { useListName, useListStatus, useListSummary } from '@/hooks/useList';
 
 import { ListMenu } from './ListMenu';
 
+function ListActions() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ProScreenButton icon={Scale} label={t('paywall.compare')} href="/comparison" />
+      <ListMenu />
+    </>
+  );
+}
+
 // Created once, so that a tick, which changes the progress, does not re-render them.
 const SYNC_INDICATOR = <SyncIndicator />;
-const ACTIONS = <ListMenu />;
+const ACTIONS = <ListActions />;
 
 export function ListHeader() {
   const { t } = useTranslation();

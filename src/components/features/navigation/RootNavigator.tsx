@@ -24,6 +24,7 @@ export function RootNavigator() {
       </Stack.Protected>
       <Stack.Screen name="scanner" options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="receipt/scan" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );
 }

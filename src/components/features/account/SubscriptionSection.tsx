@@ -1,0 +1,87 @@
+import { useRouter } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { ProPill } from '@/components/features/paywall/ProPill';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useToast } from '@/components/ui/Toast';
+import { useIsPro, useProExpiresAt } from '@/hooks/useIsPro';
+import { useSubscriptionFlow } from '@/hooks/useSubscription';
+import { useDateFormat } from '@/i18n/useDateFormat';
+
+export function SubscriptionSection() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { activity, restore } = useSubscriptionFlow();
+  const isRestoring = activity === 'restoring';
+
+  async function restoreSubscription() {
+    const outcome = await restore();
+    if (outcome === 'subscribed') return showToast({ message: t('paywall.activated') });
+    const message = `${t(`paywall.outcomes.${outcome}.title`)}. ${t(`paywall.outcomes.${outcome}.message`)}`;
+    showToast({ message, tone: 'error' });
+  }
+
+  return (
+    <Section title={t('paywall.status.section')}>
+      <RowGroup>
+        <PlanRow />
+        <Row
+          icon={RefreshCw}
+          iconTone="accent"
+          title={t('paywall.restore')}
+          aria-busy={isRestoring}
+          disabled={isRestoring}
+          chevron={!isRestoring}
+          trailing={isRestoring && <ActivityIndicator aria-hidden size={18} />}
+          onPress={restoreSubscription}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function PlanRow() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const formatDate = useDateFormat();
+  const isPro = useIsPro();
+  const expiresAt = useProExpiresAt();
+  const date = expiresAt === null ? '' : formatDate(expiresAt, 'dayWithYear');
+
+  if (isPro) {
+    return (
+      <Row
+        accessible
+        icon={Sparkles}
+        title={t('paywall.title')}
+        subtitle={t('paywall.status.activeUntil', { date })}
+        trailing={<ProPill />}
+      />
+    );
+  }
+  return (
+    <Row
+      icon={Sparkles}
+      title={t('paywall.status.free')}
+      subtitle={
+        expiresAt === null
+          ? t('paywall.status.freeMessage')
+          : t('paywall.status.expiredOn', { date })
+      }
+      trailing={
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('paywall.status.subscribe')}
+          onPress={() => router.navigate('/paywall')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { HeroIcon } from '@/components/ui/HeroIcon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/theme';
+import { useGoBack } from '@/hooks/useGoBack';
+
+/** Below this height, in text-scaled points, the emblem gives its room to the plans. */
+const MIN_HEIGHT_FOR_EMBLEM = 820;
+
+export function PaywallHeader() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { height, fontScale } = useWindowDimensions();
+  const hasEmblem = height / fontScale >= MIN_HEIGHT_FOR_EMBLEM;
+  const align = hasEmblem ? 'center' : 'left';
+  return (
+    <View style={[styles.header, !hasEmblem && styles.besideButton]}>
+      {hasEmblem && <HeroIcon icon={Sparkles} size="small" />}
+      <View>
+        <Text accessibilityRole="header" variant="title" align={align}>
+          {t('paywall.title')}
+        </Text>
+        <Text tone="secondary" align={align}>
+          {t('paywall.tagline')}
+        </Text>
+      </View>
+      <IconButton
+        icon={X}
+        accessibilityLabel={t('common.close')}
+        onPress={goBack}
+        style={styles.close}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  besideButton: { paddingRight: sizes.touchTarget + spacing.sm },
+  close: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { createStyles } from '@/hooks/useTheme';
+import type { BillingProduct } from '@/services/billing/billing';
+
+import { calculateSavingPercent, formatMonthlyEquivalent } from './planPricing';
+
+type PlanCardProps = {
+  product: BillingProduct;
+  /** The plan that a yearly price is compared with. */
+  monthlyProduct: BillingProduct | undefined;
+  isSelected: boolean;
+  disabled: boolean;
+  onSelect: () => void;
+};
+
+export function PlanCard({
+  product,
+  monthlyProduct,
+  isSelected,
+  disabled,
+  onSelect,
+}: PlanCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isYearly = product.period === 'yearly';
+  const monthlyPrice = isYearly ? formatMonthlyEquivalent(product) : null;
+  const savingPercent =
+    isYearly && monthlyProduct ? calculateSavingPercent(product, monthlyProduct) : 0;
+
+  return (
+    <Touchable
+      accessibilityRole="radio"
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onSelect()}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <CheckCircle checked={isSelected} />
+      <View style={styles.body}>
+        <View style={styles.name}>
+          <Text variant="rowTitle">{t(`paywall.plans.${product.period}`)}</Text>
+          {savingPercent > 0 && (
+            <Pill solid tone="brand" label={t('paywall.saving', { percent: savingPercent })} />
+          )}
+        </View>
+        <Text variant="caption" tone="secondary">
+          {monthlyPrice
+            ? t('paywall.perMonth', { price: monthlyPrice })
+            : t('paywall.cancelAnytime')}
+        </Text>
+      </View>
+      <Text variant="heading" tabular>
+        {product.priceText}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 68,
+    gap: 10,
+    paddingHorizontal: sizes.rowPadding,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
+  body: { flex: 1 },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+}));

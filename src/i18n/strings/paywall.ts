@@ -1,0 +1,136 @@
+import { defineStrings } from '@/i18n/defineStrings';
+
+export const paywall = defineStrings({
+  'pt-BR': {
+    pill: 'PRO',
+    title: 'Cesta Clara Pro',
+    tagline: 'Descubra onde sua lista sai mais barata.',
+    compare: 'Comparar',
+    summary: 'Resumo',
+    benefits: {
+      comparison: { title: 'Compare suas lojas', message: 'Item por item' },
+      history: { title: 'Histórico completo', message: 'Além dos 90 dias' },
+      summary: { title: 'Resumo dos gastos', message: 'Por mês, categoria e loja' },
+      prices: { title: 'Preços ao longo dos anos', message: 'Em cada produto' },
+    },
+    plans: { yearly: 'Anual', monthly: 'Mensal' },
+    perMonth: '{{price}} por mês',
+    cancelAnytime: 'Cancele quando quiser',
+    saving: 'economize {{percent}}%',
+    subscribe: { yearly: 'Assinar por {{price}}/ano', monthly: 'Assinar por {{price}}/mês' },
+    purchasing: 'Confirmando a assinatura',
+    restore: 'Restaurar assinatura',
+    terms: 'Renovação automática. Cancele na loja de aplicativos.',
+    activated: 'Pronto! Seu Cesta Clara Pro está ativo.',
+    plansErrorTitle: 'Os planos não carregaram',
+    plansErrorMessage: 'Verifique a internet e tente de novo.',
+    unavailableTitle: 'As assinaturas ainda não estão disponíveis',
+    unavailableMessage: 'Lista, scanner, notas fiscais e estoque continuam gratuitos.',
+    outcomes: {
+      cancelled: { title: 'Compra cancelada', message: 'Nada foi cobrado.' },
+      failed: {
+        title: 'Não deu certo',
+        message: 'A loja de aplicativos não concluiu o pedido. Tente de novo.',
+      },
+      timedOut: {
+        title: 'A loja demorou a responder',
+        message: 'Se a cobrança foi feita, toque em Restaurar assinatura.',
+      },
+      offline: { title: 'Sem conexão', message: 'Nada foi cobrado. Conecte-se e tente de novo.' },
+      linkedToAnotherAccount: {
+        title: 'Esta assinatura é de outra conta',
+        message: 'Entre com o e-mail usado para assinar.',
+      },
+      notConfirmed: {
+        title: 'Falta confirmar a assinatura',
+        message: 'Não precisa pagar de novo. O Pro é ativado assim que a conexão voltar.',
+      },
+      nothingToRestore: {
+        title: 'Nenhuma assinatura para restaurar',
+        message: 'Confira se a loja de aplicativos está na conta que assinou.',
+      },
+    },
+    gate: {
+      title: 'Este é um recurso Pro',
+      expiredTitle: 'Sua assinatura terminou',
+      message:
+        'Suas compras continuam guardadas. Com o Pro, você compara lojas e vê para onde vai o seu dinheiro.',
+      signedOutMessage: 'Entre na sua conta para assinar ou usar a sua assinatura.',
+      action: 'Conhecer o Pro',
+    },
+    status: {
+      section: 'Assinatura',
+      free: 'Plano gratuito',
+      freeMessage: 'Histórico de 90 dias',
+      activeUntil: 'Ativo até {{date}}',
+      expiredOn: 'O Pro terminou em {{date}}',
+      subscribe: 'Assinar',
+    },
+  },
+  en: {
+    pill: 'PRO',
+    title: 'Cesta Clara Pro',
+    tagline: 'Find out where your list costs less.',
+    compare: 'Compare',
+    summary: 'Summary',
+    benefits: {
+      comparison: { title: 'Compare your stores', message: 'Item by item' },
+      history: { title: 'Your whole history', message: 'Beyond 90 days' },
+      summary: { title: 'Spending summary', message: 'By month, category and store' },
+      prices: { title: 'Prices over the years', message: 'On every product' },
+    },
+    plans: { yearly: 'Yearly', monthly: 'Monthly' },
+    perMonth: '{{price}} a month',
+    cancelAnytime: 'Cancel at any time',
+    saving: 'save {{percent}}%',
+    subscribe: { yearly: 'Subscribe for {{price}}/year', monthly: 'Subscribe for {{price}}/month' },
+    purchasing: 'Confirming your subscription',
+    restore: 'Restore subscription',
+    terms: 'Renews automatically. Cancel in the app store.',
+    activated: 'Done! Cesta Clara Pro is active.',
+    plansErrorTitle: 'The plans did not load',
+    plansErrorMessage: 'Check your internet and try again.',
+    unavailableTitle: 'Subscriptions are not available yet',
+    unavailableMessage: 'The list, scanner, receipts and stock stay free.',
+    outcomes: {
+      cancelled: { title: 'Purchase cancelled', message: 'You were not charged.' },
+      failed: {
+        title: 'That did not work',
+        message: 'The app store did not complete the request. Try again.',
+      },
+      timedOut: {
+        title: 'The store took too long to answer',
+        message: 'If you were charged, tap Restore subscription.',
+      },
+      offline: { title: 'No connection', message: 'You were not charged. Connect and try again.' },
+      linkedToAnotherAccount: {
+        title: 'This subscription belongs to another account',
+        message: 'Sign in with the e-mail that you used to subscribe.',
+      },
+      notConfirmed: {
+        title: 'Your subscription is not confirmed yet',
+        message: 'Do not pay again. Pro turns on as soon as the connection is back.',
+      },
+      nothingToRestore: {
+        title: 'No subscription to restore',
+        message: 'Check that the app store is on the account that subscribed.',
+      },
+    },
+    gate: {
+      title: 'This is a Pro feature',
+      expiredTitle: 'Your subscription has ended',
+      message:
+        'Your purchases stay saved. With Pro you compare stores and see where your money goes.',
+      signedOutMessage: 'Sign in to subscribe, or to use your subscription.',
+      action: 'See Pro',
+    },
+    status: {
+      section: 'Subscription',
+      free: 'Free plan',
+      freeMessage: '90 days of history',
+      activeUntil: 'Active until {{date}}',
+      expiredOn: 'Pro ended on {{date}}',
+      subscribe: 'Subscribe',
+    },
+  },
+});
