@@ -18,7 +18,9 @@ export function useChartTheme(): ChartTheme {
 
   return {
     axis: { style: { axis: { stroke: 'none' }, grid: { stroke: 'none' }, tickLabels } },
-    dependentAxis: { style: { grid: { stroke: colors.border } } },
+    dependentAxis: {
+      style: { axis: { stroke: 'none' }, grid: { stroke: colors.border }, tickLabels },
+    },
     bar: { style: { data: { fill: colors.brand } } },
     line: {
       style: {

@@ -17,6 +17,7 @@ const HEIGHT = 160;
 const TICK_CHARACTER_WIDTH = 7.5;
 /** The right padding fits half of the last month's label. */
 const PADDING = { top: 10, right: 28, bottom: 30 };
+const DOMAIN_PADDING = { y: 6 };
 
 const formatCents = (cents: number) => formatMoney(String(cents / 100));
 
@@ -59,7 +60,13 @@ export function PriceChart({ months }: { months: PriceHistory['months'] }) {
       style={styles.chart}
     >
       {width > 0 && (
-        <VictoryChart theme={theme} width={width} height={HEIGHT} padding={padding}>
+        <VictoryChart
+          theme={theme}
+          width={width}
+          height={HEIGHT}
+          domainPadding={DOMAIN_PADDING}
+          padding={padding}
+        >
           <VictoryAxis dependentAxis tickValues={priceTicks} tickFormat={formatCents} />
           <VictoryAxis
             tickValues={[...new Set([0, Math.round(lastOffset / 2), lastOffset])]}

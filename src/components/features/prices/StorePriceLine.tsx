@@ -56,7 +56,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: 6,
     rowGap: 2,
   },
