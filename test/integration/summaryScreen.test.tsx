@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton } from '../support/pressButton';
 import { renderSignedInApp } from '../support/renderApp';
@@ -34,8 +34,11 @@ test('totals the last 12 months and leaves older purchases out', async () => {
 
 test("a month's bar opens History on that month", async () => {
   await openSummary();
+  const bar = await screen.findByRole('button', { name: /^\w+ \d{4}: R\$.65,00/ });
+  // Jest lays nothing out, and the chart is drawn only once it has a width.
+  await fireEvent(bar, 'layout', { nativeEvent: { layout: { width: 320 } } });
 
-  await pressButton(/^\w+ \d{4}: R\$.65,00/);
+  await userEvent.press(bar);
 
   expect(await screen.findByText(/ · R\$ 65,00$/)).toBeOnTheScreen();
   expect(screen.queryByText('Mercado Ipê')).not.toBeOnTheScreen();

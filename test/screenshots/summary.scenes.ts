@@ -16,6 +16,8 @@ test('summary', async ({ page, t, capture }) => {
   await capture('summary-stores');
 
   await page.route(SUMMARY_ROUTE, (route) => route.abort());
+  // A recent copy is shown without a request.
+  await page.clock.setSystemTime(Date.now() + 3_600_000);
   await page.reload();
   await expect(page.getByText(t('summary.staleTitle'))).toBeVisible();
   await capture('summary-offline');

@@ -12,7 +12,7 @@ export const summary = defineStrings({
     purchaseCount_one: '{{count}} compra',
     purchaseCount_other: '{{count}} compras',
     openHistory: 'Abre as compras no histórico',
-    hint: 'Toque em um mês, categoria ou loja para ver as compras.',
+    hint: 'Toque em uma barra para ver as compras.',
     emptyTitle: 'Nenhuma compra nos últimos 12 meses',
     emptyMessage:
       'Finalize uma compra ou importe uma nota para ver seus gastos por mês, categoria e loja.',
@@ -31,7 +31,7 @@ export const summary = defineStrings({
     purchaseCount_one: '{{count}} purchase',
     purchaseCount_other: '{{count}} purchases',
     openHistory: 'Opens its purchases in History',
-    hint: 'Tap a month, a category or a store to see its purchases.',
+    hint: 'Tap a bar to see its purchases.',
     emptyTitle: 'No purchases in the last 12 months',
     emptyMessage:
       'Finish a purchase or import a receipt to see your spending by month, category and store.',

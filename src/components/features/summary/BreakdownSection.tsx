@@ -51,18 +51,18 @@ export function BreakdownSection({ title, rows, total }: BreakdownSectionProps) 
             <IconTile icon={row.icon} tone={row.tone} />
             <View style={styles.body}>
               <View style={styles.line}>
-                <View style={styles.fill}>
-                  <Text variant="rowTitle">{row.name}</Text>
-                  {row.detail && (
-                    <Text variant="caption" tone="muted">
-                      {row.detail}
-                    </Text>
-                  )}
-                </View>
+                <Text variant="rowTitle" style={styles.fill}>
+                  {row.name}
+                </Text>
                 <Text variant="rowTitle" tabular>
                   {formatMoney(row.total)}
                 </Text>
               </View>
+              {row.detail && (
+                <Text variant="caption" tone="muted">
+                  {row.detail}
+                </Text>
+              )}
               <View style={styles.barLine}>
                 <View style={styles.fill}>
                   <ProgressBar progress={calculateShare(row.total, largestTotal)} />
