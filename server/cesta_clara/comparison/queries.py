@@ -15,7 +15,8 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on
+from sqlalchemy.orm import InstrumentedAttribute
 
 from cesta_clara.common.json_queries import select_json_array
 from cesta_clara.common.units import Unit
@@ -31,40 +32,64 @@ _PRICING_QUANTITY = case(
     (ListItem.unit.in_([Unit.G, Unit.ML]), ListItem.quantity / 1000), else_=ListItem.quantity
 )
 
-# "2 leite" counts packs, while the line's link says that each pack holds 1 l.
-_IS_BY_PACK = and_(
-    PurchaseItem.comparable_unit != _PRICING_UNIT, PurchaseItem.unit == _PRICING_UNIT
+
+def _aggregate_latest(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
+    """Take the value of the group's latest line, or of the cheapest one in the same purchase."""
+    order = (Purchase.purchased_at.desc(), PurchaseItem.comparable_price)
+    values = func.array_agg(aggregate_order_by(column, *order))
+    return values[1].label(column.key)
+
+
+_PRODUCT_AT_STORE = (
+    PurchaseItem.name_key,
+    PurchaseItem.barcode,
+    PurchaseItem.unit,
+    PurchaseItem.comparable_unit,
+    Purchase.store_id,
+)
+
+# Aggregating first leaves few lines to match, however many years of purchases there are.
+_LAST_LINES = (
+    select(
+        *_PRODUCT_AT_STORE,
+        func.max(Purchase.purchased_at).label("purchased_at"),
+        _aggregate_latest(PurchaseItem.unit_price),
+        _aggregate_latest(PurchaseItem.comparable_price),
+    )
+    .join_from(PurchaseItem, Purchase)
+    .where(IS_VISIBLE_PURCHASE, HAS_PRICE)
+    .group_by(*_PRODUCT_AT_STORE)
+    .cte("last_lines")
 )
 
 
 def _select_lines(is_same_product: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
-    pack_quantity = PurchaseItem.unit_price / PurchaseItem.comparable_price
+    line = _LAST_LINES.c
+    # "2 leite" counts packs, while the line's link says that each pack holds 1 l.
+    is_by_pack = and_(line.comparable_unit != _PRICING_UNIT, line.unit == _PRICING_UNIT)
     return (
         select(
             ListItem.id.label("item_id"),
             _PRICING_QUANTITY.label("quantity"),
-            Purchase.store_id,
-            Purchase.purchased_at,
-            PurchaseItem.comparable_price,
-            PurchaseItem.comparable_unit,
-            case((_IS_BY_PACK, pack_quantity)).label("pack_quantity"),
-            or_(PurchaseItem.comparable_unit == _PRICING_UNIT, _IS_BY_PACK).label("is_convertible"),
+            line.store_id,
+            line.purchased_at,
+            line.comparable_price,
+            line.comparable_unit,
+            case((is_by_pack, line.unit_price / line.comparable_price)).label("pack_quantity"),
+            or_(line.comparable_unit == _PRICING_UNIT, is_by_pack).label("is_convertible"),
         )
-        .join_from(ListItem, PurchaseItem, is_same_product)
-        .join(Purchase)
-        .where(
-            IS_ON_LIST, IS_VISIBLE_PURCHASE, PurchaseItem.user_id == bindparam("user"), HAS_PRICE
-        )
+        .join_from(ListItem, _LAST_LINES, is_same_product)
+        .where(IS_ON_LIST)
     )
 
 
 # The same-product rule as two equality joins, which PostgreSQL can hash.
 _LINES = union_all(
-    _select_lines(PurchaseItem.barcode == ListItem.barcode),
+    _select_lines(_LAST_LINES.c.barcode == ListItem.barcode),
     _select_lines(
         and_(
-            PurchaseItem.name_key == ListItem.name_key,
-            or_(PurchaseItem.barcode.is_(None), ListItem.barcode.is_(None)),
+            _LAST_LINES.c.name_key == ListItem.name_key,
+            or_(_LAST_LINES.c.barcode.is_(None), ListItem.barcode.is_(None)),
         )
     ),
 ).subquery()
