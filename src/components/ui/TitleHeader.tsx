@@ -5,6 +5,9 @@ import { createStyles } from '@/hooks/useTheme';
 
 import { Text } from './Text';
 
+/** A longer title, such as a list's own name, gets two smaller lines beside the buttons. */
+const MAX_LARGE_TITLE_LENGTH = 12;
+
 type TitleHeaderProps = {
   title: string;
   subtitle?: string;
@@ -16,35 +19,41 @@ type TitleHeaderProps = {
 /** The large header of a tab. */
 export function TitleHeader({ title, subtitle, badge, trailing }: TitleHeaderProps) {
   const styles = useStyles();
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.header}>
-      <View style={styles.texts}>
+      <View style={styles.titleLine}>
         <Text
           accessibilityRole="header"
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
+          variant={isLong ? 'heading' : 'title'}
+          numberOfLines={2}
+          style={styles.title}
         >
           {title}
         </Text>
-        <View style={styles.details}>
-          {Boolean(subtitle) && (
-            <Text variant="caption" tone="muted" numberOfLines={2} style={styles.subtitle}>
-              {subtitle}
-            </Text>
-          )}
-          {badge}
-        </View>
+        {trailing}
       </View>
-      {trailing}
+      <View style={styles.details}>
+        {Boolean(subtitle) && (
+          <Text variant="caption" tone="muted" numberOfLines={2} style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )}
+        {badge}
+      </View>
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1 },
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  header: { marginTop: -spacing.xs },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    gap: spacing.sm,
+  },
+  title: { flex: 1 },
   // As tall as a pill, so that the content below stays put when one appears.
   details: {
     flexDirection: 'row',
@@ -52,7 +61,6 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'center',
     minHeight: 22,
     columnGap: spacing.sm,
-    rowGap: 2,
   },
   subtitle: { flexShrink: 1 },
 }));
