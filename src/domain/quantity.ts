@@ -60,6 +60,13 @@ export function sumQuantities(target: Measure, addition: Measure): string | null
   return sum.gt(MAX_QUANTITY) ? null : sum.toFixed();
 }
 
+/** Whether the units convert but the sum is over the limit. */
+export function isSumOverLimit(target: Measure, addition: Measure): boolean {
+  return (
+    convertQuantity(addition, target.unit) !== null && sumQuantities(target, addition) === null
+  );
+}
+
 /** Parses a typed quantity. "1.500" is 1.5 for kg and l, and 1500 for the other units. */
 export function parseQuantity(text: string, unit: Unit, { allowZero = false } = {}): ParsedDecimal {
   const parsed = parseDecimal(text, {

@@ -8,6 +8,8 @@ export type ErrorCode =
   | 'timeout'
   | 'server_unavailable'
   | 'storage_failed'
+  | 'unreadable_edits'
+  | 'quantity_limit'
   | 'units_incompatible'
   | 'unknown';
 

@@ -1,7 +1,8 @@
 import { getAppendPosition, planMove } from '@/domain/listPosition';
 import { cleanName, truncateItemName } from '@/domain/names';
 import type { Product } from '@/domain/product';
-import type { ActionResult } from '@/services/errors';
+import { isSumOverLimit } from '@/domain/quantity';
+import type { ActionResult, ErrorCode } from '@/services/errors';
 import type { ListItem, ListItemChanges, NewListItem } from '@/types/api';
 
 import { findSameProducts } from './findSameProducts';
@@ -16,10 +17,14 @@ export type ListItemInput = Pick<NewListItem, 'name'> &
 
 export type AddItemResult = ActionResult<{ itemId: string; isMerged: boolean; undo(): void }>;
 
+type AdditionPlan = ActionResult<{ merge: { itemId: string; changes: ListItemChanges } | null }>;
+
 export interface AddItemsResult {
   addedCount: number;
-  /** The inputs that did not fit within `MAX_LIST_ITEMS`. */
+  /** The inputs that a limit refused. */
   refusedInputs: ListItemInput[];
+  /** Why the first of them was refused. */
+  refusalCode: ErrorCode | null;
   undo(): void;
 }
 
@@ -28,6 +33,8 @@ export interface ListActions {
   /** Merges into the same product if it is still to buy. An item with a price goes in the cart. */
   addItem(input: ListItemInput): AddItemResult;
   addItems(inputs: readonly ListItemInput[]): AddItemsResult;
+  /** Returns the code that `addItem` would refuse `input` with, and changes nothing. */
+  getRefusalCode(input: ListItemInput): ErrorCode | null;
   /** Gives a typed row a product's barcode and name. Returns a function that reverts the edit. */
   attachProduct(
     itemId: string,
@@ -40,8 +47,8 @@ export interface ListActions {
   setPrice(itemId: string, pricePaid: string | null): void;
   /** Places the item after `previousItemId`, or first for null. */
   moveItem(itemId: string, previousItemId: string | null): void;
-  /** Returns a function that restores the item. */
-  deleteItem(itemId: string): () => void;
+  /** Returns a function that restores the item, unless the list has filled up since. */
+  deleteItem(itemId: string): () => ActionResult;
   renameList(name: string): void;
 }
 
@@ -53,6 +60,7 @@ export function createListActions({
   generateId,
 }: ActionContext): ListActions {
   const getItems = () => selectListItems(getData());
+  const isFull = () => getItems().length >= MAX_LIST_ITEMS;
 
   function buildItem(input: ListItemInput): NewListItem {
     const pricePaid = input.pricePaid ?? null;
@@ -77,22 +85,38 @@ export function createListActions({
     return () => item && updateItem(itemId, getInverseChanges(item, changes));
   }
 
-  function deleteItem(itemId: string): () => void {
+  function deleteItem(itemId: string): () => ActionResult {
     const item = getData().listItems[itemId];
     if (item !== undefined) enqueueEdit({ type: 'deleteListItem', itemId });
-    return () => item && enqueueEdit({ type: 'restoreListItem', itemId }, { restoredItem: item });
+    return () => {
+      if (isFull()) return { ok: false, code: 'list_full' };
+      if (item !== undefined)
+        enqueueEdit({ type: 'restoreListItem', itemId }, { restoredItem: item });
+      return { ok: true };
+    };
+  }
+
+  function planAddition(item: NewListItem): AdditionPlan {
+    const sameProducts = findSameProducts(selectListItems(getData(), 'toBuy'), item);
+    for (const candidate of sameProducts) {
+      const changes = getMergeChanges(candidate, item);
+      if (changes !== null) return { ok: true, merge: { itemId: candidate.id, changes } };
+    }
+    if (sameProducts.some((candidate) => isSumOverLimit(candidate, item))) {
+      return { ok: false, code: 'quantity_limit' };
+    }
+    return isFull() ? { ok: false, code: 'list_full' } : { ok: true, merge: null };
   }
 
   function addItem(input: ListItemInput): AddItemResult {
     const item = buildItem(input);
-    for (const candidate of findSameProducts(selectListItems(getData(), 'toBuy'), item)) {
-      const changes = getMergeChanges(candidate, item);
-      if (changes === null) continue;
-      const undo = updateItem(candidate.id, changes);
-      return { ok: true, itemId: candidate.id, isMerged: true, undo };
+    const plan = planAddition(item);
+    if (!plan.ok) return plan;
+    if (plan.merge !== null) {
+      const { itemId, changes } = plan.merge;
+      return { ok: true, itemId, isMerged: true, undo: updateItem(itemId, changes) };
     }
 
-    if (getItems().length >= MAX_LIST_ITEMS) return { ok: false, code: 'list_full' };
     enqueueEdit({ type: 'addListItem', item }, { categories: [guessCategory(item)] });
     // The server may merge the item into another phone's row. Its id then still undoes this share.
     const undo = () => enqueueEdit({ type: 'deleteListItem', itemId: item.id });
@@ -107,6 +131,7 @@ export function createListActions({
     return {
       addedCount: undosNewestFirst.length,
       refusedInputs: inputs.filter((_input, index) => !results[index]?.ok),
+      refusalCode: results.find((result) => !result.ok)?.code ?? null,
       undo: () => batchEdits(() => undosNewestFirst.forEach((undo) => undo())),
     };
   }
@@ -115,6 +140,10 @@ export function createListActions({
     getItems,
     addItem,
     addItems,
+    getRefusalCode(input) {
+      const plan = planAddition(buildItem(input));
+      return plan.ok ? null : plan.code;
+    },
     attachProduct: (itemId, { barcode, name, categoryTags }) =>
       updateItem(itemId, { barcode, categoryTags, ...(name && { name: truncateItemName(name) }) }),
     updateItem,

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
 import { cleanName } from '@/domain/names';
-import { convertQuantity } from '@/domain/quantity';
+import { convertQuantity, isSumOverLimit } from '@/domain/quantity';
 import { adjustStockQuantity } from '@/domain/stock';
-import type { ActionResult } from '@/services/errors';
+import type { ActionResult, ErrorCode } from '@/services/errors';
 import type { StockItem, StockItemChanges } from '@/types/api';
 
 import { findSameProducts } from './findSameProducts';
@@ -22,10 +22,13 @@ export interface StockActions {
   getItems(): StockItem[];
   /** Adds to the same product if it is in stock. */
   addItem(input: StockItemInput): AddStockItemResult;
+  /** Returns the code that `addItem` would refuse `input` with, and changes nothing. */
+  getRefusalCode(input: StockItemInput): ErrorCode | null;
   /** Sends a signed `delta`, which adds up with other phones' changes. Stops at 0 and the limit. */
   adjustItem(itemId: string, delta: string): Undo;
   updateItem(itemId: string, changes: StockItemChanges): Undo;
-  deleteItem(itemId: string): Undo;
+  /** Returns a function that restores the item, unless the stock has filled up since. */
+  deleteItem(itemId: string): () => ActionResult;
 }
 
 function getEffectiveChanges(item: StockItem, changes: StockItemChanges): StockItemChanges {
@@ -40,6 +43,7 @@ function getEffectiveChanges(item: StockItem, changes: StockItemChanges): StockI
 export function createStockActions(context: ActionContext): StockActions {
   const { getData, enqueueEdit } = context;
   const getItems = () => selectStockItems(getData());
+  const isFull = () => getItems().length >= MAX_STOCK_ITEMS;
 
   function adjustItem(itemId: string, requestedDelta: string): Undo {
     const item = getData().stockItems[itemId];
@@ -60,17 +64,34 @@ export function createStockActions(context: ActionContext): StockActions {
     return () => item && updateItem(itemId, getInverseChanges(item, changes));
   }
 
-  /** Returns null when the units do not convert. */
-  function mergeInto(item: StockItem, addition: StockItem): Undo | null {
+  function mergeInto(item: StockItem, addition: StockItem): Undo {
     const barcode = item.barcode ?? addition.barcode;
     const delta = convertQuantity(addition, item.unit);
     if (delta === null) {
-      // An item that ran out has no amount to lose, so it takes the new unit.
-      const { quantity, unit } = addition;
-      return new Big(item.quantity).eq(0) ? updateItem(item.id, { barcode, quantity, unit }) : null;
+      return updateItem(item.id, { barcode, quantity: addition.quantity, unit: addition.unit });
     }
     const undos = [updateItem(item.id, { barcode }), adjustItem(item.id, delta)];
     return () => undos.forEach((undo) => undo());
+  }
+
+  function buildItem({ name, barcode = null, quantity = '1', unit = 'un' }: StockItemInput) {
+    return { id: context.generateId(), name: cleanName(name), barcode, quantity, unit };
+  }
+
+  function planAddition(item: StockItem): ActionResult<{ mergeTarget?: StockItem }> {
+    const sameProducts = findSameProducts(getItems(), item);
+    // An item that ran out has no amount to lose, so it can take a new unit.
+    const mergeTarget = sameProducts.find(
+      ({ quantity, unit }) => convertQuantity(item, unit) !== null || new Big(quantity).eq(0),
+    );
+    if (mergeTarget !== undefined) {
+      return isSumOverLimit(mergeTarget, item)
+        ? { ok: false, code: 'quantity_limit' }
+        : { ok: true, mergeTarget };
+    }
+    // A second row would leave it unclear which one a purchase adds to.
+    if (sameProducts.length > 0) return { ok: false, code: 'units_incompatible' };
+    return isFull() ? { ok: false, code: 'stock_full' } : { ok: true };
   }
 
   return {
@@ -78,16 +99,19 @@ export function createStockActions(context: ActionContext): StockActions {
     adjustItem,
     updateItem,
 
-    addItem({ name, barcode = null, quantity = '1', unit = 'un' }) {
-      const item = { id: context.generateId(), name: cleanName(name), barcode, quantity, unit };
-      const sameProducts = findSameProducts(getItems(), item);
-      for (const candidate of sameProducts) {
-        const undo = mergeInto(candidate, item);
-        if (undo !== null) return { ok: true, itemId: candidate.id, isMerged: true, undo };
+    getRefusalCode(input) {
+      const plan = planAddition(buildItem(input));
+      return plan.ok ? null : plan.code;
+    },
+
+    addItem(input) {
+      const item = buildItem(input);
+      const plan = planAddition(item);
+      if (!plan.ok) return plan;
+      if (plan.mergeTarget !== undefined) {
+        const undo = mergeInto(plan.mergeTarget, item);
+        return { ok: true, itemId: plan.mergeTarget.id, isMerged: true, undo };
       }
-      // A second row would leave it unclear which one a purchase adds to.
-      if (sameProducts.length > 0) return { ok: false, code: 'units_incompatible' };
-      if (getItems().length >= MAX_STOCK_ITEMS) return { ok: false, code: 'stock_full' };
 
       enqueueEdit({ type: 'addStockItem', item });
       const undo = () => enqueueEdit({ type: 'deleteStockItem', itemId: item.id });
@@ -96,9 +120,13 @@ export function createStockActions(context: ActionContext): StockActions {
 
     deleteItem(itemId) {
       const item = getData().stockItems[itemId];
-      if (item === undefined) return () => {};
+      if (item === undefined) return () => ({ ok: true });
       enqueueEdit({ type: 'deleteStockItem', itemId });
-      return () => enqueueEdit({ type: 'restoreStockItem', itemId }, { restoredStockItem: item });
+      return () => {
+        if (isFull()) return { ok: false, code: 'stock_full' };
+        enqueueEdit({ type: 'restoreStockItem', itemId }, { restoredStockItem: item });
+        return { ok: true };
+      };
     },
   };
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
+import { DiscardPrompt } from './DiscardPrompt';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,16 +23,34 @@ type SheetProps = {
   footer?: ReactNode;
   /** False when the content scrolls by itself. */
   scroll?: boolean;
+  /** The sheet holds unsaved input, so closing it asks first. */
+  isDirty?: boolean;
 };
 
 /**
  * A modal bottom sheet. iOS refuses to present a modal while another is still animating out, so
  * the native transition is off and only the panel animates.
  */
-export function Sheet({ visible, title, onClose, children, footer, scroll = true }: SheetProps) {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+  isDirty = false,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [wasCloseRequested, setWasCloseRequested] = useState(false);
+  const requestClose = isDirty ? () => setWasCloseRequested(true) : onClose;
+  const actions =
+    wasCloseRequested && isDirty ? (
+      <DiscardPrompt onDiscard={onClose} onKeepEditing={() => setWasCloseRequested(false)} />
+    ) : (
+      footer
+    );
   const topInsetStyle = { marginTop: insets.top + spacing.lg };
   const bottomInsetStyle = { paddingBottom: insets.bottom + spacing.lg };
 
@@ -42,9 +61,9 @@ export function Sheet({ visible, title, onClose, children, footer, scroll = true
       navigationBarTranslucent
       animationType="none"
       visible={visible}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
-      <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.scrim} />
+      <Pressable aria-hidden focusable={false} onPress={requestClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -54,7 +73,7 @@ export function Sheet({ visible, title, onClose, children, footer, scroll = true
         <FadeIn style={[styles.frame, topInsetStyle]}>
           <View
             accessibilityViewIsModal
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={requestClose}
             style={[styles.panel, bottomInsetStyle]}
           >
             <View style={styles.header}>
@@ -66,7 +85,7 @@ export function Sheet({ visible, title, onClose, children, footer, scroll = true
               >
                 {title}
               </Text>
-              <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
+              <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={requestClose} />
             </View>
             {scroll ? (
               <ScrollView
@@ -79,7 +98,7 @@ export function Sheet({ visible, title, onClose, children, footer, scroll = true
             ) : (
               <View style={[styles.content, styles.fixedContent]}>{children}</View>
             )}
-            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+            {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
           </View>
         </FadeIn>
       </KeyboardAvoidingView>

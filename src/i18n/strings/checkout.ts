@@ -24,6 +24,7 @@ export const checkout = defineStrings({
     signedOutMessage: 'Suas compras ficam salvas na sua conta.',
     stockTitle: 'Seu estoque será atualizado',
     stockUpdate: '{{name}}: de {{from}} para {{to}}',
+    stockUpdateAtLimit: '{{name}}: de {{from}} para o limite de 99.999',
     unitMismatchTitle: 'Não entra no estoque',
     unitMismatch: '{{name}}: comprado em {{unit}}, mas o estoque está em {{stockUnit}}',
     newStore: {
@@ -58,6 +59,7 @@ export const checkout = defineStrings({
     signedOutMessage: 'Purchases are saved to your account.',
     stockTitle: 'Your stock will be updated',
     stockUpdate: '{{name}}: from {{from}} to {{to}}',
+    stockUpdateAtLimit: '{{name}}: from {{from}} to the limit of 99.999',
     unitMismatchTitle: 'Not added to stock',
     unitMismatch: '{{name}}: bought in {{unit}}, but stocked in {{stockUnit}}',
     newStore: {

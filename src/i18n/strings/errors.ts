@@ -6,6 +6,8 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     offline: 'Sem conexão. Verifique a internet e tente de novo.',
     timeout: 'A resposta demorou demais. Tente de novo.',
     server_unavailable: 'Não foi possível falar com o servidor. Tente de novo em instantes.',
+    unreadable_edits:
+      'Não deu para ler as alterações guardadas neste celular, e algumas podem não ter sido enviadas. Confira a lista, o estoque e o histórico.',
     storage_failed: 'Não foi possível salvar neste aparelho. Veja se há espaço livre.',
     unknown: 'Algo deu errado. Tente de novo.',
     invalid_request: 'Algum dado não foi aceito. Confira e tente de novo.',
@@ -22,6 +24,7 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     session_expired: 'Sua sessão terminou. Entre de novo.',
     account_deleted: 'Esta conta foi excluída.',
     invalid_operation: 'Algum dado não foi aceito.',
+    quantity_limit: 'Somada à que já existe, a quantidade passa do limite de 99.999.',
     list_full: 'A lista chegou ao limite de 500 itens.',
     list_item_not_found: 'O item não está mais na lista.',
     units_incompatible:
@@ -54,6 +57,8 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     offline: 'No connection. Check your internet and try again.',
     timeout: 'The reply took too long. Try again.',
     server_unavailable: 'The server could not be reached. Try again in a moment.',
+    unreadable_edits:
+      'The changes kept on this phone could not be read, and some may not have been sent. Check your list, stock and history.',
     storage_failed: 'Could not save on this phone. Check that it has free space.',
     unknown: 'Something went wrong. Try again.',
     invalid_request: 'Some of the details were not accepted. Check them and try again.',
@@ -70,6 +75,7 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     session_expired: 'Your session has ended. Sign in again.',
     account_deleted: 'This account was deleted.',
     invalid_operation: 'Some of the details were not accepted.',
+    quantity_limit: 'Added to what is already there, the quantity is over the limit of 99.999.',
     list_full: 'The list has reached its limit of 500 items.',
     list_item_not_found: 'The item is no longer on the list.',
     units_incompatible:

@@ -2,6 +2,9 @@ import { defineStrings } from '@/i18n/defineStrings';
 
 export const fields = defineStrings({
   'pt-BR': {
+    discardQuestion: 'Descartar as alterações?',
+    discard: 'Descartar',
+    keepEditing: 'Continuar',
     name: 'Nome',
     quantity: 'Quantidade',
     unit: 'Unidade',
@@ -30,6 +33,9 @@ export const fields = defineStrings({
     },
   },
   en: {
+    discardQuestion: 'Discard your changes?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
     name: 'Name',
     quantity: 'Quantity',
     unit: 'Unit',

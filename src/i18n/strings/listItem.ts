@@ -12,8 +12,6 @@ export const listItem = defineStrings({
     lineTotalHint: 'Total do item: {{amount}}',
     unitPriceHint: 'Sai a {{amount}}/{{unit}}',
     unitPriceTooLarge: 'O preço por {{unit}} passa de R$ 99.999,99. Confira a quantidade.',
-    discardQuestion: 'Descartar as alterações?',
-    discard: 'Descartar',
   },
   en: {
     inStock: 'you have {{amount}}',
@@ -26,7 +24,5 @@ export const listItem = defineStrings({
     lineTotalHint: 'Item total: {{amount}}',
     unitPriceHint: 'That is {{amount}}/{{unit}}',
     unitPriceTooLarge: 'The price per {{unit}} is over R$ 99.999,99. Check the quantity.',
-    discardQuestion: 'Discard your changes?',
-    discard: 'Discard',
   },
 });

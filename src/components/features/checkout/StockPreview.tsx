@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatStockAmount } from '@/components/features/list/formatStockAmount';
 import { Banner } from '@/components/ui/Banner';
 import type { ProductIdentity } from '@/domain/names';
-import { formatQuantity, getUnitLabel, type Measure } from '@/domain/quantity';
+import { formatQuantity, getUnitLabel, MAX_QUANTITY, type Measure } from '@/domain/quantity';
 import { previewStockUpdates } from '@/domain/stock';
 import { useStockItems } from '@/hooks/useStock';
 
@@ -14,7 +14,7 @@ export function StockPreview({ items }: { items: (ProductIdentity & Measure)[] }
   const { t } = useTranslation();
   const { updates, unitMismatches } = previewStockUpdates(useStockItems(), items);
   const updateLines = updates.map(({ stockItem, newQuantity }) =>
-    t('checkout.stockUpdate', {
+    t(newQuantity === MAX_QUANTITY ? 'checkout.stockUpdateAtLimit' : 'checkout.stockUpdate', {
       name: stockItem.name,
       from: formatQuantity(stockItem.quantity),
       to: formatStockAmount({ quantity: newQuantity, unit: stockItem.unit }),

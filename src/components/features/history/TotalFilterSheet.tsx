@@ -27,7 +27,7 @@ function createTotalsSchema(invertedMessage: string) {
 
 export function TotalFilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createTotalsSchema(t('history.filters.invertedTotals'))),
     defaultValues: {
       minTotal: formatPriceText(filters.minTotal ?? null),
@@ -42,6 +42,7 @@ export function TotalFilterSheet({ filters, onApply, onClose }: FilterSheetProps
     <Sheet
       visible
       title={t('history.filters.totalTitle')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('history.filters.apply')} onPress={applyTotals} />}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { triggerHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
+import { findQuantityLimitError } from '@/domain/entryLimits';
 import type { ListEntry } from '@/domain/listEntry';
 import { formatEntry } from '@/domain/listText';
 import { MAX_ITEM_NAME_LENGTH } from '@/domain/names';
@@ -35,20 +36,21 @@ export function useQuickEntry() {
   }
 
   function addEntries(entries: ListEntry[]) {
-    const { addedCount, refusedInputs, undo } = addItems(entries);
+    const { addedCount, refusedInputs, refusalCode, undo } = addItems(entries);
     if (addedCount > 0)
       showToast({ message: t('listEntry.pasted', { count: addedCount }), onUndo: undo });
-    if (refusedInputs.length === 0) return setField({ text: '' });
+    if (refusalCode === null) return setField({ text: '' });
     const refusedEntries = entries.filter((entry) => refusedInputs.includes(entry));
     setField({
       text: refusedEntries.map(formatEntry).join('\n'),
-      error: getErrorMessage('list_full'),
+      error: getErrorMessage(refusalCode),
     });
   }
 
   function submitText(submittedText: string) {
     const entries = parseEntries(submittedText);
     const longName = entries.find(({ name }) => name.length > MAX_ITEM_NAME_LENGTH)?.name;
+    const limitError = entries.map(({ name }) => findQuantityLimitError(name)).find(Boolean);
     const [firstEntry] = entries;
 
     if (firstEntry === undefined) {
@@ -59,6 +61,8 @@ export function useQuickEntry() {
         text: submittedText,
         error: t('listEntry.pastedLineTooLong', { start, maxLength: MAX_ITEM_NAME_LENGTH }),
       });
+    } else if (limitError) {
+      setField({ text: submittedText, error: t(`fields.quantityError.${limitError}`) });
     } else if (entries.length === 1) {
       addEntry(firstEntry);
     } else {

@@ -21,7 +21,7 @@ function createNameSchema(message: string) {
 export function RenameListSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { renameList } = useListActions();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       createNameSchema(t('listMenu.nameTooLong', { maxLength: MAX_LIST_NAME_LENGTH })),
     ),
@@ -37,6 +37,7 @@ export function RenameListSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       visible
       title={t('listMenu.rename')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={saveName} />}
     >

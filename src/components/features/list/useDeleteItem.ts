@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui/Toast';
+import { useDeletionToast } from '@/components/ui/useDeletionToast';
 import { useListActions } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 
 /** Returns a function that deletes an item and offers Undo. */
 export function useDeleteItem(): (item: ListItem) => void {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showDeletionToast = useDeletionToast();
   const { deleteItem } = useListActions();
-  return ({ id, name }) => {
-    const undo = deleteItem(id);
-    showToast({ message: t('list.deleted', { name }), onUndo: undo });
-  };
+  return ({ id, name }) => showDeletionToast(t('list.deleted', { name }), deleteItem(id));
 }

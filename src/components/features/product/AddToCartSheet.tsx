@@ -21,8 +21,10 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { calculateLineTotal, formatMoney } from '@/domain/money';
 import { isSameProduct } from '@/domain/names';
 import { formatQuantity } from '@/domain/quantity';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
+import type { ErrorCode } from '@/services/errors';
 
 import type { ItemDraft } from './itemDraft';
 
@@ -34,18 +36,21 @@ const formSchema = z
 
 interface AddToCartSheetProps {
   draft: ItemDraft;
+  /** Returns why the item cannot be added, which keeps the sheet open with what was typed. */
+  getRefusalCode: (values: z.output<typeof formSchema>) => ErrorCode | null;
   onSubmit: (values: z.output<typeof formSchema>) => void;
   /** Also called before `onSubmit`, which may navigate. */
   onClose: () => void;
 }
 
 /** Asks for the price and quantity. The quantity starts at what the list plans for the product. */
-export function AddToCartSheet({ draft, onSubmit, onClose }: AddToCartSheetProps) {
+export function AddToCartSheet({ draft, getRefusalCode, onSubmit, onClose }: AddToCartSheetProps) {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const styles = useStyles();
   const { getItems } = useListActions();
   const plannedItem = getItems().find((item) => !item.inCart && isSameProduct(item, draft));
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: draft.name,
@@ -60,6 +65,8 @@ export function AddToCartSheet({ draft, onSubmit, onClose }: AddToCartSheetProps
   const needsName = draft.name === '';
 
   const submitItem = handleSubmit((item) => {
+    const code = getRefusalCode(item);
+    if (code) return setError('quantity', { message: getErrorMessage(code) });
     onClose();
     onSubmit(item);
   });
@@ -68,6 +75,7 @@ export function AddToCartSheet({ draft, onSubmit, onClose }: AddToCartSheetProps
     <Sheet
       visible
       title={needsName ? t('product.addToCart') : draft.name}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={<Button icon={ShoppingCart} label={t('product.confirmAdd')} onPress={submitItem} />}
     >

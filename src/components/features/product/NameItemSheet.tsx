@@ -8,6 +8,8 @@ import { itemNameFieldSchema } from '@/components/ui/fieldSchemas';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { ErrorCode } from '@/services/errors';
 
 const formSchema = z.object({ name: itemNameFieldSchema });
 
@@ -15,20 +17,32 @@ interface NameItemSheetProps {
   title: string;
   message?: string;
   barcode: string | null;
+  /** Returns why the item cannot be added, which keeps the sheet open with what was typed. */
+  getRefusalCode: (name: string) => ErrorCode | null;
   onSubmit: (name: string) => void;
   /** Also called before `onSubmit`, which may navigate. */
   onClose: () => void;
 }
 
 /** Asks for the name of a scanned item that has none. */
-export function NameItemSheet({ title, message, barcode, onSubmit, onClose }: NameItemSheetProps) {
+export function NameItemSheet({
+  title,
+  message,
+  barcode,
+  getRefusalCode,
+  onSubmit,
+  onClose,
+}: NameItemSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const getErrorMessage = useErrorMessage();
+  const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: '' },
   });
 
   const submitName = handleSubmit(({ name }) => {
+    const code = getRefusalCode(name);
+    if (code) return setError('name', { message: getErrorMessage(code) });
     onClose();
     onSubmit(name);
   });
@@ -37,6 +51,7 @@ export function NameItemSheet({ title, message, barcode, onSubmit, onClose }: Na
     <Sheet
       visible
       title={title}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('product.confirmAdd')} onPress={submitName} />}
     >

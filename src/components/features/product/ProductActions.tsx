@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
+import { useListActions } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 
 import { AddToCartSheet } from './AddToCartSheet';
@@ -16,6 +17,7 @@ import { useAddListItem } from './useAddListItem';
 export function ProductActions({ draft }: { draft: ItemDraft }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { getRefusalCode } = useListActions();
   const showToast = useToast();
   // The draft is captured on opening, so a look-up that ends meanwhile does not alter the form.
   const [prompt, setPrompt] = useState<{ kind: 'name' | 'cart'; draft: ItemDraft } | null>(null);
@@ -43,6 +45,7 @@ export function ProductActions({ draft }: { draft: ItemDraft }) {
         <NameItemSheet
           title={t('product.addToList')}
           barcode={draft.barcode}
+          getRefusalCode={(name) => getRefusalCode({ ...draft, name })}
           onSubmit={(name) => addListItem({ ...draft, name })}
           onClose={() => setPrompt(null)}
         />
@@ -50,6 +53,7 @@ export function ProductActions({ draft }: { draft: ItemDraft }) {
       {prompt?.kind === 'cart' && (
         <AddToCartSheet
           draft={prompt.draft}
+          getRefusalCode={(values) => getRefusalCode({ ...draft, ...values, inCart: true })}
           onSubmit={(values) => addListItem({ ...draft, ...values, inCart: true })}
           onClose={() => setPrompt(null)}
         />

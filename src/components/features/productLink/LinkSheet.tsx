@@ -41,7 +41,7 @@ export function LinkSheet({ cnpj, line, bought, actions, onClose }: LinkSheetPro
   const { saveLink, removeLink, isSaving, error } = useLinkMutation(cnpj, line.storeCode, onClose);
   const initialLink = line.link ?? line.suggestion;
   const [product, setProduct] = useState<PickedProduct | null>(initialLink);
-  const { control, handleSubmit } = usePackSizeForm(initialLink?.packSize ?? null);
+  const { control, handleSubmit, formState } = usePackSizeForm(initialLink?.packSize ?? null);
   const cachedProduct = useCachedProduct(product?.barcode ?? null);
   const name = truncateItemName(product?.name ?? cachedProduct?.name ?? line.description);
 
@@ -78,7 +78,13 @@ export function LinkSheet({ cnpj, line, bought, actions, onClose }: LinkSheetPro
     </>
   );
   return (
-    <Sheet visible={isFocused} title={t('productLink.formTitle')} onClose={onClose} footer={footer}>
+    <Sheet
+      visible={isFocused}
+      title={t('productLink.formTitle')}
+      isDirty={formState.isDirty || product.name !== initialLink?.name}
+      onClose={onClose}
+      footer={footer}
+    >
       <RowGroup>
         <Row
           icon={Link}

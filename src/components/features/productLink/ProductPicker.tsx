@@ -33,6 +33,7 @@ export function ProductPicker({ description, actions, onPick, onScan }: ProductP
   const stockItems = useStockItems();
   const [query, setQuery] = useState('');
   const typedName = cleanName(query);
+  const isTooLong = typedName.length > MAX_ITEM_NAME_LENGTH;
   const sources = [
     {
       key: 'list',
@@ -56,13 +57,13 @@ export function ProductPicker({ description, actions, onPick, onScan }: ProductP
         label={t('productLink.search')}
         placeholder={t('productLink.search')}
         leading={<Icon icon={Search} tone="muted" />}
-        maxLength={MAX_ITEM_NAME_LENGTH}
+        error={isTooLong ? t('fields.nameError.tooLong') : undefined}
         returnKeyType="search"
         value={query}
         onChangeText={setQuery}
       />
       <RowGroup>
-        {typedName === '' ? (
+        {typedName === '' || isTooLong ? (
           <Row
             chevron
             icon={ScanBarcode}

@@ -59,12 +59,12 @@ export function RepeatOnListButton({ purchase }: { purchase: Purchase }) {
             </>
           }
         >
-          {refusedInputs.length > 0 && (
+          {result.refusalCode !== null && (
             <Banner
               tone="warning"
               icon={CircleAlert}
               title={t('purchase.refusedTitle', { count: refusedInputs.length })}
-              message={getErrorMessage('list_full')}
+              message={getErrorMessage(result.refusalCode)}
             />
           )}
           <Footnote icon={Info} text={t('purchase.repeatedMessage')} />

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameItemSheet } from '@/components/features/product/NameItemSheet';
+import type { ProductIdentity } from '@/domain/names';
+import type { ErrorCode } from '@/services/errors';
 
 import { BarcodeScanner } from './BarcodeScanner';
 import { LookupProgress } from './LookupProgress';
@@ -9,12 +11,18 @@ import { type ScanQueueOptions, useScanQueue } from './useScanQueue';
 
 interface ContinuousScannerProps extends ScanQueueOptions {
   title: string;
+  getRefusalCode: (product: ProductIdentity) => ErrorCode | null;
   /** The confirmation of the last addition. */
   children: ReactNode;
 }
 
 /** Stays open and turns each scan into a named item. The caller decides where the item goes. */
-export function ContinuousScanner({ title, children, ...options }: ContinuousScannerProps) {
+export function ContinuousScanner({
+  title,
+  getRefusalCode,
+  children,
+  ...options
+}: ContinuousScannerProps) {
   const { t } = useTranslation();
   const queue = useScanQueue(options);
   const { unnamedScan, pendingCount } = queue;
@@ -32,6 +40,7 @@ export function ContinuousScanner({ title, children, ...options }: ContinuousSca
           title={t(reason ? `product.missing.${reason}.title` : 'scanner.nameNow')}
           message={reason ? t(`product.missing.${reason}.message`) : undefined}
           barcode={unnamedScan.draft.barcode}
+          getRefusalCode={(name) => getRefusalCode({ name, barcode: unnamedScan.draft.barcode })}
           onSubmit={queue.submitName}
           onClose={queue.dismissUnnamedScan}
         />

@@ -9,16 +9,12 @@ import { useLastAddition } from './useLastAddition';
 
 export function ListScanner() {
   const { t } = useTranslation();
-  const { getItems } = useListActions();
+  const list = useListActions();
   const { addition, key, showAddition, clearAddition } = useLastAddition<ListAddition>();
   const addListItem = useAddListItem(showAddition);
 
   return (
-    <ContinuousScanner
-      title={t('scanner.listTitle')}
-      findKnownName={(barcode) => getItems().find((item) => item.barcode === barcode)?.name}
-      onNamed={addListItem}
-    >
+    <ContinuousScanner title={t('scanner.listTitle')} collection={list} onNamed={addListItem}>
       {addition && <ListConfirmation key={key} addition={addition} onUndone={clearAddition} />}
     </ContinuousScanner>
   );

@@ -21,7 +21,7 @@ export function StockScanner() {
   const { t } = useTranslation();
   const showToast = useToast();
   const requireSignIn = useRequireSignIn();
-  const { getItems } = useStockActions();
+  const stock = useStockActions();
   const addStockItem = useAddStockItem();
   const { addition, key, showAddition, clearAddition } = useLastAddition<StockAddition>();
 
@@ -39,7 +39,7 @@ export function StockScanner() {
   return (
     <ContinuousScanner
       title={t('stock.add')}
-      findKnownName={(barcode) => getItems().find((item) => item.barcode === barcode)?.name}
+      collection={stock}
       onNamed={(draft) => requireSignIn(() => addScan(draft))}
     >
       {addition && (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { formatMeasure, MAX_QUANTITY } from '@/domain/quantity';
+import { formatMeasure } from '@/domain/quantity';
 import { createStyles } from '@/hooks/useTheme';
 import type { StockItem } from '@/types/api';
 
@@ -44,7 +44,7 @@ export function StockStepper({ item, disabled, onStep }: StockStepperProps) {
         icon={Plus}
         variant="plain"
         accessibilityLabel={t('stock.increase', { name: item.name })}
-        disabled={disabled || quantity >= Number(MAX_QUANTITY)}
+        disabled={disabled}
         onPress={() => onStep(1)}
       />
     </View>

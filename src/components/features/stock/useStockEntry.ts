@@ -1,14 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { itemNameFieldSchema } from '@/components/ui/fieldSchemas';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
+import { findQuantityLimitError } from '@/domain/entryLimits';
 import { parseListEntry } from '@/domain/listEntry';
 
 import { type StockEntry, useAddStockItem } from './useAddStockItem';
 
 /** The state of the field that both searches and adds. Refused text stays, with the reason. */
 export function useStockEntry() {
+  const { t } = useTranslation();
   const showToast = useToast();
   const addStockItem = useAddStockItem();
   const [{ text, error }, setField] = useState<{ text: string; error?: string }>({ text: '' });
@@ -17,6 +20,8 @@ export function useStockEntry() {
   function addEntry(entry: StockEntry) {
     const nameError = itemNameFieldSchema.safeParse(entry.name).error?.issues[0]?.message;
     if (nameError) return setField({ text, error: nameError });
+    const limitError = findQuantityLimitError(entry.name);
+    if (limitError) return setField({ text, error: t(`fields.quantityError.${limitError}`) });
     const result = addStockItem(entry);
     if (!result.ok) return setField({ text, error: result.message });
     triggerHaptic('tick');

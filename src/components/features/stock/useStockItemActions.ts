@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { triggerHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
-import { getPricingUnit, QUANTITY_STEPS } from '@/domain/quantity';
+import { useDeletionToast } from '@/components/ui/useDeletionToast';
+import { getPricingUnit, MAX_QUANTITY, QUANTITY_STEPS } from '@/domain/quantity';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
 import { useStockActions } from '@/hooks/useStock';
@@ -12,6 +13,7 @@ import type { StockItem } from '@/types/api';
 export function useStockItemActions(item: StockItem) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const showDeletionToast = useDeletionToast();
   const getErrorMessage = useErrorMessage();
   const list = useListActions();
   const stock = useStockActions();
@@ -27,7 +29,9 @@ export function useStockItemActions(item: StockItem) {
     const delta = QUANTITY_STEPS[unit] * direction;
     triggerHaptic('tick');
     stock.adjustItem(id, String(delta));
-    if (Number(quantity) + delta <= 0) {
+    if (Number(quantity) + delta > Number(MAX_QUANTITY)) {
+      showToast({ tone: 'warning', message: t('fields.quantityError.tooLarge') });
+    } else if (Number(quantity) + delta <= 0) {
       // The "ran out" section may be scrolled out of view.
       const action = { label: t('stock.addToList'), onPress: addToList };
       showToast({ tone: 'warning', message: t('stock.ranOut', { name }), action });
@@ -35,7 +39,7 @@ export function useStockItemActions(item: StockItem) {
   }
 
   function deleteItem() {
-    showToast({ message: t('stock.deleted', { name }), onUndo: stock.deleteItem(id) });
+    showDeletionToast(t('stock.deleted', { name }), stock.deleteItem(id));
   }
 
   return { addToList, stepQuantity, deleteItem };

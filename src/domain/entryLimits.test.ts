@@ -1,0 +1,14 @@
+import { findQuantityLimitError } from './entryLimits';
+import { parseListEntry } from './listEntry';
+
+test.each([
+  ['100000 arroz', 'tooLarge'],
+  ['100.000 g de queijo', 'tooLarge'],
+  ['leite x100000', 'tooLarge'],
+  ['1,23456 kg de tomate', 'tooPrecise'],
+  ['99999 arroz', null],
+  ['3 corações', null],
+  ['7891000100103', null],
+])('"%s" gives %s', (text, expectedError) => {
+  expect(findQuantityLimitError(parseListEntry(text).name)).toBe(expectedError);
+});
