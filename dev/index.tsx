@@ -10,14 +10,16 @@ import { deviceServices } from '@/runtime/deviceServices';
 import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 
 import { API_URL, OPEN_FOOD_FACTS_URL } from './addresses';
+import { browserFileSharing } from './browserFileSharing';
 import { DevMenu } from './DevMenu';
 import { FakeBilling } from './FakeBilling';
 
+// A browser has neither a keychain nor a share sheet.
+const browserStandIns = { secureStorage: deviceServices.storage, fileSharing: browserFileSharing };
 const billing = new FakeBilling({ ...deviceServices, dialogDurationMs: 1_200 });
 const runtime = createRuntime({
   ...deviceServices,
-  // A browser has no keychain, so ordinary storage stands in for it.
-  secureStorage: Platform.OS === 'web' ? deviceServices.storage : deviceServices.secureStorage,
+  ...(Platform.OS === 'web' && browserStandIns),
   billing,
   apiUrl: API_URL,
   openFoodFactsUrl: OPEN_FOOD_FACTS_URL,

@@ -2,12 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { isProAt } from '@/domain/pro';
 import { createApiClient } from '@/services/api/apiClient';
+import { createSessionRevoker } from '@/services/api/sessionRevoker';
 import { addTimeouts } from '@/services/billing/addTimeouts';
 import { createOpenFoodFactsClient } from '@/services/products/openFoodFactsClient';
 import { refreshPurchaseDetails } from '@/services/queries/purchaseQueries';
 import { createQueryClient } from '@/services/queries/queryCache';
 import { createCheckoutActions } from '@/stores/checkoutActions';
 import { createDeviceStateStore } from '@/stores/deviceStateStore';
+import { exportData } from '@/stores/exportData';
 import { createListActions } from '@/stores/listActions';
 import { createPreferences } from '@/stores/preferencesStore';
 import { createProductLinkActions } from '@/stores/productLinkActions';
@@ -47,15 +49,16 @@ export function createRuntime(options: RuntimeOptions) {
   const products = createProducts({ client, storage, getTimeMs });
 
   async function clearDeviceData(): Promise<void> {
-    preferences.reset();
-    await products.clear();
+    await Promise.all([preferences.clear(), products.clear()]);
   }
+  const revoker = createSessionRevoker(options.apiUrl, options.secureStorage);
   const session = createSession({
     ...options,
     userData,
     recentItems,
     deviceState,
     queryClient,
+    revoker,
     clearDeviceData,
   });
 
@@ -77,6 +80,7 @@ export function createRuntime(options: RuntimeOptions) {
     void syncNow();
     void queryClient.invalidateQueries();
     void subscription.refreshEntitlement();
+    void revoker.retryRevocations();
     products.prefetcher.retryNow();
   }
 
@@ -99,6 +103,7 @@ export function createRuntime(options: RuntimeOptions) {
       startPrefetchingProducts(userData, products.prefetcher),
     );
     void syncNow();
+    void Promise.allSettled([revoker.retryRevocations(), options.fileSharing.removeSharedFiles()]);
     handleSession(session.store.getState());
 
     return async () => {
@@ -126,6 +131,7 @@ export function createRuntime(options: RuntimeOptions) {
     subscription,
     connectToApi: server.connectToApi,
     publicApi: createApiClient(options.apiUrl),
+    exportData: () => exportData(server, options.fileSharing),
     isPro,
     getTimeMs,
     getApi: () => session.requireScope().api,

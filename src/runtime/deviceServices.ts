@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 
 import { unavailableBilling } from '@/services/billing/unavailableBilling';
+import { deviceFileSharing } from '@/services/files/deviceFileSharing';
 
 import type { DeviceServices } from './types';
 
@@ -23,6 +24,7 @@ export const deviceServices: DeviceServices = {
     removeItem: (key) => SecureStore.deleteItemAsync(key, DEVICE_ONLY),
   },
   billing: unavailableBilling,
+  fileSharing: deviceFileSharing,
   generateId: randomUUID,
   getTimeMs: () => Date.now(),
   subscribeToConnectivity: (listener) =>

@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createApiClient, type SessionEndReason } from '@/services/api/apiClient';
-import { AppError } from '@/services/errors';
+import {
+  ACCOUNT_TIMEOUT_MS,
+  createApiClient,
+  type SessionEndReason,
+} from '@/services/api/apiClient';
+import type { SessionRevoker } from '@/services/api/sessionRevoker';
+import { type ActionResult, AppError, classifyError } from '@/services/errors';
 import { CREDENTIALS_ENTRY, VISITOR_ENTRY } from '@/services/storage/sessionEntries';
 import { createStorageEntry } from '@/services/storage/storageEntry';
 import { type SessionActions, type SessionState, SIGNED_OUT_SESSION } from '@/stores/sessionStore';
@@ -10,6 +15,7 @@ import type { Credentials } from '@/types/api';
 import { openUserScope, type Retention, type UserScope, type UserScopeOptions } from './userScope';
 
 interface SessionOptions extends UserScopeOptions {
+  revoker: SessionRevoker;
   /** Removes what the phone holds outside the user's scope. */
   clearDeviceData(): Promise<void>;
 }
@@ -19,6 +25,8 @@ export interface Session extends SessionActions {
   getScope(): UserScope | null;
   /** Throws when nobody is signed in. */
   requireScope(): UserScope;
+  /** Deletes the account on the server, then everything on the phone. Never rejects. */
+  deleteAccount(): Promise<ActionResult>;
   /** Resumes the stored session without using the network. */
   load(): Promise<void>;
   /** Releases the running services and keeps the stored session. */
@@ -49,13 +57,16 @@ export function createSession(options: SessionOptions): Session {
   }
 
   async function endSession(endReason: SessionEndReason | null): Promise<void> {
-    const isDeleted = endReason === 'account_deleted';
     store.setState({ ...SIGNED_OUT_SESSION, endReason });
+    if (endReason === 'account_deleted') {
+      // The credentials go last: if the app is killed now, its next request starts this again.
+      await Promise.allSettled([closeScope('nothing'), options.clearDeviceData()]);
+    }
     await Promise.allSettled([
-      closeScope(isDeleted ? 'nothing' : 'unsentEdits'),
+      closeScope('unsentEdits'),
       credentialsEntry.write(null),
       visitorEntry.write(null),
-      isDeleted ? options.clearDeviceData() : null,
+      options.fileSharing.removeSharedFiles(),
     ]);
   }
 
@@ -96,12 +107,24 @@ export function createSession(options: SessionOptions): Session {
     },
 
     async signOut() {
-      if (active !== null) {
-        // A separate client, because closing the scope aborts that scope's requests.
-        const api = createApiClient(options.apiUrl, { token: active.credentials.token });
-        void Promise.allSettled([api.delete('/api/v1/auth/sessions/current', {})]);
+      const revocation = active && options.revoker.revokeToken(active.credentials.token);
+      await Promise.all([revocation, endSession(null)]);
+    },
+
+    async deleteAccount() {
+      if (active === null) return { ok: false, code: 'session_expired' };
+      if (!options.deviceState.getState().isOnline) return { ok: false, code: 'offline' };
+      const { api, engine } = active.scope;
+      try {
+        await api.delete('/api/v1/account', { timeoutMs: ACCOUNT_TIMEOUT_MS });
+      } catch (error) {
+        // If only the reply was lost, this read ends the session as 'account_deleted'.
+        await engine.syncNow();
+        const isDeleted = store.getState().endReason === 'account_deleted';
+        if (!isDeleted) return { ok: false, code: classifyError(error) };
       }
-      await endSession(null);
+      await endSession('account_deleted');
+      return { ok: true };
     },
 
     continueAsVisitor() {

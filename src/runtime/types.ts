@@ -1,4 +1,5 @@
 import type { Billing } from '@/services/billing/billing';
+import type { FileSharing } from '@/services/files/types';
 import type { KeyValueStorage } from '@/services/storage/types';
 
 type Unsubscribe = () => void;
@@ -10,6 +11,7 @@ export interface DeviceServices {
   /** Encrypted, and excluded from device backups. */
   secureStorage: KeyValueStorage;
   billing: Billing;
+  fileSharing: FileSharing;
   generateId(): string;
   getTimeMs(): number;
   subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;

@@ -70,7 +70,10 @@ export function createPreferences(storage: KeyValueStorage, secureStorage: KeyVa
       ]);
       store.setState({ avoidances, appearance: appearance ?? DEFAULT_APPEARANCE });
     },
-    reset: () => updatePreferences({ avoidances: null, appearance: DEFAULT_APPEARANCE }),
+    async clear(): Promise<void> {
+      store.setState(store.getInitialState());
+      await Promise.all([avoidancesEntry.write(null), appearanceEntry.write(null)]);
+    },
     setAvoidances(changes: Partial<Avoidances>): void {
       const current = store.getState().avoidances ?? NO_AVOIDANCES;
       updatePreferences({ avoidances: { ...current, ...changes } });

@@ -1,4 +1,9 @@
-import { createEmailAddress } from '../support/addresses';
+import { waitFor } from '@testing-library/react-native';
+
+import { createApiClient } from '@/services/api/apiClient';
+import { classifyError } from '@/services/errors';
+
+import { API_URL, createEmailAddress } from '../support/addresses';
 import { startLocalServer } from '../support/localServer';
 import { type Phone, startPhone, startSignedInPhone } from '../support/phones';
 import { signIn } from '../support/signIn';
@@ -47,8 +52,26 @@ test("sign-out removes the user's data from the phone", async () => {
 
   await phone.session.signOut();
 
-  const { storage, secureStorage } = phone.device.services;
-  expect([...storage.entries.keys(), ...secureStorage.entries.keys()]).toEqual([]);
+  await waitFor(() => expect(phone.device.getStoredKeys()).toEqual([]));
+});
+
+test('a sign-out that missed the server revokes its session at the next start', async () => {
+  const phone = await startSignedInPhone();
+  const { token } = JSON.parse(
+    phone.device.services.secureStorage.entries.get('credentials')!,
+  ).value;
+  await phone.stop();
+  const failingServer = await startLocalServer((_request, reply) => reply.writeHead(502).end());
+  const disconnected = await startPhone({ device: phone.device, apiUrl: failingServer.url });
+  await disconnected.session.signOut();
+  await disconnected.stop().finally(failingServer.stop);
+
+  await startPhone({ device: phone.device });
+
+  const readSuggestions = () => createApiClient(API_URL, { token }).get('/api/v1/suggestions', {});
+  await waitFor(async () =>
+    expect(await readSuggestions().catch(classifyError)).toBe('session_expired'),
+  );
 });
 
 describe('an expired session', () => {

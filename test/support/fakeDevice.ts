@@ -24,11 +24,18 @@ export function createFakeDevice() {
   const storage = createMemoryStorage();
   const billing = new FakeBilling({ storage, generateId: randomUUID });
 
+  /** The text of each shared file, by name. */
+  const sharedFiles = new Map<string, string>();
+
   const services = {
     appVersion: '1.0.0',
     storage,
     billing: billing as Billing,
     secureStorage: createMemoryStorage(),
+    fileSharing: {
+      shareJsonFile: async (fileName, json) => void sharedFiles.set(fileName, json),
+      removeSharedFiles: async () => sharedFiles.clear(),
+    },
     generateId: (): string => randomUUID(),
     getTimeMs: () => Date.now(),
     subscribeToConnectivity(listener) {
@@ -45,6 +52,13 @@ export function createFakeDevice() {
   return {
     services,
     billing,
+    sharedFiles,
+    /** Everything that the app has stored on this phone. */
+    getStoredKeys: () => [
+      ...storage.entries.keys(),
+      ...services.secureStorage.entries.keys(),
+      ...sharedFiles.keys(),
+    ],
     setOnline(value: boolean) {
       isOnline = value;
       connectivityListeners.forEach((listener) => listener(value));

@@ -1,9 +1,11 @@
 import { create as createAxios } from 'axios';
 
-import { AppError, classifyError } from '@/services/errors';
+import { AppError, classifyError, type ErrorCode } from '@/services/errors';
 import type { paths } from '@/types/api.generated';
 
 const API_TIMEOUT_MS = 10_000;
+/** For requests that cover a whole account, which can hold years of purchases. */
+export const ACCOUNT_TIMEOUT_MS = 60_000;
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 type Json<Body> = { content: { 'application/json': Body } };
@@ -30,12 +32,16 @@ type ResponseBody<Endpoint> = Endpoint extends { responses: infer Responses }
 /** A request function whose paths, parameters and bodies come from the OpenAPI file. */
 type TypedRequest<M extends Method> = <Path extends PathWith<M>>(
   path: Path,
-  input: RequestInput<paths[Path][M]>,
+  input: RequestInput<paths[Path][M]> & { timeoutMs?: number },
 ) => Promise<ResponseBody<paths[Path][M]>>;
 
 export type ApiClient = { [M in Method]: TypedRequest<M> };
 
 export type SessionEndReason = 'session_expired' | 'account_deleted';
+
+export function isSessionEndReason(code: ErrorCode): code is SessionEndReason {
+  return code === 'session_expired' || code === 'account_deleted';
+}
 
 export interface Authentication {
   token: string;
@@ -48,6 +54,7 @@ interface UntypedInput {
   path?: Record<string, string>;
   query?: object;
   body?: unknown;
+  timeoutMs?: number;
 }
 
 function fillPath(template: string, parameters: Record<string, string> = {}): string {
@@ -61,24 +68,22 @@ function fillPath(template: string, parameters: Record<string, string> = {}): st
 export function createApiClient(apiUrl: string, authentication?: Authentication): ApiClient {
   const http = createAxios({
     baseURL: apiUrl,
-    timeout: API_TIMEOUT_MS,
     signal: authentication?.signal,
     headers: authentication && { Authorization: `Bearer ${authentication.token}` },
   });
 
   async function sendRequest(method: Method, template: string, input: UntypedInput) {
     const url = fillPath(template, input.path);
+    const { query: params, body: data, timeoutMs: timeout = API_TIMEOUT_MS } = input;
     try {
-      const response = await http.request({ method, url, params: input.query, data: input.body });
+      const response = await http.request({ method, url, params, data, timeout });
       if (typeof response.data === 'string' && response.data.trim() !== '') {
         throw new AppError('server_unavailable', `${method} ${template} did not return JSON`);
       }
       return response.data;
     } catch (error) {
       const code = classifyError(error);
-      if (code === 'session_expired' || code === 'account_deleted') {
-        authentication?.onSessionEnd?.(code);
-      }
+      if (isSessionEndReason(code)) authentication?.onSessionEnd?.(code);
       throw error;
     }
   }

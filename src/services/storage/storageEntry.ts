@@ -14,11 +14,11 @@ export interface EntryDefinition<Value> {
 export interface StorageEntry<Value> {
   /** Resolves to null when the entry is absent, unreadable, invalid or of another version. */
   read(): Promise<Value | null>;
+  /** Like `read`, but rejects for an entry that exists and cannot be used. */
+  readStrictly(): Promise<Value | null>;
   /** Stores `value`, or removes the entry for null. The last call wins. */
   write(value: Value | null): Promise<void>;
 }
-
-const envelopeSchema = z.object({ version: z.number(), value: z.unknown() });
 
 export function createStorageEntry<Value>(
   storage: KeyValueStorage,
@@ -36,17 +36,15 @@ export function createStorageEntry<Value>(
     }
   });
 
+  async function readStrictly(): Promise<Value | null> {
+    const text = await storage.getItem(key);
+    if (text === null) return null;
+    return z.object({ version: z.literal(version), value: schema }).parse(JSON.parse(text)).value;
+  }
+
   return {
-    async read() {
-      try {
-        const text = await storage.getItem(key);
-        if (text === null) return null;
-        const envelope = envelopeSchema.parse(JSON.parse(text));
-        return envelope.version === version ? schema.parse(envelope.value) : null;
-      } catch {
-        return null;
-      }
-    },
+    readStrictly,
+    read: () => readStrictly().catch(() => null),
     write(value) {
       latestValue = value;
       return writeLatestValue();

@@ -3,6 +3,14 @@ import type { Operation } from '@/types/api';
 
 import type { RejectedEdit, UserData } from './types';
 
+/** Real sequence numbers start at 1. */
+export const UNREADABLE_EDITS: RejectedEdit = {
+  sequence: 0,
+  code: 'unreadable_edits',
+  type: null,
+  name: null,
+};
+
 function getSubjectName(operation: Operation, data: UserData): string | null {
   if ('item' in operation) return operation.item.name;
   if ('store' in operation) return operation.store.name;

@@ -63,3 +63,16 @@ test('a damaged operation does not lose the others', async () => {
 
   expect(pendingOperations).toMatchObject([{ operation: { type: 'renameList' } }]);
 });
+
+test.each([
+  ['an unreadable outbox', () => '{'],
+  ['an outbox of another version', (text) => text.replace('"version":1', '"version":2')],
+  ['a damaged operation', (text) => text.replace('moveListItem', 'damaged')],
+])('%s is reported to the shopper', async (_description, damage) => {
+  const { storage, reloadReplica } = await setUp();
+  storage.entries.set('outbox', damage(storage.entries.get('outbox')));
+
+  const { rejections } = (await reloadReplica()).getState();
+
+  expect(rejections).toMatchObject([{ code: 'unreadable_edits' }]);
+});

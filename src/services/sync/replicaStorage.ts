@@ -2,6 +2,7 @@ import { coalesceRuns } from '@/services/coalesceRuns';
 import { createStorageEntry } from '@/services/storage/storageEntry';
 import type { KeyValueStorage } from '@/services/storage/types';
 
+import { UNREADABLE_EDITS } from './describeRejection';
 import { createReplica, type Replica } from './replica';
 import {
   accountSchema,
@@ -38,14 +39,17 @@ export async function loadReplica(
 ): Promise<StoredReplica> {
   const entries = createEntries(storage);
   const [storedOutbox, list, stock, stores, account] = await Promise.all([
-    entries.outbox.read(),
+    entries.outbox
+      .readStrictly()
+      .catch(() => ({ ...createEmptyOutbox(generateId()), rejections: [UNREADABLE_EDITS] })),
     entries.list.read(),
     entries.stock.read(),
     entries.stores.read(),
     entries.account.read(),
   ]);
   const sections = { list, stock, stores, account };
-  const saved = { outbox: storedOutbox, ...sections };
+  // The outbox is always written once, in case reading it dropped anything.
+  const saved = { outbox: null as Outbox | null, ...sections };
 
   const outbox = storedOutbox ?? createEmptyOutbox(generateId());
   const hasAllSections = Object.values(sections).every((section) => section !== null);

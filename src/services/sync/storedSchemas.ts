@@ -6,17 +6,8 @@ import { UNITS } from '@/domain/quantity';
 import type { ErrorCode } from '@/services/errors';
 import type { ListItem, Operation, ShoppingList, StockItem, Store } from '@/types/api';
 
+import { UNREADABLE_EDITS } from './describeRejection';
 import type { AccountStatus, Outbox } from './types';
-
-/** An array that keeps its valid elements, so that one damaged element loses nothing else. */
-function createLenientArray<Element>(schema: z.ZodType<Element>): z.ZodType<Element[]> {
-  return z.array(z.unknown()).transform((elements) =>
-    elements.flatMap((element) => {
-      const result = schema.safeParse(element);
-      return result.success ? [result.data] : [];
-    }),
-  );
-}
 
 const id = z.string();
 const decimal = z.string().regex(/^-?\d+(\.\d+)?$/);
@@ -105,17 +96,24 @@ const pendingOperation = z.object({
 const rejectedEdit = z.object({
   sequence: z.int(),
   code: z.custom<ErrorCode>((code) => typeof code === 'string'),
-  type: z.keyof(z.object(OPERATION_SCHEMAS)),
+  type: z.keyof(z.object(OPERATION_SCHEMAS)).nullable(),
   name: z.string().nullable(),
 });
 
-export const outboxSchema: z.ZodType<Outbox> = z.object({
-  deviceId: id,
-  nextSequence: z.int().positive(),
-  revision: z.int().nullable(),
-  pendingOperations: createLenientArray(pendingOperation),
-  rejections: createLenientArray(rejectedEdit),
-});
+/** A damaged operation is dropped and reported, and the others are kept. */
+export const outboxSchema: z.ZodType<Outbox> = z
+  .object({
+    deviceId: id,
+    nextSequence: z.int().positive(),
+    revision: z.int().nullable(),
+    pendingOperations: z.array(pendingOperation.nullable().catch(null)),
+    rejections: z.array(rejectedEdit.catch(UNREADABLE_EDITS)),
+  })
+  .transform(({ pendingOperations, rejections, ...outbox }) => ({
+    ...outbox,
+    pendingOperations: pendingOperations.filter((pending) => pending !== null),
+    rejections: pendingOperations.includes(null) ? [...rejections, UNREADABLE_EDITS] : rejections,
+  }));
 
 export const listSchema: z.ZodType<ShoppingList> = z.object({
   name: z.string(),

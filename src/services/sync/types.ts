@@ -36,7 +36,8 @@ export interface PendingOperation extends LocalDetails {
 export interface RejectedEdit {
   sequence: number;
   code: ErrorCode;
-  type: Operation['type'];
+  /** Null for edits that were lost because the stored outbox could not be read. */
+  type: Operation['type'] | null;
   /** The name of the item or store that the edit was about. */
   name: string | null;
 }

@@ -23,7 +23,7 @@ export function useRejectionToasts(): void {
       : t('navigation.rejectedEdit', { reason });
     const message =
       type === 'checkout' ? t('navigation.rejectedCheckout', { reason }) : editMessage;
-    showToast({ message, tone: 'error' });
+    showToast({ message: type === null ? reason : message, tone: 'error' });
 
     const timer = setTimeout(() => dismissRejection(sequence), DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
