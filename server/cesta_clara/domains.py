@@ -6,6 +6,7 @@ from types import ModuleType
 from typing import Literal
 
 DOMAIN_NAMES = (
+    "account",
     "auth",
     "comparison",
     "history",

@@ -57,6 +57,14 @@ def consume_code(email: str, code: str) -> None:
     execute(delete(SignInCode).where(is_for_address))
 
 
+def discard_codes(email: str) -> None:
+    execute(delete(SignInCode).where(SignInCode.email_digest == _lock_address(email)))
+
+
+def calculate_email_digest(email: str) -> str:
+    return _calculate_digest(email)
+
+
 def _commit_failed_attempt(code_id: int) -> None:
     """Commit here, because the request is about to fail and roll back."""
     execute(
@@ -69,7 +77,7 @@ def _commit_failed_attempt(code_id: int) -> None:
 
 def _lock_address(email: str) -> str:
     """Serialize concurrent requests for `email`, which may have no row yet. Return its digest."""
-    email_digest = _calculate_digest(email)
+    email_digest = calculate_email_digest(email)
     execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email_digest, 0))))
     return email_digest
 

@@ -94,3 +94,8 @@ def attach_socket(user: CurrentUser, socket_id: str) -> None:
 def revoke_session(user: CurrentUser) -> None:
     statement = delete(UserSession).where(_IS_SESSION).returning(UserSession.socket_id)
     close_sockets(execute(statement, {"user": user.id, "session": user.session_id}).scalars())
+
+
+def revoke_all_sessions(user_id: UUID) -> None:
+    statement = delete(UserSession).where(UserSession.user_id == user_id)
+    close_sockets(execute(statement.returning(UserSession.socket_id)).scalars())

@@ -29,9 +29,11 @@ class Mailbox:
 
 
 @contextmanager
-def start_mailbox():
+def start_mailbox(**server_options):
     mailbox = Mailbox(find_free_port())
-    controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port, ready_timeout=30)
+    controller = Controller(
+        mailbox, hostname="127.0.0.1", port=mailbox.port, ready_timeout=30, **server_options
+    )
     controller.start()
     try:
         yield mailbox
