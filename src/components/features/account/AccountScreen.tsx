@@ -1,17 +1,19 @@
 import { useRouter } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
-import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
+import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
 import { CalloutCard } from '@/components/ui/CalloutCard';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TitleHeader } from '@/components/ui/TitleHeader';
 import { useSession } from '@/hooks/useSession';
 
+import { AppSection } from './AppSection';
 import { AvoidanceToggles } from './AvoidanceToggles';
+import { DataSection } from './DataSection';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { SignOutRow } from './SignOutRow';
 import { SubscriptionSection } from './SubscriptionSection';
 
@@ -22,7 +24,11 @@ export function AccountScreen() {
   return (
     <Screen
       header={
-        <TitleHeader title={t('account.title')} subtitle={user?.email ?? t('account.visitor')} />
+        <TitleHeader
+          title={t('account.title')}
+          subtitle={user?.email ?? t('account.visitor')}
+          badge={user && <SyncIndicator />}
+        />
       }
     >
       {!user && (
@@ -37,21 +43,12 @@ export function AccountScreen() {
         <AvoidanceToggles />
       </Section>
       {user && <SubscriptionSection />}
-      {user && (
-        <RowGroup>
-          <Row
-            chevron
-            icon={Store}
-            iconTone="accent"
-            title={t('stores.title')}
-            subtitle={t('stores.rowSubtitle')}
-            onPress={() => router.push('/stores')}
-          />
-        </RowGroup>
-      )}
+      <AppSection />
+      {user && <DataSection />}
       {user && (
         <RowGroup>
           <SignOutRow />
+          <DeleteAccountRow />
         </RowGroup>
       )}
     </Screen>

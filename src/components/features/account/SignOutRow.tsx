@@ -1,12 +1,15 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Row';
 import { useToast } from '@/components/ui/Toast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSessionActions } from '@/hooks/useSession';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { classifyError } from '@/services/errors';
 
 export function SignOutRow() {
@@ -14,6 +17,8 @@ export function SignOutRow() {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { signOut } = useSessionActions();
+  const { pendingCount } = useSyncStatus();
+  const hasUnsentEdits = pendingCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmSignOut() {
@@ -35,10 +40,19 @@ export function SignOutRow() {
         visible={isConfirming}
         title={t('account.signOutTitle')}
         message={t('account.signOutMessage')}
-        confirmLabel={t('account.confirmSignOut')}
+        confirmLabel={t(hasUnsentEdits ? 'account.confirmSignOutAnyway' : 'account.confirmSignOut')}
         onConfirm={confirmSignOut}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {hasUnsentEdits && (
+          <Banner
+            tone="warning"
+            icon={CloudUpload}
+            title={t('account.unsentEdits', { count: pendingCount })}
+            message={t('account.unsentEditsMessage')}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

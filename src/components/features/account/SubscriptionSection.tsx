@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ProPill } from '@/components/features/paywall/ProPill';
 import { Button } from '@/components/ui/Button';
@@ -14,11 +13,12 @@ import { useIsPro, useProExpiresAt } from '@/hooks/useIsPro';
 import { useSubscriptionFlow } from '@/hooks/useSubscription';
 import { useDateFormat } from '@/i18n/useDateFormat';
 
+import { TaskRow } from './TaskRow';
+
 export function SubscriptionSection() {
   const { t } = useTranslation();
   const showToast = useToast();
   const { activity, restore } = useSubscriptionFlow();
-  const isRestoring = activity === 'restoring';
 
   async function restoreSubscription() {
     const outcome = await restore();
@@ -31,14 +31,11 @@ export function SubscriptionSection() {
     <Section title={t('paywall.status.section')}>
       <RowGroup>
         <PlanRow />
-        <Row
+        <TaskRow
           icon={RefreshCw}
           iconTone="accent"
           title={t('paywall.restore')}
-          aria-busy={isRestoring}
-          disabled={isRestoring}
-          chevron={!isRestoring}
-          trailing={isRestoring && <ActivityIndicator aria-hidden size={18} />}
+          isBusy={activity === 'restoring'}
           onPress={restoreSubscription}
         />
       </RowGroup>

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import type { Product } from '@/domain/product';
 import { getScoreTerms, type ScoreTerm } from '@/domain/score';
-import { createStyles } from '@/hooks/useTheme';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { formatBasis, formatPoints } from './formatNutrient';
+import { ScoreMethod } from './ScoreMethod';
 
 const TERM_LABEL_KEYS = {
   base: 'score.explanation.base',
@@ -21,8 +19,6 @@ const TERM_LABEL_KEYS = {
   fiber: 'score.explanation.fiber',
   protein: 'score.explanation.protein',
 } as const satisfies Record<ScoreTerm['kind'], string>;
-
-const PARAGRAPHS = ['formula', 'bands', 'flags', 'otherScales'] as const;
 
 function getTermTone({ kind, points }: ScoreTerm) {
   if (kind === 'base' || points === 0) return 'text';
@@ -38,7 +34,6 @@ interface ScoreExplanationSheetProps {
 export function ScoreExplanationSheet({ visible, product, onClose }: ScoreExplanationSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const terms = getScoreTerms(product);
 
   return (
@@ -56,20 +51,7 @@ export function ScoreExplanationSheet({ visible, product, onClose }: ScoreExplan
           <ValueRow label={t('score.label')} value={`${product.score} ${t('score.outOf')}`} />
         </RowGroup>
       )}
-      {PARAGRAPHS.map((paragraph) => (
-        <View key={paragraph} style={styles.paragraph}>
-          <Text variant="rowTitle" accessibilityRole="header">
-            {t(`score.explanation.headings.${paragraph}`)}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t(`score.explanation.${paragraph}`, { basis: formatBasis(product) })}
-          </Text>
-        </View>
-      ))}
+      <ScoreMethod basis={formatBasis(product)} />
     </Sheet>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  paragraph: { gap: 2, paddingHorizontal: spacing.xs },
-}));
