@@ -9,7 +9,6 @@ export type ErrorCode =
   | 'server_unavailable'
   | 'storage_failed'
   | 'unreadable_edits'
-  | 'quantity_limit'
   | 'units_incompatible'
   | 'unknown';
 

@@ -103,7 +103,7 @@ export function createListActions({
       if (changes !== null) return { ok: true, merge: { itemId: candidate.id, changes } };
     }
     if (sameProducts.some((candidate) => isSumOverLimit(candidate, item))) {
-      return { ok: false, code: 'quantity_limit' };
+      return { ok: false, code: 'quantity_too_high' };
     }
     return isFull() ? { ok: false, code: 'list_full' } : { ok: true, merge: null };
   }

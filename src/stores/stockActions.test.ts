@@ -52,6 +52,12 @@ describe('addItem', () => {
     expect(stock.getItems()).toMatchObject([{ quantity: '2', unit: 'un' }]);
   });
 
+  test('is refused when the sum is over the largest quantity', () => {
+    const { stock } = setUp({ name: 'Sal', quantity: '99999' });
+
+    expect(stock.addItem({ name: 'Sal' })).toEqual({ ok: false, code: 'quantity_too_high' });
+  });
+
   test('is refused when the stock is full', () => {
     const { stock } = setUp(...Array.from({ length: MAX_STOCK_ITEMS }, (_, i) => ({ id: `${i}` })));
 
@@ -84,4 +90,12 @@ test('undoing deleteItem restores the item', () => {
   stock.deleteItem('stocked-rice')();
 
   expect(stock.getItems()).toEqual([buildStockItem()]);
+});
+
+test('Undo of a deletion is refused when the stock has filled up since', () => {
+  const { stock } = setUp(...Array.from({ length: MAX_STOCK_ITEMS }, (_, i) => ({ id: `${i}` })));
+  const restore = stock.deleteItem('0');
+  stock.addItem({ name: 'Sal' });
+
+  expect(restore()).toEqual({ ok: false, code: 'stock_full' });
 });

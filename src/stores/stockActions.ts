@@ -86,7 +86,7 @@ export function createStockActions(context: ActionContext): StockActions {
     );
     if (mergeTarget !== undefined) {
       return isSumOverLimit(mergeTarget, item)
-        ? { ok: false, code: 'quantity_limit' }
+        ? { ok: false, code: 'quantity_too_high' }
         : { ok: true, mergeTarget };
     }
     // A second row would leave it unclear which one a purchase adds to.

@@ -11,18 +11,15 @@ import { type ScanQueueOptions, useScanQueue } from './useScanQueue';
 
 interface ContinuousScannerProps extends ScanQueueOptions {
   title: string;
-  getRefusalCode: (product: ProductIdentity) => ErrorCode | null;
+  collection: ScanQueueOptions['collection'] & {
+    getRefusalCode(product: ProductIdentity): ErrorCode | null;
+  };
   /** The confirmation of the last addition. */
   children: ReactNode;
 }
 
 /** Stays open and turns each scan into a named item. The caller decides where the item goes. */
-export function ContinuousScanner({
-  title,
-  getRefusalCode,
-  children,
-  ...options
-}: ContinuousScannerProps) {
+export function ContinuousScanner({ title, children, ...options }: ContinuousScannerProps) {
   const { t } = useTranslation();
   const queue = useScanQueue(options);
   const { unnamedScan, pendingCount } = queue;
@@ -40,7 +37,9 @@ export function ContinuousScanner({
           title={t(reason ? `product.missing.${reason}.title` : 'scanner.nameNow')}
           message={reason ? t(`product.missing.${reason}.message`) : undefined}
           barcode={unnamedScan.draft.barcode}
-          getRefusalCode={(name) => getRefusalCode({ name, barcode: unnamedScan.draft.barcode })}
+          getRefusalCode={(name) =>
+            options.collection.getRefusalCode({ name, barcode: unnamedScan.draft.barcode })
+          }
           onSubmit={queue.submitName}
           onClose={queue.dismissUnnamedScan}
         />
