@@ -36,6 +36,11 @@ class ErrorCode(StrEnum):
     ACCOUNT_DELETED = "account_deleted", HTTPStatus.UNAUTHORIZED
 
     INVALID_OPERATION = "invalid_operation", HTTPStatus.UNPROCESSABLE_ENTITY
+    ITEM_NAME_TOO_LONG = "item_name_too_long", HTTPStatus.UNPROCESSABLE_ENTITY
+    NAME_TOO_LONG = "name_too_long", HTTPStatus.UNPROCESSABLE_ENTITY
+    PRICE_TOO_HIGH = "price_too_high", HTTPStatus.UNPROCESSABLE_ENTITY
+    QUANTITY_TOO_HIGH = "quantity_too_high", HTTPStatus.UNPROCESSABLE_ENTITY
+    TOO_MANY_PURCHASE_ITEMS = "too_many_purchase_items", HTTPStatus.UNPROCESSABLE_ENTITY
     LIST_FULL = "list_full", HTTPStatus.CONFLICT
     LIST_ITEM_NOT_FOUND = "list_item_not_found", HTTPStatus.NOT_FOUND
     STOCK_FULL = "stock_full", HTTPStatus.CONFLICT

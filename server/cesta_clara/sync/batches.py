@@ -8,6 +8,7 @@ from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.clock import get_current_time
 from cesta_clara.sync.devices import DeviceProgress, load_progress, save_progress
 from cesta_clara.sync.handlers import HANDLER_BY_OPERATION
+from cesta_clara.sync.invalid_operations import InvalidOperation
 from cesta_clara.sync.operations import BaseOperation, OperationContext, SequencedOperation
 from cesta_clara.sync.schemas import Rejection, SyncRequest
 from cesta_clara.users.changes import Section, lock_user, record_change
@@ -20,7 +21,9 @@ def apply_batch(user: CurrentUser, batch: SyncRequest) -> None:
     received_at = get_current_time()
     revision = lock_user(user.id) + 1
     progress = load_progress(user.id, batch.device_id)
-    operations: list[SequencedOperation] = sorted(batch.operations, key=attrgetter("sequence"))
+    operations: list[BaseOperation | InvalidOperation] = sorted(
+        batch.operations, key=attrgetter("sequence")
+    )
     if not operations or operations[-1].sequence <= progress.last_applied_sequence:
         return
 
@@ -30,8 +33,8 @@ def apply_batch(user: CurrentUser, batch: SyncRequest) -> None:
         if operation.sequence <= progress.last_applied_sequence:
             continue
         progress.last_applied_sequence = operation.sequence
-        if not isinstance(operation, BaseOperation):
-            _reject_operation(progress, operation, ErrorCode.INVALID_OPERATION)
+        if isinstance(operation, InvalidOperation):
+            _reject_operation(progress, operation, operation.code)
             continue
 
         occurred_at = _convert_to_server_time(operation.edited_at, batch.sent_at, received_at)

@@ -4,8 +4,6 @@ from uuid import UUID
 from pydantic import (
     AwareDatetime,
     Field,
-    ValidationError,
-    ValidatorFunctionWrapHandler,
     WrapValidator,
 )
 
@@ -16,24 +14,16 @@ from cesta_clara.lists.schemas import ListOperation, ShoppingList
 from cesta_clara.purchases.schemas import PurchaseOperation
 from cesta_clara.stock.schemas import StockItem, StockOperation
 from cesta_clara.stores.schemas import Store, StoreOperation
-from cesta_clara.sync.operations import SequencedOperation
+from cesta_clara.sync.invalid_operations import isolate_invalid_operation
 from cesta_clara.users.schemas import User
 
 MAX_BATCH_SIZE = 500
 
 
-def _isolate_invalid_operation(value: object, validate: ValidatorFunctionWrapHandler) -> object:
-    """Reduce an invalid operation to its sequence, so that it is rejected and the rest apply."""
-    try:
-        return validate(value)
-    except ValidationError:
-        return SequencedOperation.model_validate(value)
-
-
 Operation = Annotated[
     ListOperation | StockOperation | StoreOperation | PurchaseOperation,
     Field(discriminator="type"),
-    WrapValidator(_isolate_invalid_operation),
+    WrapValidator(isolate_invalid_operation),
 ]
 
 
