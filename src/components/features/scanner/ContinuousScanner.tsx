@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameItemSheet } from '@/components/features/product/NameItemSheet';
-import type { ProductIdentity } from '@/domain/names';
-import type { ErrorCode } from '@/services/errors';
 
 import { BarcodeScanner } from './BarcodeScanner';
 import { LookupProgress } from './LookupProgress';
@@ -11,9 +9,6 @@ import { type ScanQueueOptions, useScanQueue } from './useScanQueue';
 
 interface ContinuousScannerProps extends ScanQueueOptions {
   title: string;
-  collection: ScanQueueOptions['collection'] & {
-    getRefusalCode(product: ProductIdentity): ErrorCode | null;
-  };
   /** The confirmation of the last addition. */
   children: ReactNode;
 }
