@@ -33,7 +33,7 @@ export const scanner = defineStrings({
     lookingUp_one: 'Buscando o produto…',
     lookingUp_other: 'Buscando {{count}} produtos…',
     nameNow: 'Digitar o nome',
-    fallbackName: 'Produto {{barcode}}',
+    provisionalName: 'Produto {{barcode}}',
     mergedIntoList: '{{name}}: {{measure}} na lista',
   },
   en: {
@@ -67,7 +67,7 @@ export const scanner = defineStrings({
     lookingUp_one: 'Looking up the product…',
     lookingUp_other: 'Looking up {{count}} products…',
     nameNow: 'Type the name',
-    fallbackName: 'Product {{barcode}}',
+    provisionalName: 'Product {{barcode}}',
     mergedIntoList: '{{name}}: {{measure}} on the list',
   },
 });
