@@ -80,3 +80,14 @@ describe('a rejected operation', () => {
     ]);
   });
 });
+
+test('a complete snapshot from a server restored to an earlier revision is applied', () => {
+  const replica = buildReplica();
+  replica.applySnapshot(buildSnapshot({ revision: 5, list: { name: 'New', items: [] } }));
+  const list = { name: 'Restored', items: [] };
+
+  replica.applySnapshot(buildSnapshot({ revision: 3, list, stock: [], stores: [] }));
+
+  expect(replica.getState().listName).toBe('Restored');
+  expect(replica.getOutbox().revision).toBe(3);
+});

@@ -63,8 +63,10 @@ export function createReplica(storedOutbox: Outbox, storedSections: Sections): R
     },
 
     applySnapshot(snapshot) {
-      const isStale = outbox.revision !== null && snapshot.revision < outbox.revision;
-      if (isStale) return;
+      const isOlder = outbox.revision !== null && snapshot.revision < outbox.revision;
+      // A server that was restored from a backup is behind the phone, and sends every section.
+      const isComplete = Boolean(snapshot.list && snapshot.stock && snapshot.stores);
+      if (isOlder && !isComplete) return;
 
       outbox = { ...settleOperations(snapshot), revision: snapshot.revision };
       sections = {
