@@ -13,8 +13,12 @@ export function getEffectiveChanges(item: ListItem, changes: ListItemChanges): L
   const isMeasureChanged = unit !== item.unit || !isSameAmount(quantity, item.quantity);
   const isPriceChanged = !isSameAmount(pricePaid, item.pricePaid);
   // A scale label's total describes one weight at one price.
-  const isLabelOutdated = (isMeasureChanged || isPriceChanged) && changes.lineTotal === undefined;
-  const nextLineTotal = isLabelOutdated ? null : lineTotal;
+  const affectsLabel = isMeasureChanged || isPriceChanged;
+  const nextLineTotal = affectsLabel && changes.lineTotal === undefined ? null : lineTotal;
+  // Restated for a weighed item even if unchanged, since another phone may have entered one.
+  const sendsLineTotal =
+    (affectsLabel && (unit !== 'un' || item.unit !== 'un')) ||
+    !isSameAmount(nextLineTotal, item.lineTotal);
 
   return {
     ...(name !== item.name && { name }),
@@ -23,7 +27,7 @@ export function getEffectiveChanges(item: ListItem, changes: ListItemChanges): L
     ...(isMeasureChanged && { quantity, unit }),
     ...(inCart !== item.inCart && { inCart }),
     ...(isPriceChanged && { pricePaid }),
-    ...(!isSameAmount(nextLineTotal, item.lineTotal) && { lineTotal: nextLineTotal }),
+    ...(sendsLineTotal && { lineTotal: nextLineTotal }),
   };
 }
 
