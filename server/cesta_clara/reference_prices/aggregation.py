@@ -79,7 +79,8 @@ def _read_samples(store_key: str, barcodes: Collection[str]) -> dict[str, list[D
             Purchase.purchased_at >= get_current_time() - SAMPLE_WINDOW,
             barcode.in_(barcodes) if barcodes else barcode.is_not(None),
             PurchaseItem.unit == Unit.UN,
-            PurchaseItem.unit_price.is_not(None),
+            # A free gift says nothing about what the store charges.
+            PurchaseItem.unit_price > 0,
         )
         .order_by(
             barcode, Store.user_id, Purchase.purchased_at.desc(), PurchaseItem.position.desc()

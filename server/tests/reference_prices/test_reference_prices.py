@@ -239,3 +239,12 @@ def test_purchase_without_barcodes_queues_no_task(phone, task_queue):
 
 def test_invalid_barcode_is_refused(client):
     assert client.get("/api/v1/reference-prices?barcode=123").status_code == 422
+
+
+def test_free_gift_is_not_a_sample(phones, read_prices):
+    buy_on_each_phone(phones, age=timedelta(days=1))
+
+    for phone in phones[:2]:
+        buy_product(phone, "0.00")
+
+    assert read_prices() == ["5.00"]
