@@ -2,6 +2,10 @@
 
 import os
 
+from cesta_clara.monitoring.logs import format_gunicorn_log
+
+wsgi_app = "cesta_clara.wsgi:app"
+on_starting = format_gunicorn_log
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Threads cover waits on PostgreSQL and SMTP, and keep connections alive.
 worker_class = "gthread"

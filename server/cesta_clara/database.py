@@ -69,6 +69,8 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         # Parameters are the users' data, and an exception's text reaches the logs.
         "hide_parameters": True,
+        # Otherwise the first request of each process fails after PostgreSQL has restarted.
+        "pool_pre_ping": True,
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     }
     db.init_app(app)

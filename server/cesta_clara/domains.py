@@ -8,6 +8,7 @@ from typing import Literal
 DOMAIN_NAMES = (
     "account",
     "auth",
+    "cleanup",
     "comparison",
     "history",
     "lists",

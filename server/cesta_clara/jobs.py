@@ -17,6 +17,14 @@ BEAT_SCHEDULE = {
         "task": "cesta_clara.reference_prices.tasks.refresh_all_prices",
         "schedule": crontab(hour=3, minute=0),
     },
+    "delete-expired-rows": {
+        "task": "cesta_clara.cleanup.tasks.delete_expired_rows",
+        "schedule": crontab(minute="*/15"),
+    },
+    "delete-old-tombstones": {
+        "task": "cesta_clara.cleanup.tasks.delete_old_tombstones",
+        "schedule": crontab(hour=4, minute=0),
+    },
 }
 
 
@@ -34,7 +42,10 @@ def init_celery(app: Flask, settings: Settings) -> None:
 
 
 def publish_task(
-    name: str, arguments: tuple[str, ...], expires_after: timedelta | None = None
+    name: str,
+    arguments: tuple[str, ...],
+    expires_after: timedelta | None = None,
+    soft_time_limit_seconds: int | None = None,
 ) -> bool:
     """Queue a task with one attempt, after the commit. Return False if Redis is unavailable."""
     celery: Celery[Task[..., object]] = current_app.extensions["celery"]
@@ -46,6 +57,7 @@ def publish_task(
                 connection=connection,
                 retry=False,
                 expires=expires_after.total_seconds() if expires_after else None,
+                soft_time_limit=soft_time_limit_seconds,
                 ignore_result=True,
                 # Workers log this text instead of the arguments, which are the users' data.
                 argsrepr="(redacted)",

@@ -6,22 +6,27 @@ import subprocess
 import sys
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from typing import IO
 
 from dev.environment import SERVER_DIRECTORY
 
 CELERY_APP = "cesta_clara.wsgi:celery_app"
 WORKER_CONCURRENCY = 4
 
+LogFile = IO[bytes] | int
+
 
 @contextmanager
-def run_worker(variables: Mapping[str, str]) -> Iterator[None]:
+def run_worker(
+    variables: Mapping[str, str], log_file: LogFile = subprocess.DEVNULL
+) -> Iterator[None]:
     options = [f"--concurrency={WORKER_CONCURRENCY}", "--without-mingle", "--without-gossip"]
     process = subprocess.Popen(
         [sys.executable, "-m", "celery", "--quiet", f"--app={CELERY_APP}", "worker", *options],
         cwd=SERVER_DIRECTORY,
         env={**os.environ, **variables},
         stdin=subprocess.DEVNULL,
-        stdout=subprocess.DEVNULL,
+        stdout=log_file,
     )
     try:
         yield

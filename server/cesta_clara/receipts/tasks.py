@@ -1,3 +1,4 @@
+import math
 from uuid import UUID
 
 from celery import shared_task
@@ -12,19 +13,20 @@ from cesta_clara.receipts.portal import fetch_receipt
 from cesta_clara.receipts.qr_code import parse_qr_code
 from cesta_clara.settings import get_settings
 
-SOFT_TIME_LIMIT_SECONDS = 20
-TIME_LIMIT_SECONDS = 25
+TIME_LIMIT_SECONDS = 20
 
 
 def start_import(user_id: UUID, import_id: UUID, qr_text: str) -> None:
     """Queue the portal fetch of a committed import, or mark the import as failed."""
     arguments = (str(user_id), str(import_id), qr_text)
-    if not publish_task(import_receipt.name, arguments, expires_after=PENDING_TIMEOUT):
+    # The soft limit interrupts a reply that arrives byte by byte, which no socket timeout ends.
+    timeout_seconds = math.ceil(get_settings().portal_timeout_seconds)
+    if not publish_task(import_receipt.name, arguments, PENDING_TIMEOUT, timeout_seconds):
         store_result(user_id, import_id, ErrorCode.PORTAL_UNAVAILABLE)
         db.session.commit()
 
 
-@shared_task(soft_time_limit=SOFT_TIME_LIMIT_SECONDS, time_limit=TIME_LIMIT_SECONDS)
+@shared_task(time_limit=TIME_LIMIT_SECONDS)
 def import_receipt(user_id: str, import_id: str, qr_text: str) -> None:
     store_result(UUID(user_id), UUID(import_id), _fetch_result(qr_text))
     db.session.commit()

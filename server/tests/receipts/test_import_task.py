@@ -23,11 +23,9 @@ def worker_log_path(settings, tmp_path_factory):
         variables = {name.upper(): getattr(settings, name) for name in names} | {
             "JWT_SECRET": settings.jwt_secret.get_secret_value(),
             "PORTAL_URL": f"http://127.0.0.1:{portal_port}/nfce/consultanfce",
-            "CELERY_WORKER_LOGLEVEL": "INFO",
-            "CELERY_WORKER_LOGFILE": str(log_path),
         }
-        with run_worker(variables):
-            wait_until(lambda: log_path.exists() and "ready" in log_path.read_text(), 90)
+        with log_path.open("wb") as log_file, run_worker(variables, log_file):
+            wait_until(lambda: "ready" in log_path.read_text(), 90)
             yield log_path
 
 
