@@ -24,6 +24,8 @@ PUBLIC_ROUTES = {
     ("POST", "/auth/codes"),
     ("POST", "/auth/sessions"),
     ("GET", "/reference-prices"),
+    ("GET", "/health/live"),
+    ("GET", "/health/ready"),
 }
 ROUTES = {
     (method, rule.rule.removeprefix(API_PREFIX))
