@@ -1,4 +1,14 @@
 const { expo } = require('../app.json');
 
-/** The release configuration, plus the browser as a way to look at the app. */
-module.exports = { ...expo, platforms: ['ios', 'android', 'web'], plugins: [] };
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = expo;
+
+/** What Expo Go reads of the release configuration, plus the browser as a way to look at the app. */
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+};

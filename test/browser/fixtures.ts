@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,6 +7,7 @@ import { createInstance, type TFunction } from 'i18next';
 import * as features from '@/i18n/strings';
 
 import { type CameraCode, writeCameraVideo } from './cameraFrames';
+import { findChromium } from './findChromium';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 const ANIMATION_DURATION_MS = 900;
@@ -19,10 +19,6 @@ interface Fixtures {
   t: TFunction;
   /** Saves the screen as NAME.PROJECT.png in SCREENSHOT_DIRECTORY. */
   capture: (name: string) => Promise<void>;
-}
-
-function findChromium() {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 }
 
 async function routeOutsideRequests(context: BrowserContext) {

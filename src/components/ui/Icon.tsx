@@ -1,9 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideProps } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 
 import type { TextTone } from '@/constants/colors';
 import { useTheme } from '@/hooks/useTheme';
 
-export type IconComponent = LucideIcon;
+export type IconComponent = ComponentType<LucideProps>;
 
 type IconProps = { icon: IconComponent; tone?: TextTone; size?: number };
 

@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { HeroIcon } from '@/components/ui/HeroIcon';
 import { Icon } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -35,7 +35,7 @@ export function AboutScreen() {
   return (
     <Screen header={<BackHeader title={t('about.title')} />}>
       <View style={styles.introduction}>
-        <HeroIcon icon={ShoppingBasket} size="small" />
+        <HeroIcon icon={Logo} size="small" />
         <Text variant="subtitle" align="center">
           {t('common.appName')}
         </Text>

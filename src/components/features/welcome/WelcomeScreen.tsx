@@ -4,7 +4,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { HeroIcon } from '@/components/ui/HeroIcon';
+import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -19,13 +19,13 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useSession, useSessionActions } from '@/hooks/useSession';
 
-/** Below this window height the emblem is left out, so that the sign-in button stays in view. */
+/** Below this height, in text-scaled points, the emblem is left out, so that the sign-in button stays in view. */
 const MIN_HEIGHT_FOR_EMBLEM = 720;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { endReason } = useSession();
   const { continueAsVisitor } = useSessionActions();
 
@@ -46,8 +46,8 @@ export function WelcomeScreen() {
       )}
       <View style={styles.introduction}>
         <FadeIn style={styles.brand}>
-          {height >= MIN_HEIGHT_FOR_EMBLEM && !endReason && (
-            <HeroIcon icon={ShoppingBasket} size="large" />
+          {height / fontScale >= MIN_HEIGHT_FOR_EMBLEM && !endReason && (
+            <HeroIcon icon={Logo} size="large" />
           )}
           <View style={styles.titles}>
             <Text accessibilityRole="header" variant="display" align="center">
