@@ -19,7 +19,8 @@ LogFile = IO[bytes] | int
 @contextmanager
 def run_worker(
     variables: Mapping[str, str], log_file: LogFile = subprocess.DEVNULL
-) -> Iterator[None]:
+) -> Iterator[int]:
+    """Yield the id of the worker's parent process."""
     options = [f"--concurrency={WORKER_CONCURRENCY}", "--without-mingle", "--without-gossip"]
     process = subprocess.Popen(
         [sys.executable, "-m", "celery", "--quiet", f"--app={CELERY_APP}", "worker", *options],
@@ -29,7 +30,7 @@ def run_worker(
         stdout=log_file,
     )
     try:
-        yield
+        yield process.pid
     finally:
         # A cold shutdown, because a task may still be waiting for the slow sample receipt.
         process.send_signal(signal.SIGQUIT)

@@ -2,7 +2,7 @@
 
 import pytest
 
-from benchmark.servers import run_gunicorn, start_deployment
+from benchmark.servers import SOCKET_CONFIG_OPTION, run_gunicorn, start_deployment
 from dev.worker_process import run_worker
 from tests.resilience.private_servers import run_postgresql, run_redis
 
@@ -47,5 +47,5 @@ def deployment(postgresql, redis, log_file):
 @pytest.fixture(scope="package")
 def socket_url(deployment, log_file):
     variables = deployment.services.server_variables
-    with run_gunicorn("--config=gunicorn.sockets.conf.py", variables, log_file) as server:
+    with run_gunicorn(SOCKET_CONFIG_OPTION, variables, log_file) as server:
         yield f"http://127.0.0.1:{server.port}"

@@ -7,8 +7,8 @@ import pytest
 import socketio
 from sqlalchemy import text
 
-from benchmark.receipt_import import measure_import_ms
 from benchmark.shopper import sign_in_shopper
+from benchmark.suites.receipt import measure_import_ms
 from dev.stubs.receipts import create_sample_qr_code
 from tests.resilience.writers import assert_written_exactly_once, keep_writing, wait_for_progress
 from tests.support.polling import wait_until
