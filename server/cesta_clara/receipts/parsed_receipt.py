@@ -5,6 +5,7 @@ from decimal import Decimal
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
 
 from cesta_clara.common.units import MAX_QUANTITY, Unit
+from cesta_clara.receipts.display_names import format_printed_name
 
 
 class ParsedItem(BaseModel):
@@ -32,3 +33,11 @@ class ParsedReceipt(BaseModel):
     # The amount paid. Fees can make it differ from the line totals minus the discount.
     total: Decimal = Field(decimal_places=2)
     items: list[ParsedItem] = Field(min_length=1)
+
+    @property
+    def display_name(self) -> str:
+        return format_printed_name(self.store_name)
+
+    @property
+    def display_city(self) -> str | None:
+        return self.city and format_printed_name(self.city)

@@ -75,7 +75,7 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
 
 def _describe_store(user: CurrentUser, receipt: ParsedReceipt) -> ReceiptStore:
     store = find_issuer_store(user.id, receipt)
-    name, city = (store.name, store.city) if store else (receipt.store_name, receipt.city)
+    name, city = (store.name, store.city) if store else (receipt.display_name, receipt.display_city)
     return ReceiptStore(name=name, city=city, cnpj=receipt.cnpj, is_new=store is None)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.auth.sessions import CurrentUser
@@ -43,7 +43,12 @@ def save_import(user: CurrentUser, import_id: UUID, request: SaveReceiptRequest)
     save_links(user.id, receipt.cnpj, request.links)
     stock_updates = record_receipt(user.id, import_id, receipt)
     if request.replace_purchase_id:
-        _replace_manual_purchase(user, request.replace_purchase_id, stock_updates)
+        kept_updates = _replace_manual_purchase(user, request.replace_purchase_id, stock_updates)
+        execute(
+            update(Purchase)
+            .filter_by(user_id=user.id, id=import_id)
+            .values(kept_stock_updates=[kept.model_dump(mode="json") for kept in kept_updates])
+        )
     mark_items_purchased(user.id, request.remove_list_item_ids, get_current_time())
     delete_import(user.id, import_id)
     record_change(user.id, set(Section))
@@ -63,26 +68,26 @@ def record_receipt(
         total=receipt.total,
         discount=receipt.discount,
         receipt_key=receipt.access_key,
-        issuer_name=receipt.store_name,
-        issuer_city=receipt.city,
+        issuer_name=receipt.display_name,
+        issuer_city=receipt.display_city,
     )
     return record_purchase(purchase, build_linked_items(receipt, link_by_code), get_current_time())
 
 
 def _replace_manual_purchase(
     user: CurrentUser, purchase_id: UUID, receipt_updates: Sequence[StockUpdate | None]
-) -> None:
-    """Take back only the stock that the receipt added again, since an unlinked line adds none."""
+) -> list[StockUpdate]:
+    """Take back only the stock that the receipt added again, and return the updates that stay."""
     parameters = {**build_visibility_parameters(user), "purchase": purchase_id}
     if execute(_SELECT_MANUAL_PURCHASE, parameters).first() is None:
-        return
+        return []
     added_ids = {
-        update.stock_item_id for update in receipt_updates if update and update.added_quantity
+        change.stock_item_id for change in receipt_updates if change and change.added_quantity
     }
-    repeated_updates = [
-        update
-        for update in read_stock_updates(user.id, purchase_id)
-        if update.stock_item_id in added_ids
+    changes = [
+        change for change in read_stock_updates(user.id, purchase_id) if change.added_quantity
     ]
-    subtract_from_stock(user.id, repeated_updates, get_current_time())
+    repeated_changes = [change for change in changes if change.stock_item_id in added_ids]
+    subtract_from_stock(user.id, repeated_changes, get_current_time())
     delete_purchase(user.id, purchase_id)
+    return [change for change in changes if change.stock_item_id not in added_ids]

@@ -35,8 +35,8 @@ def save_issuer_store(user_id: UUID, receipt: ParsedReceipt) -> UUID:
         insert(Store).values(
             user_id=user_id,
             id=store_id,
-            name=receipt.store_name,
-            city=receipt.city,
+            name=receipt.display_name,
+            city=receipt.display_city,
             cnpj=receipt.cnpj,
             name_key=build_name_key(receipt.store_name, receipt.city),
         )

@@ -49,7 +49,7 @@ def test_store_is_matched_by_cnpj(phone):
     import_receipt(phone, build_receipt(store_name="IPÊ LTDA"))
     import_receipt(phone, build_receipt(store_name="IPÊ S.A."))
 
-    assert [store["name"] for store in phone.read_snapshot()["stores"]] == ["IPÊ LTDA"]
+    assert [store["name"] for store in phone.read_snapshot()["stores"]] == ["Ipê Ltda"]
 
 
 def test_typed_store_with_the_issuer_name_takes_the_cnpj(phone):
@@ -152,6 +152,16 @@ def test_replaced_purchase_counts_the_trip_once(phone, links):
 
     assert read_history_totals(phone) == ["25.00"]
     assert phone.read_stock_quantities() == ["2"]
+
+
+def test_deleting_the_receipt_takes_back_the_stock_of_the_replaced_purchase(phone):
+    phone.add_stock_item(name="Arroz", quantity="1")
+    manual_id = phone.buy_items({"name": "Arroz"})
+    receipt_id = import_receipt(phone, build_receipt(), replacePurchaseId=manual_id)
+
+    phone.apply({"type": "deletePurchase", "purchaseId": receipt_id, "revertStock": True})
+
+    assert phone.read_stock_quantities() == ["1"]
 
 
 def test_purchase_of_another_user_is_not_replaced(phone, other_user_phone):

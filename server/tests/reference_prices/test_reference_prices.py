@@ -139,7 +139,7 @@ def test_store_with_a_cnpj_has_the_name_of_the_issuer(phones, read_prices):
     for phone in phones:
         rename_only_store(phone, "Perto da casa da mãe")
 
-    assert read_prices("storeName") == ["IPÊ COMÉRCIO LTDA"]
+    assert read_prices("storeName") == ["Ipê Comércio Ltda"]
 
 
 def test_private_names_are_not_published_when_no_receipt_is_left(phones, read_prices):
