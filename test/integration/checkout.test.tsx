@@ -23,6 +23,14 @@ test('an empty cart explains what to do', async () => {
   expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
 });
 
+test('Checkout opens the receipt scanner', async () => {
+  await openCheckout([PRICED_ITEM]);
+
+  await pressButton(/^Import receipt/);
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
 test('finishing needs a store', async () => {
   await openCheckout([PRICED_ITEM], ['Mercado Ipê', 'Atacado Buriti']);
 

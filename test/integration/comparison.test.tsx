@@ -29,6 +29,12 @@ test('the saving from splitting the list between stores is shown', async () => {
   expect(await screen.findByText('Save another R$ 1,50')).toBeOnTheScreen();
 });
 
+test('equal totals are called a tie', async () => {
+  await openComparison({ Ipê: { Arroz: '20.00' }, Buriti: { Arroz: '20.00' } });
+
+  expect(await screen.findByText('A tie for this list')).toBeOnTheScreen();
+});
+
 test('a price over 90 days old is marked', async () => {
   await openComparison(
     { Ipê: { Arroz: '20.00' }, Buriti: { Arroz: '15.00' } },

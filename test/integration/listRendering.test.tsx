@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { describeItem } from '@/components/features/list/describeItem';
 
-import { typePrice } from '../support/listSteps';
+import { scrollListToRow, typePrice } from '../support/listSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 // A row describes its item once per render, so the calls record which rows rendered.
@@ -20,18 +20,8 @@ async function renderLongList() {
   return app;
 }
 
-async function scrollToEnd(contentHeight) {
-  await fireEvent.scroll(screen.getByTestId('list-scroll'), {
-    nativeEvent: {
-      contentOffset: { y: contentHeight - 600 },
-      contentSize: { height: contentHeight },
-      layoutMeasurement: { height: 600 },
-    },
-  });
-}
-
 async function mountAllRows() {
-  for (let batch = 1; batch < 10; batch += 1) await scrollToEnd(batch * 1800);
+  await scrollListToRow(ITEMS.length);
   jest.mocked(describeItem).mockClear();
 }
 
@@ -43,7 +33,7 @@ test('a long list mounts its later rows as the shopper scrolls', async () => {
   await renderLongList();
   expect(screen.queryByText('Item 31')).toBeNull();
 
-  await scrollToEnd(1800);
+  await scrollListToRow(31);
 
   expect(screen.getByText('Item 31')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { pressButton, replaceText } from '../support/listSteps';
@@ -41,6 +41,26 @@ test('one tap accepts a suggestion, and the printed description stays', async ()
   expect(
     await screen.findByRole('button', { name: /^TOMATE SALADA KG.*Tomate/ }),
   ).toBeOnTheScreen();
+});
+
+test('an accepted suggestion shows before the server answers', async () => {
+  await openReceipt({ stockNames: ['Tomate'] });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Link to Tomate' }));
+
+  expect(screen.queryByText('1 item linked')).toBeNull();
+  expect(screen.getByRole('button', { name: /^TOMATE SALADA KG.*Tomate/ })).toBeOnTheScreen();
+  await screen.findByText('1 item linked');
+});
+
+test('a suggestion comes back when it could not be saved', async () => {
+  const { device } = await openReceipt({ stockNames: ['Tomate'] });
+  await setOnline(device, false);
+
+  await pressButton('Link to Tomate');
+
+  expect(await screen.findByText(/connection/i)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Link to Tomate' })).toBeOnTheScreen();
 });
 
 test('all suggestions are accepted at once', async () => {

@@ -1,8 +1,11 @@
+import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +20,7 @@ const STAPLES = ['rice', 'beans', 'milk', 'coffee', 'eggs'] as const;
 export function EmptyList() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const router = useRouter();
   const { addItem } = useListActions();
   const frequentItems = findSuggestions(useSuggestionIndex(), '', STAPLES.length);
   const starters = frequentItems.every(({ isPastItem }) => isPastItem)
@@ -39,6 +43,13 @@ export function EmptyList() {
       <Text variant="caption" tone="muted" align="center" style={styles.hint}>
         {t('listEntry.pasteHint')}
       </Text>
+      <Button
+        variant="text"
+        size="small"
+        icon={QrCode}
+        label={t('checkout.importReceipt')}
+        onPress={() => router.push('/receipt/scan')}
+      />
     </EmptyState>
   );
 }

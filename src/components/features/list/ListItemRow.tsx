@@ -20,8 +20,7 @@ const MIN_SINGLE_LINE_WIDTH = 300;
 /** Below this one, badges get a line of their own that runs under the price. */
 const MIN_INLINE_BADGES_WIDTH = 360;
 
-type ListItemRowProps = {
-  itemId: string;
+export type RowHandlers = {
   onEdit: (item: ListItem) => void;
   onPriceFocus: () => void;
   onPriceBlur: () => void;
@@ -33,7 +32,7 @@ export const ListItemRow = memo(function ListItemRow({
   onEdit,
   onPriceFocus,
   onPriceBlur,
-}: ListItemRowProps) {
+}: RowHandlers & { itemId: string }) {
   const styles = useStyles();
   const item = useListItem(itemId);
   const { setInCart } = useListActions();

@@ -1,9 +1,8 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import Sortable, {
   type SortableGridDragEndParams,
   type SortableGridProps,
-  type SortableGridRenderItem,
 } from 'react-native-sortables';
 
 import { triggerHaptic } from '@/components/ui/haptics';
@@ -12,9 +11,8 @@ import type { ListItem } from '@/types/api';
 
 import { EmptyList } from './EmptyList';
 import { buildListCells, getDropTarget, type ListCell } from './listCells';
-import { ListItemRow } from './ListItemRow';
-import { RowFrame } from '@/components/ui/RowFrame';
-import { SectionHeader } from './SectionHeader';
+import { useCellRenderer } from './useCellRenderer';
+import { useHiddenItemIds } from './useHiddenItemIds';
 import { useSectionItemIds } from './useSectionItemIds';
 
 /** Shorter than the default, since only the handle starts a drag, but enough to let a scroll win. */
@@ -34,24 +32,13 @@ function startDrag() {
 export function ListSections({ maxRowCount, scrollRef, onEditItem }: ListSectionsProps) {
   const { moveItem, setInCart } = useListActions();
   const { sections, freeze, unfreeze } = useSectionItemIds();
-  const cells = useMemo(() => buildListCells(sections, maxRowCount), [sections, maxRowCount]);
-
-  const renderCell = useCallback<SortableGridRenderItem<ListCell>>(
-    ({ item: cell }) =>
-      cell.kind === 'header' ? (
-        <SectionHeader section={cell.section} isFirst={cell.isFirst} />
-      ) : (
-        <RowFrame isFirst={cell.isFirst} isLast={cell.isLast}>
-          <ListItemRow
-            itemId={cell.key}
-            onEdit={onEditItem}
-            onPriceFocus={freeze}
-            onPriceBlur={unfreeze}
-          />
-        </RowFrame>
-      ),
-    [onEditItem, freeze, unfreeze],
-  );
+  const hiddenIds = useHiddenItemIds(sections, maxRowCount);
+  const cells = useMemo(() => buildListCells(sections, hiddenIds), [sections, hiddenIds]);
+  const renderCell = useCellRenderer({
+    onEdit: onEditItem,
+    onPriceFocus: freeze,
+    onPriceBlur: unfreeze,
+  });
 
   function endDrag({ key, fromIndex, toIndex, data }: SortableGridDragEndParams<ListCell>) {
     if (fromIndex === toIndex) return;

@@ -8,7 +8,7 @@ const SECTIONS = [
 const getKeys = (cells) => cells.map(({ key }) => key);
 
 test('each section starts with its header', () => {
-  expect(getKeys(buildListCells(SECTIONS, 10))).toEqual([
+  expect(getKeys(buildListCells(SECTIONS, new Set()))).toEqual([
     'toBuy',
     'rice',
     'beans',
@@ -23,21 +23,24 @@ test('an empty section has no header', () => {
     { section: 'inCart', itemIds: ['milk'] },
   ];
 
-  expect(getKeys(buildListCells(sections, 10))).toEqual(['inCart', 'milk']);
+  expect(getKeys(buildListCells(sections, new Set()))).toEqual(['inCart', 'milk']);
 });
 
-test('maxRowCount limits the rows across both sections', () => {
-  expect(getKeys(buildListCells(SECTIONS, 2))).toEqual(['toBuy', 'rice', 'beans']);
+test('a section whose rows are all hidden has no header', () => {
+  expect(getKeys(buildListCells(SECTIONS, new Set(['milk'])))).toEqual(['toBuy', 'rice', 'beans']);
 });
 
 test('a row dropped under another row follows it', () => {
-  const cells = buildListCells(SECTIONS, 10);
+  const cells = buildListCells(SECTIONS, new Set());
 
-  expect(getDropTarget(cells, 2)).toEqual({ inCart: false, previousItemId: 'rice' });
+  expect(getDropTarget(cells, new Set(['milk']))).toEqual({
+    inCart: false,
+    previousItemId: 'rice',
+  });
 });
 
 test('a row dropped under the cart header is first in the cart', () => {
-  const cells = buildListCells(SECTIONS, 10);
+  const cells = buildListCells(SECTIONS, new Set());
 
   expect(getDropTarget(cells, 4)).toEqual({ inCart: true, previousItemId: null });
 });

@@ -10,13 +10,11 @@ export type ItemCell = { kind: 'item'; key: string; isFirst: boolean; isLast: bo
 export type ListCell = HeaderCell | ItemCell;
 
 /** Flattens the sections into one column, in which a row can slide from one to another. */
-export function buildListCells(sections: SectionItemIds[], maxRowCount: number): ListCell[] {
+export function buildListCells(sections: SectionItemIds[], hiddenIds: Set<string>): ListCell[] {
   const cells: ListCell[] = [];
-  let remainingRowCount = maxRowCount;
   for (const { section, itemIds } of sections) {
-    const ids = itemIds.slice(0, remainingRowCount);
+    const ids = itemIds.filter((itemId) => !hiddenIds.has(itemId));
     if (ids.length === 0) continue;
-    remainingRowCount -= ids.length;
     cells.push({ kind: 'header', key: section, section, isFirst: cells.length === 0 });
     ids.forEach((key, index) =>
       cells.push({ kind: 'item', key, isFirst: index === 0, isLast: index === ids.length - 1 }),

@@ -19,10 +19,16 @@ function getSuggestedLinks(items: PurchaseItem[]) {
   return [...new Map(links.map((link) => [link.storeCode, link])).values()];
 }
 
-/** The link actions of a receipt, saved or in preview. Render `linkSheet` in the screen. */
+function applySuggestion(item: PurchaseItem, acceptedCodes: string[]): PurchaseItem {
+  const line = item.receiptLine;
+  if (!line?.suggestion || !acceptedCodes.includes(line.storeCode)) return item;
+  return { ...item, receiptLine: { ...line, link: line.suggestion, suggestion: null } };
+}
+
+/** The link actions of a receipt, saved or in preview. Render `items` and `linkSheet`. */
 export function useReceiptLinks(
   cnpj: string | null,
-  items: PurchaseItem[],
+  serverItems: PurchaseItem[],
   /** Further actions on an item, which its sheet shows along with the link. */
   ItemActions?: ComponentType<{ item: PurchaseItem; onClose: () => void }>,
 ) {
@@ -31,19 +37,26 @@ export function useReceiptLinks(
   const getErrorMessage = useErrorMessage();
   const { saveLinks } = useProductLinkActions();
   const [editedItem, editLink] = useState<PurchaseItem | null>(null);
+  // Shown as linked while the request is in flight. A failure brings the suggestion back.
+  const [acceptedCodes, setAcceptedCodes] = useState<string[]>([]);
+  const items = serverItems.map((item) => applySuggestion(item, acceptedCodes));
   const closeSheet = () => editLink(null);
 
   async function acceptSuggestions(acceptedItems: PurchaseItem[]) {
     if (cnpj === null) return;
     triggerHaptic('tick');
     const links = getSuggestedLinks(acceptedItems);
+    const storeCodes = links.map(({ storeCode }) => storeCode);
+    setAcceptedCodes((codes) => [...codes, ...storeCodes]);
     const result = await saveLinks({ cnpj, links });
+    setAcceptedCodes((codes) => codes.filter((code) => !storeCodes.includes(code)));
     if (result.ok)
       showToast({ message: t('productLink.saved', { count: links.length }), tone: 'good' });
     else showToast({ message: getErrorMessage(result.code), tone: 'error' });
   }
 
   return {
+    items,
     editLink,
     suggestionCount: getSuggestedLinks(items).length,
     acceptSuggestion: (item: PurchaseItem) => void acceptSuggestions([item]),

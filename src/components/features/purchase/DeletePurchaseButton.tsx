@@ -20,7 +20,9 @@ export function DeletePurchaseButton({ purchase }: { purchase: Purchase }) {
   const { deletePurchase } = usePurchaseActions();
   const [isConfirming, setIsConfirming] = useState(false);
   const [revertStock, setRevertStock] = useState(true);
-  const stockedCount = purchase.items.filter((item) => item.stockUpdate?.addedQuantity).length;
+  const stockedCount =
+    purchase.items.filter((item) => item.stockUpdate?.addedQuantity).length +
+    purchase.keptStockUpdates.length;
 
   function confirmDeletion() {
     setIsConfirming(false);

@@ -29,7 +29,7 @@ export function PurchaseContent({
   return (
     <>
       <PurchaseItemList
-        items={purchase.items}
+        items={links.items}
         header={
           <>
             <FadeIn>

@@ -63,7 +63,7 @@ export function ReceiptPreviewScreen({ preview, isSaving }: ReceiptPreviewScreen
       }
     >
       <PurchaseItemList
-        items={preview.items}
+        items={links.items}
         header={summary}
         footer={<DiscountSummary total={preview.total} discount={preview.discount} />}
         onSelect={links.editLink}
