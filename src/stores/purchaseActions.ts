@@ -15,10 +15,10 @@ export function createPurchaseActions(context: ActionContext, list: ListActions)
       list.addItems(
         items.map(({ name, barcode, quantity, unit }) => ({ name, barcode, quantity, unit })),
       ),
-    deletePurchase({ id, items }, { revertStock }) {
+    deletePurchase({ id, items, keptStockUpdates }, { revertStock }) {
       context.enqueueEdit(
         { type: 'deletePurchase', purchaseId: id, revertStock },
-        { stockUpdates: items.map((item) => item.stockUpdate) },
+        { stockUpdates: [...items.map((item) => item.stockUpdate), ...keptStockUpdates] },
       );
     },
   };

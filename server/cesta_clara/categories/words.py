@@ -12,6 +12,10 @@ _REPLACEMENTS: dict[str, str] = _DATA["replacements"]
 PACKAGING_WORDS = frozenset(_DATA["packaging"])
 GENERIC_WORDS = frozenset(_DATA["generic"])
 UNABBREVIATED_WORDS = frozenset(_DATA["unabbreviated"])
+USUAL_WORDS = frozenset(_DATA["usual"])
+VARIETY_WORDS = frozenset(_DATA["varieties"])
+USUALLY_WHOLE_WORDS = frozenset(_DATA["usually_whole"])
+SYNONYMS = [(re.compile(rf"^(?:{key})\b"), text) for key, text in _DATA["synonyms"].items()]
 DISTINGUISHING_WORDS: dict[str, list[str]] = _DATA["distinguishing"]
 
 # A size such as "500g" or "12x1l". A bare "kg" stays, since it marks weighed goods.

@@ -73,6 +73,7 @@ def _select_lines(is_same_product: ColumnElement[bool]) -> Select[*tuple[Any, ..
             _PRICING_QUANTITY.label("quantity"),
             line.store_id,
             line.purchased_at,
+            line.unit_price,
             line.comparable_price,
             line.comparable_unit,
             case((is_by_pack, line.unit_price / line.comparable_price)).label("pack_quantity"),
@@ -116,38 +117,52 @@ _PACKS = (
     .cte("packs")
 )
 
-_UNIT_PRICE = _LATEST.c.comparable_price * case(
-    (_LATEST.c.pack_quantity.is_(None), 1),
-    (_LATEST.c.comparable_unit == _PACKS.c.pack_unit, _PACKS.c.pack_quantity),
-    else_=_LATEST.c.pack_quantity,
+# A link can count eggs while another store's price is for the tray. The line's own price is used
+# when it is nearer, as a ratio, to the item's prices without a pack size.
+_PLAIN_PRICE = (
+    func.min(_LATEST.c.unit_price)
+    .filter(
+        _LATEST.c.unit_price == _LATEST.c.comparable_price, _LATEST.c.comparable_unit == Unit.UN
+    )
+    .over(partition_by=_LATEST.c.item_id)
 )
-_IS_STALE = _LATEST.c.purchased_at < bindparam("stale_before")
-_PRICE_ORDER = (_IS_STALE, func.round(_UNIT_PRICE, 2))
+_IS_PRICED_BY_PACKAGE = and_(
+    _LATEST.c.comparable_unit == Unit.UN,
+    _LATEST.c.unit_price * _LATEST.c.comparable_price < _PLAIN_PRICE * _PLAIN_PRICE,
+)
+_UNIT_PRICE = case(
+    (_IS_PRICED_BY_PACKAGE, _LATEST.c.unit_price),
+    (_LATEST.c.pack_quantity.is_(None), _LATEST.c.comparable_price),
+    (
+        _LATEST.c.comparable_unit == _PACKS.c.pack_unit,
+        _LATEST.c.comparable_price * _PACKS.c.pack_quantity,
+    ),
+    else_=_LATEST.c.unit_price,
+)
 
-_SELECT_PRICES = (
+_PRICES = (
     select(
         _LATEST.c.item_id,
         _LATEST.c.store_id,
         _LATEST.c.purchased_at,
+        case((~_LATEST.c.is_convertible, _LATEST.c.comparable_unit)).label("other_unit"),
         func.round(_UNIT_PRICE, 2, type_=Numeric).label("unit_price"),
         func.round(_UNIT_PRICE * _LATEST.c.quantity, 2, type_=Numeric).label("line_total"),
-        _IS_STALE.label("is_stale"),
-        and_(
-            func.rank().over(partition_by=_LATEST.c.item_id, order_by=_PRICE_ORDER) == 1,
-            func.count().over(partition_by=_LATEST.c.item_id) > 1,
-        ).label("is_cheapest"),
+        (_LATEST.c.purchased_at < bindparam("stale_before")).label("is_stale"),
     )
     .outerjoin(_PACKS, _PACKS.c.item_id == _LATEST.c.item_id)
-    .where(_LATEST.c.is_convertible)
-    .order_by(*_PRICE_ORDER, _LATEST.c.store_id)
-)
-
-_OTHER_UNITS = (
-    select(_LATEST.c.item_id, func.min(_LATEST.c.comparable_unit).label("other_unit"))
-    .where(~_LATEST.c.is_convertible)
-    .group_by(_LATEST.c.item_id)
     .subquery()
 )
+
+_PRICE_GROUP = (_PRICES.c.item_id, _PRICES.c.other_unit)
+_PRICE_ORDER = (_PRICES.c.is_stale, _PRICES.c.unit_price)
+_SELECT_PRICES = select(
+    *_PRICES.c,
+    and_(
+        func.rank().over(partition_by=_PRICE_GROUP, order_by=_PRICE_ORDER) == 1,
+        func.count().over(partition_by=_PRICE_GROUP) > 1,
+    ).label("is_cheapest"),
+).order_by(*_PRICE_ORDER, _PRICES.c.store_id)
 
 _SELECT_ITEMS = (
     select(
@@ -157,10 +172,8 @@ _SELECT_ITEMS = (
         ListItem.unit,
         func.round(_PACKS.c.pack_quantity, 3, type_=Numeric).label("pack_quantity"),
         _PACKS.c.pack_unit,
-        _OTHER_UNITS.c.other_unit,
     )
     .outerjoin(_PACKS, _PACKS.c.item_id == ListItem.id)
-    .outerjoin(_OTHER_UNITS, _OTHER_UNITS.c.item_id == ListItem.id)
     .where(IS_ON_LIST)
     .order_by(ListItem.position, ListItem.id)
 )

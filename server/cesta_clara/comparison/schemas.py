@@ -8,15 +8,23 @@ from cesta_clara.common.units import Unit
 from cesta_clara.stores.schemas import Store
 
 
-class ComparisonPrice(ResponseSchema):
+class LatestPrice(ResponseSchema):
     """The latest price of one item at one store."""
 
     store_id: UUID
     unit_price: MoneyOutput = Field(description="Per un, kg or l, or per pack if there is one.")
-    line_total: MoneyOutput = Field(description="For the quantity on the list.")
     purchased_at: AwareDatetime
     is_stale: bool = Field(description="Over 90 days old.")
     is_cheapest: bool = Field(description="False for an only price. Tied prices are all true.")
+
+
+class ComparisonPrice(LatestPrice):
+    line_total: MoneyOutput = Field(description="For the quantity on the list.")
+
+
+class OtherUnitPrice(LatestPrice):
+    store_name: str
+    other_unit: Unit
 
 
 class ComparisonItem(ResponseSchema):
@@ -28,8 +36,8 @@ class ComparisonItem(ResponseSchema):
         description="Prices of other pack sizes are scaled to this one, the latest bought."
     )
     pack_unit: Unit | None
-    other_unit: Unit | None = Field(
-        description="A unit that a store's prices are in, which does not convert to `unit`."
+    other_unit_prices: list[OtherUnitPrice] = Field(
+        description="Prices in a unit that does not convert to `unit`. They count in no total."
     )
     prices: list[ComparisonPrice] = Field(description="Recent before stale, then cheapest first.")
 

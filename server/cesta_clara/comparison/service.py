@@ -1,7 +1,10 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
+
+from sqlalchemy import Row
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.comparison.queries import SELECT_COMPARISON
@@ -25,14 +28,7 @@ def read_comparison(user: CurrentUser) -> Comparison:
     parameters = {**build_visibility_parameters(user), "stale_before": get_stale_price_cutoff()}
     row = execute(SELECT_COMPARISON, parameters).one()
 
-    price_rows_by_item = defaultdict(list)
-    for price_row in row.prices:
-        price_rows_by_item[price_row["item_id"]].append(price_row)
-    items = [
-        ComparisonItem.model_validate({**item, "prices": price_rows_by_item[item["id"]]})
-        for item in row.list_items
-    ]
-
+    items = _build_items(row)
     prices_by_store = defaultdict[UUID, dict[UUID, ComparisonPrice]](dict)
     for item in items:
         for price in item.prices:
@@ -52,6 +48,21 @@ def read_comparison(user: CurrentUser) -> Comparison:
         saving = _calculate_split_saving(items, prices_by_store[stores[0].store.id])
         ranking = _build_ranking(stores, basket, saving)
     return Comparison(has_purchases=row.has_purchases, ranking=ranking, stores=stores, items=items)
+
+
+def _build_items(row: Row[*tuple[Any, ...]]) -> list[ComparisonItem]:
+    store_name_by_id = {store["id"]: store["name"] for store in row.stores}
+    item_by_id = {
+        item["id"]: {**item, "prices": [], "other_unit_prices": []} for item in row.list_items
+    }
+    for price in row.prices:
+        item = item_by_id[price["item_id"]]
+        if price["other_unit"] is None:
+            item["prices"].append(price)
+        else:
+            store_name = store_name_by_id[price["store_id"]]
+            item["other_unit_prices"].append({**price, "store_name": store_name})
+    return [ComparisonItem.model_validate(item) for item in item_by_id.values()]
 
 
 def _sum_line_totals(prices: Iterable[ComparisonPrice]) -> Decimal:

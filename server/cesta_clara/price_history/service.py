@@ -4,12 +4,12 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime
 from decimal import Decimal
-from statistics import mean
-from typing import NamedTuple
+from statistics import mean, median
+from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, bindparam, case, select
+from sqlalchemy import Row, bindparam, select
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.local_time import format_month, get_local_month
@@ -36,15 +36,14 @@ class PaidPrice(NamedTuple):
     unit: Unit
 
 
-# A barcode names a package, so a bag linked as "5 kg" keeps the price of the bag.
-_IS_MEASURED_PACK = and_(PurchaseItem.unit == Unit.UN, PurchaseItem.comparable_unit != Unit.UN)
-
-_SELECT_PAID_PRICES = (
+_SELECT_LINES = (
     select(
         Purchase.store_id,
         Purchase.purchased_at,
-        case((_IS_MEASURED_PACK, PurchaseItem.unit_price), else_=PurchaseItem.comparable_price),
-        case((_IS_MEASURED_PACK, PurchaseItem.unit), else_=PurchaseItem.comparable_unit),
+        PurchaseItem.unit,
+        PurchaseItem.unit_price,
+        PurchaseItem.comparable_unit,
+        PurchaseItem.comparable_price,
     )
     .join_from(PurchaseItem, Purchase)
     .where(IS_VISIBLE_PURCHASE, PurchaseItem.barcode == bindparam("barcode"), HAS_PRICE)
@@ -56,7 +55,7 @@ _SELECT_PAID_PRICES = (
 def read_price_history(user: CurrentUser, query: PriceHistoryQuery) -> PriceHistory:
     """Report the prices in the latest purchase's unit, since other units do not convert."""
     parameters = {**build_visibility_parameters(user), "barcode": query.barcode}
-    all_prices = [PaidPrice(*row) for row in execute(_SELECT_PAID_PRICES, parameters)]
+    all_prices = _get_paid_prices(execute(_SELECT_LINES, parameters).all())
     if not all_prices:
         return PriceHistory(unit=Unit.UN, stores=[], months=[])
     unit = all_prices[-1].unit
@@ -66,6 +65,30 @@ def read_price_history(user: CurrentUser, query: PriceHistoryQuery) -> PriceHist
         stores=_read_store_prices(user.id, prices),
         months=_average_by_month(prices, query.time_zone),
     )
+
+
+def _get_paid_prices(lines: Sequence[Row[*tuple[Any, ...]]]) -> list[PaidPrice]:
+    """Price the package that the barcode names, which is normally what the line sold.
+
+    A link's count is ambiguous: the barcode is that of a tray of 30 eggs, or of one can in a case
+    of 12. The price of one piece is used only when it is nearer to the prices without a pack size.
+    """
+    plain_prices = [
+        line.unit_price
+        for line in lines
+        if line.unit == Unit.UN and line.unit_price == line.comparable_price
+    ]
+    usual_price = median(plain_prices) if plain_prices else None
+    prices = []
+    for line in lines:
+        is_case = (
+            usual_price is not None
+            and line.comparable_unit == Unit.UN
+            and line.unit_price * line.comparable_price > usual_price**2
+        )
+        price = line.comparable_price if is_case else line.unit_price
+        prices.append(PaidPrice(line.store_id, line.purchased_at, price, line.unit))
+    return prices
 
 
 def _read_store_prices(user_id: UUID, prices: Sequence[PaidPrice]) -> list[StorePrice]:

@@ -4,7 +4,7 @@ The shopper can accept all suggestions at once, so a wrong one costs more than a
 """
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 
 from rapidfuzz.distance import OSA
@@ -16,10 +16,15 @@ from cesta_clara.categories.words import (
     DISTINGUISHING_WORDS,
     GENERIC_WORDS,
     PACKAGING_WORDS,
+    SYNONYMS,
     UNABBREVIATED_WORDS,
+    USUAL_WORDS,
+    USUALLY_WHOLE_WORDS,
+    VARIETY_WORDS,
     split_words,
 )
 from cesta_clara.common.stock import PackSize
+from cesta_clara.common.units import convert_quantity
 from cesta_clara.product_links.pack_sizes import read_pack_size
 
 MIN_ABBREVIATION_LENGTH = 2
@@ -29,6 +34,7 @@ MIN_MISSPELLED_LENGTH = 6
 MIN_MATCHED_WORDS_OF_LONG_NAME = 3
 # "QJO MUSSARELA" is mussarela, but "BISC MARILAN MANTEIGA" is not manteiga.
 MAX_HEAD_INDEX = 1
+PARTIAL_MATCH_PENALTY = 0.5
 _NEUTRAL_FIRST_WORDS = BRAND_WORDS | GENERIC_WORDS
 
 
@@ -42,6 +48,7 @@ class LinkMatch:
 class _Name:
     words: tuple[str, ...]
     category: Category
+    size: PackSize | None
 
 
 def suggest_links(
@@ -62,19 +69,35 @@ def suggest_links(
             for category in (line.category, Category.OTHER)
         }
         indexes = sorted(index for key in keys for index in indexes_by_key.get(key, ()))
-        scores = {index: _score_match(line.words, candidates[index].words) for index in indexes}
+        scores = {
+            index: _score_match(line.words, candidates[index].words)
+            for index in indexes
+            if not _have_different_sizes(line, candidates[index])
+        }
         best_index = max(scores, key=scores.__getitem__, default=None)
         if best_index is None or scores[best_index] == 0:
             return None
-        return LinkMatch(best_index, read_pack_size(description))
+        return LinkMatch(best_index, line.size)
 
     matches = {description: find_match(description) for description in set(descriptions)}
     return [matches[description] for description in descriptions]
 
 
 def _parse_name(name: str) -> _Name:
-    words = tuple(word for word in split_words(name) if word not in PACKAGING_WORDS)
-    return _Name(words, assign_category(name))
+    text = " ".join(word for word in split_words(name) if word not in PACKAGING_WORDS)
+    for pattern, synonym in SYNONYMS:
+        text = pattern.sub(synonym, text)
+    words = text.split()
+    # A single letter is an abbreviation only at the start, as in "L.COND.".
+    significant_words = (*words[:1], *(word for word in words[1:] if len(word) > 1))
+    return _Name(significant_words, assign_category(name), read_pack_size(name))
+
+
+def _have_different_sizes(line: _Name, candidate: _Name) -> bool:
+    if line.size is None or candidate.size is None:
+        return False
+    quantity = convert_quantity(line.size.quantity, line.size.unit, candidate.size.unit)
+    return quantity is not None and quantity != candidate.size.quantity
 
 
 def _is_same_word(printed_word: str, word: str) -> bool:
@@ -102,12 +125,15 @@ def _score_match(line_words: tuple[str, ...], name_words: tuple[str, ...]) -> fl
 
     unmatched_words = list(line_words)
     matched_words = []
+    missing_words = []
     for word in name_words:
         printed_word = next((text for text in unmatched_words if _is_same_word(text, word)), None)
         if printed_word is None and word == head and len(name_words) > 1:
             # "L.COND." and "P.HIG." keep one letter of the first word.
             printed_word = head[0] if line_words[0] == head[0] else None
-        if printed_word is not None:
+        if printed_word is None:
+            missing_words.append(word)
+        else:
             unmatched_words.remove(printed_word)
             matched_words.append(printed_word)
 
@@ -115,11 +141,29 @@ def _score_match(line_words: tuple[str, ...], name_words: tuple[str, ...]) -> fl
         return 0
     if _names_other_product(line_words, unmatched_words, head):
         return 0
-    missing_count = len(name_words) - len(matched_words)
-    if missing_count == 0:
+    if not missing_words:
         return len(matched_words)
     is_cut_short = len(matched_words) >= MIN_MATCHED_WORDS_OF_LONG_NAME and not unmatched_words
-    return len(matched_words) - 0.5 if is_cut_short else 0
+    is_partial_match = is_cut_short or _is_usual_variety(head, missing_words, unmatched_words)
+    return len(matched_words) - PARTIAL_MATCH_PENALTY if is_partial_match else 0
+
+
+def _is_usual_variety(head: str, missing_words: list[str], extra_words: list[str]) -> bool:
+    """Check that "ARROZ T1" can be "arroz branco": the line names no other variety."""
+    if "integral" in missing_words and head not in USUALLY_WHOLE_WORDS:
+        return False
+    return USUAL_WORDS.issuperset(missing_words) and not _abbreviates_any(
+        extra_words, VARIETY_WORDS
+    )
+
+
+def _abbreviates_any(printed_words: list[str], words: Collection[str]) -> bool:
+    return any(
+        word.startswith(printed_word)
+        for printed_word in printed_words
+        if len(printed_word) >= MIN_ABBREVIATION_LENGTH
+        for word in words
+    )
 
 
 def _names_other_product(line_words: tuple[str, ...], extra_words: list[str], head: str) -> bool:
@@ -127,9 +171,4 @@ def _names_other_product(line_words: tuple[str, ...], extra_words: list[str], he
     first_word = line_words[0]
     if first_word in extra_words and first_word not in _NEUTRAL_FIRST_WORDS:
         return True
-    return any(
-        word.startswith(extra_word)
-        for extra_word in extra_words
-        if len(extra_word) >= MIN_ABBREVIATION_LENGTH
-        for word in DISTINGUISHING_WORDS.get(head, ())
-    )
+    return _abbreviates_any(extra_words, DISTINGUISHING_WORDS.get(head, ()))

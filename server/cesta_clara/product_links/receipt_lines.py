@@ -1,11 +1,13 @@
 """Describes receipt lines to the shopper: the link of each, or a suggestion for one."""
 
 from collections.abc import Mapping, Sequence
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from sqlalchemy import func, select
+from sqlalchemy import Row, func, select
 
 from cesta_clara.auth.sessions import CurrentUser
+from cesta_clara.common.stock import PackSize
+from cesta_clara.common.units import Unit
 from cesta_clara.database import execute
 from cesta_clara.lists.queries import SELECT_LIST_ITEMS
 from cesta_clara.product_links.matching import suggest_links
@@ -15,10 +17,14 @@ from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibili
 from cesta_clara.stock.queries import SELECT_STOCK_ITEMS
 
 MAX_PAST_PRODUCTS = 500
+# "12 ovos" counts pieces, while "1 papel higiênico" counts packs.
+MIN_PIECE_COUNT = 6
 
 # Items that the shopper named: those of a checkout have left the list before the receipt arrives.
 _SELECT_PAST_PRODUCTS = (
-    select(PurchaseItem.name, PurchaseItem.barcode)
+    select(
+        PurchaseItem.name, PurchaseItem.barcode, func.max(PurchaseItem.quantity).label("quantity")
+    )
     .join_from(PurchaseItem, Purchase)
     .where(IS_VISIBLE_PURCHASE, PurchaseItem.name.is_distinct_from(PurchaseItem.description))
     .group_by(PurchaseItem.name, PurchaseItem.barcode)
@@ -57,9 +63,15 @@ def _suggest_products(user: CurrentUser, descriptions: Sequence[str]) -> dict[st
     ]
     matches = suggest_links(descriptions, [candidate.name for candidate in candidates])
     return {
-        description: LinkedProduct.model_validate(
-            {**candidates[match.candidate_index]._asdict(), "pack_size": match.pack_size}
-        )
+        description: _build_suggestion(candidates[match.candidate_index], match.pack_size)
         for description, match in zip(descriptions, matches, strict=True)
         if match is not None
     }
+
+
+def _build_suggestion(product: Row[*tuple[Any, ...]], pack_size: PackSize | None) -> LinkedProduct:
+    """Suggest a printed count only to a shopper who counts that product by the piece."""
+    counts_pieces = product.barcode is None and product.quantity >= MIN_PIECE_COUNT
+    if pack_size and pack_size.unit == Unit.UN and not counts_pieces:
+        pack_size = None
+    return LinkedProduct.model_validate({**product._asdict(), "pack_size": pack_size})

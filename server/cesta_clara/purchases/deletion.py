@@ -23,6 +23,9 @@ _SELECT_STOCK_UPDATES = select(
     PurchaseItem.purchase_id == bindparam("purchase"),
     PurchaseItem.stock_item_id.is_not(None),
 )
+_SELECT_KEPT_STOCK_UPDATES = select(Purchase.kept_stock_updates).where(
+    Purchase.user_id == bindparam("user"), Purchase.id == bindparam("purchase")
+)
 _DELETE_PURCHASE = delete(Purchase).where(
     Purchase.user_id == bindparam("user"), Purchase.id == bindparam("purchase")
 )
@@ -40,7 +43,11 @@ def apply_purchase_deletion(context: OperationContext, operation: DeletePurchase
 
 
 def read_stock_updates(user_id: UUID, purchase_id: UUID) -> list[StockUpdate]:
-    rows = execute(_SELECT_STOCK_UPDATES, {"user": user_id, "purchase": purchase_id})
+    parameters = {"user": user_id, "purchase": purchase_id}
+    rows = [
+        *execute(_SELECT_STOCK_UPDATES, parameters),
+        *execute(_SELECT_KEPT_STOCK_UPDATES, parameters).scalar_one(),
+    ]
     return [StockUpdate.model_validate(row) for row in rows]
 
 

@@ -47,6 +47,7 @@ _SELECT_PURCHASE = (
         Purchase.source,
         Purchase.total,
         Purchase.discount,
+        Purchase.kept_stock_updates,
         STORE_JSON.label("store"),
         select_json_array(_SELECT_ITEMS).label("items"),
     )

@@ -4,11 +4,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Numeric, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cesta_clara.categories.category import Category
+from cesta_clara.common.tables import Base, MoneyColumn, QuantityColumn, build_enum_constraint
 from cesta_clara.common.units import Unit
-from cesta_clara.database import Base, MoneyColumn, QuantityColumn, build_enum_constraint
 from cesta_clara.users.models import OwnerKey
 
 
@@ -48,6 +49,8 @@ class Purchase(Base):
     receipt_key: Mapped[str | None]
     issuer_name: Mapped[str | None]
     issuer_city: Mapped[str | None]
+    # `StockUpdate`s of a replaced manual purchase that no line of the receipt repeated.
+    kept_stock_updates: Mapped[list[dict[str, str]]] = mapped_column(JSONB, server_default="[]")
 
 
 class PurchaseItem(Base):

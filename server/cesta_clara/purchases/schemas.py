@@ -71,4 +71,7 @@ class Purchase(ResponseSchema):
     source: PurchaseSource
     total: MoneyOutput
     discount: MoneyOutput
+    kept_stock_updates: list[StockUpdate] = Field(
+        description="Stock that a replaced manual purchase added, and that no item here repeats."
+    )
     items: list[PurchaseItem]

@@ -87,12 +87,28 @@ class TestUnits:
 
         assert get_prices(comparison, "unitPrice", "lineTotal") == [("40.01", "20.01")]
 
-    def test_unit_that_does_not_convert_is_reported(self, phone):
+    def test_prices_in_another_unit_are_compared_with_each_other(self, phone):
+        buy_at_store(phone, "Ipê", {"Tomate": "7.00"}, unit="kg")
+        buy_at_store(phone, "Buriti", {"Tomate": "6.00"}, unit="kg")
+
+        first, second = compare_list(phone, "Tomate")["items"][0]["otherUnitPrices"]
+
+        assert (first["storeName"], first["otherUnit"]) == ("Buriti", "kg")
+        assert (first["isCheapest"], second["isCheapest"]) == (True, False)
+
+    def test_prices_in_another_unit_count_in_no_total(self, phone):
         buy_at_store(phone, "Ipê", {"Tomate": "7.00"}, unit="kg")
 
-        (item,) = compare_list(phone, "Tomate")["items"]
+        comparison = compare_list(phone, "Tomate")
 
-        assert (item["prices"], item["otherUnit"]) == ([], "kg")
+        assert (get_prices(comparison), comparison["stores"]) == ([], [])
+
+    def test_price_of_one_egg_does_not_beat_price_of_a_tray(self, phone):
+        buy_at_store(phone, "Buriti", {"Ovos": "20.00"})
+        link = {"name": "Ovos", "packSize": {"quantity": "30", "unit": "un"}}
+        import_linked_line(phone, "24", link)
+
+        assert get_prices(compare_list(phone, "Ovos"), "unitPrice") == [("20.00",), ("24.00",)]
 
     def test_pack_size_gives_price_of_contents(self, phone):
         import_linked_line(

@@ -62,11 +62,26 @@ def test_prices_in_an_earlier_unit_are_left_out(phone):
     assert read_store_prices(phone, "latestPrice") == [("5.00",)]
 
 
-@pytest.mark.parametrize(
-    ("pack_size", "expected_price"),
-    [({"quantity": "12", "unit": "un"}, "2.00"), ({"quantity": "5", "unit": "kg"}, "24.00")],
-)
-def test_linked_line_is_priced_per_package(phone, pack_size, expected_price):
-    import_linked_line(phone, "24", {"barcode": BARCODE, "packSize": pack_size})
+def import_pack(phone, price, quantity, unit):
+    link = {"barcode": BARCODE, "packSize": {"quantity": quantity, "unit": unit}}
+    import_linked_line(phone, price, link)
 
-    assert read_store_prices(phone, "latestPrice") == [(expected_price,)]
+
+def test_measured_pack_keeps_the_price_of_the_package(phone):
+    import_pack(phone, "24", "5", "kg")
+
+    assert read_store_prices(phone, "latestPrice") == [("24.00",)]
+
+
+def test_linked_tray_is_priced_like_the_scanned_tray(phone):
+    buy_product(phone, "Buriti", "20.00")
+    import_pack(phone, "24", "30", "un")
+
+    assert read_store_prices(phone, "latestPrice") == [("20.00",), ("24.00",)]
+
+
+def test_linked_case_is_priced_like_the_scanned_can(phone):
+    buy_product(phone, "Buriti", "2.50")
+    import_pack(phone, "24", "12", "un")
+
+    assert read_store_prices(phone, "latestPrice") == [("2.00",), ("2.50",)]

@@ -27,12 +27,13 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
   const styles = useStyles();
   const priceBasis = getPriceBasis(item);
   const storeNames = new Map(stores.map(({ store }) => [store.id, store.name]));
+  const allPrices = [...item.prices, ...item.otherUnitPrices];
   const unpricedStores = stores.filter(
-    ({ store }) => !item.prices.some(({ storeId }) => storeId === store.id),
+    ({ store }) => !allPrices.some(({ storeId }) => storeId === store.id),
   );
 
   function getUnpricedLabels(): string[] {
-    if (item.prices.length === 0) return [t('comparison.allStores')];
+    if (allPrices.length === 0) return [t('comparison.allStores')];
     if (unpricedStores.length <= MAX_UNPRICED_LINE_COUNT)
       return unpricedStores.map(({ store }) => store.name);
     return [t('comparison.otherStores', { count: unpricedStores.length })];
@@ -56,15 +57,19 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
           price={{ ...price, amount: price.unitPrice }}
         />
       ))}
+      {item.otherUnitPrices.map((price) => (
+        <StorePriceLine
+          key={price.storeId}
+          storeName={`${price.storeName} (${t('comparison.perUnit', { unit: getUnitLabel(price.otherUnit) })})`}
+          price={{ ...price, amount: price.unitPrice }}
+        />
+      ))}
       {getUnpricedLabels().map((label, index) => (
         <StorePriceLine key={index} storeName={label} price={null} />
       ))}
-      {item.otherUnit !== null && (
-        <Text variant="caption" tone="warning">
-          {t('comparison.otherUnit', {
-            otherUnit: getUnitLabel(item.otherUnit),
-            unit: getUnitLabel(item.unit),
-          })}
+      {item.otherUnitPrices.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {t('comparison.otherUnit', { unit: getUnitLabel(item.unit) })}
         </Text>
       )}
     </Card>
