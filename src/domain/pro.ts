@@ -1,5 +1,4 @@
-export const FREE_HISTORY_DAYS = 90;
-
+const FREE_HISTORY_DAYS = 90;
 const DAY_MS = 24 * 60 * 60_000;
 
 export function isProAt(proExpiresAt: string | null, nowMs: number): boolean {

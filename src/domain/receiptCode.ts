@@ -18,7 +18,3 @@ export function findReceiptCode(text: string): string | null {
     );
   return word?.replace(TEXT_BEFORE_LINK, '').replace(PUNCTUATION_AFTER_LINK, '') ?? null;
 }
-
-export function isReceiptCode(text: string): boolean {
-  return findReceiptCode(text) !== null;
-}

@@ -6,8 +6,6 @@ import type { ReceiptImport, ReceiptImportState } from '@/stores/receiptImportSt
 
 import { useTimeZone } from './useTimeZone';
 
-export type { ReceiptImportState };
-
 export interface ReceiptImportActions extends Omit<ReceiptImport, 'store' | 'start'> {
   start(qrCode: string): void;
 }

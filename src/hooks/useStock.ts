@@ -18,10 +18,6 @@ export function useStockItems(): StockItem[] {
   return useUserData(selectStockItems);
 }
 
-export function useStockItem(itemId: string): StockItem | undefined {
-  return useUserData((state) => state.stockItems[itemId]);
-}
-
 /** The stock item that buying `product` would add to. Re-renders only when that item changes. */
 export function useStockFor({ name, barcode }: ProductIdentity): StockItem | undefined {
   return useUserData(useMemo(() => createStockItemSelector({ name, barcode }), [name, barcode]));

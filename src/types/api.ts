@@ -19,7 +19,6 @@ export type ShoppingList = NonNullable<Snapshot['list']>;
 export type ListItem = ShoppingList['items'][number];
 export type NewListItem = OperationOf<'addListItem'>['item'];
 export type ListItemChanges = OperationOf<'updateListItem'>['changes'];
-export type Unit = ListItem['unit'];
 
 export type Store = NonNullable<Snapshot['stores']>[number];
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp } from '../support/renderApp';
 import { seedAccount } from '../support/seedAccount';
 

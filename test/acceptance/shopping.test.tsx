@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addItem, createStore, pressButton, replaceText, typePrice } from '../support/listSteps';
+import { addItem, createStore, replaceText, typePrice } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('check 1: a new account opens on an empty list', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, typePrice } from '../support/listSteps';
+import { typePrice } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp, setOnline } from '../support/renderApp';
 
 const PRICED_ITEM = { name: 'Leite', quantity: '3', pricePaid: '2.00' };

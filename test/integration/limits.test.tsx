@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addItem, pressButton, replaceText } from '../support/listSteps';
+import { addItem, replaceText } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp, scanCode } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 import { seedAccount } from '../support/seedAccount';

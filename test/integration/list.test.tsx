@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { addItem, pressButton, replaceText, typePrice } from '../support/listSteps';
+import { addItem, replaceText, typePrice } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp } from '../support/renderApp';
 
 function renderList(...items) {

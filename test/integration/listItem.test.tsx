@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton, replaceText } from '../support/listSteps';
+import { replaceText } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp } from '../support/renderApp';
 
 const CHEESE = { name: 'Queijo', quantity: '347', unit: 'g' };

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pressButton, replaceText } from '../support/listSteps';
+import { replaceText } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp, scanCode, setOnline } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pressButton } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { renderSignedInApp } from '../support/renderApp';
 import { seedAccount } from '../support/seedAccount';
 

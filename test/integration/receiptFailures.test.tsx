@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/listSteps';
+import { pressButton } from '../support/pressButton';
 import { startSignedInPhone } from '../support/phones';
-import { importReceipt } from '../support/phoneSteps';
 import { scanReceipt } from '../support/receiptSteps';
 import { renderSignedInApp, scanCode, setOnline } from '../support/renderApp';
 import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
+import { saveReceipt } from '../support/saveReceipt';
 
 test.each([
   ['This code is not a receipt code', 'WIFI:S:Casa;;'],
@@ -34,7 +34,7 @@ test('an offline import succeeds on Retry, with no second scan', async () => {
 
 test('"already imported" leads to the purchase', async () => {
   const phone = await startSignedInPhone();
-  await importReceipt(phone, SAMPLE_RECEIPTS.valid);
+  await saveReceipt(phone, SAMPLE_RECEIPTS.valid);
   await scanReceipt(SAMPLE_RECEIPTS.valid, { email: phone.email });
 
   await pressButton('View the purchase');

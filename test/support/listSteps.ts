@@ -1,8 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './pressButton';
 
 export async function addItem(text: string) {
   const field = await screen.findByLabelText('New item');

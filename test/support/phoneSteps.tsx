@@ -32,10 +32,3 @@ export function getReceiptPreview(phone: Phone) {
   if (state.status !== 'ready') throw new Error(`the import is ${JSON.stringify(state)}`);
   return state.preview;
 }
-
-export async function importReceipt(phone: Phone, qrCode: string) {
-  await previewReceipt(phone, qrCode);
-  const result = await phone.receiptImport.save({});
-  if (!result.ok) throw new Error(`save returned ${result.code}`);
-  return result.purchaseId;
-}

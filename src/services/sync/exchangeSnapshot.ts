@@ -7,7 +7,7 @@ const MAX_BATCH_OPERATIONS = 200;
 /** A UTF-16 unit takes up to 3 bytes, so this stays under the server's 1 MB body limit. */
 const MAX_BATCH_JSON_LENGTH = 300_000;
 
-export function selectBatch({ pendingOperations }: Outbox): Operation[] {
+function selectBatch({ pendingOperations }: Outbox): Operation[] {
   const batch: Operation[] = [];
   let jsonLength = 0;
   for (const { operation } of pendingOperations.slice(0, MAX_BATCH_OPERATIONS)) {

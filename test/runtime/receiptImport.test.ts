@@ -1,8 +1,9 @@
 import { getSuggestionsQuery } from '@/services/queries/suggestionQueries';
 
 import { startSignedInPhone } from '../support/phones';
-import { getReceiptPreview, importReceipt, previewReceipt } from '../support/phoneSteps';
+import { getReceiptPreview, previewReceipt } from '../support/phoneSteps';
 import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
+import { saveReceipt } from '../support/saveReceipt';
 
 /** The valid receipt has 6 un of it. */
 const MILK_BARCODE = '7890000010078';
@@ -11,7 +12,7 @@ test('a save counts stock that was not sent yet, and updates it before it resolv
   const phone = await startSignedInPhone();
   phone.stock.addItem({ name: 'Leite', barcode: MILK_BARCODE });
 
-  await importReceipt(phone, SAMPLE_RECEIPTS.valid);
+  await saveReceipt(phone, SAMPLE_RECEIPTS.valid);
 
   expect(phone.stock.getItems()).toMatchObject([{ quantity: '7' }]);
 });
@@ -56,7 +57,7 @@ test('signing out drops the preview', async () => {
 test("the QR code never reaches the phone's storage", async () => {
   const phone = await startSignedInPhone();
 
-  await importReceipt(phone, SAMPLE_RECEIPTS.valid);
+  await saveReceipt(phone, SAMPLE_RECEIPTS.valid);
   await phone.stop();
 
   const { storage, secureStorage } = phone.device.services;
@@ -66,7 +67,7 @@ test("the QR code never reaches the phone's storage", async () => {
 
 test('an item added offline goes in the aisle where it was bought before', async () => {
   const phone = await startSignedInPhone();
-  await importReceipt(phone, SAMPLE_RECEIPTS.valid);
+  await saveReceipt(phone, SAMPLE_RECEIPTS.valid);
   await phone.queryClient.fetchQuery(getSuggestionsQuery(phone.getApi));
   phone.device.setOnline(false);
 
