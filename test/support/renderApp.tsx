@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
@@ -8,6 +8,13 @@ import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 import { API_URL, createEmailAddress, STUB_URL } from './addresses';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { signIn } from './signIn';
+
+const ROUTES_DIRECTORY = './src/app';
+
+// The router loads a screen on its first visit. Loading them all with the test file keeps Babel's
+// first transform out of every timeout.
+const routes = getMockContext(ROUTES_DIRECTORY);
+routes.keys().forEach((route) => routes(route));
 
 export interface AppOptions {
   /** The route that the app opens on. */
@@ -18,7 +25,7 @@ export interface AppOptions {
   openFoodFactsUrl?: string;
 }
 
-export function createTestRuntime(device: FakeDevice, options: AppOptions = {}) {
+function createTestRuntime(device: FakeDevice, options: AppOptions = {}) {
   const { apiUrl = API_URL, openFoodFactsUrl = STUB_URL } = options;
   return createRuntime({ apiUrl, openFoodFactsUrl, ...device.services });
 }
@@ -31,7 +38,7 @@ export async function renderApp(options: AppOptions = {}) {
     <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>
   );
 
-  const rendering = renderRouter('./src/app', { initialUrl: url, wrapper });
+  const rendering = renderRouter(ROUTES_DIRECTORY, { initialUrl: url, wrapper });
   // renderRouter turns fake timers on, and real HTTP needs real ones.
   jest.useRealTimers();
   const router = await rendering;
