@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { darkColors } from '@/constants/colors';
 
@@ -33,6 +33,16 @@ test('signing out warns about edits that were not sent', async () => {
   await pressButton('Sign out');
 
   expect(screen.getByText('1 change has not been sent yet')).toBeOnTheScreen();
+});
+
+test('Export hands one JSON file with the account to the share sheet', async () => {
+  const { device, email } = await openAccount();
+
+  await pressButton(/^Export my data/);
+
+  await waitFor(() =>
+    expect([...device.sharedFiles.values()]).toEqual([expect.stringContaining(email)]),
+  );
 });
 
 test('deletion needs the confirmation word, in any case and with stray spaces', async () => {

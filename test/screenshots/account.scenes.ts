@@ -39,6 +39,9 @@ test('account', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('tab', { name: t('navigation.account') }).click();
   await capture('account-visitor');
+
+  await page.getByRole('tab', { name: t('navigation.history') }).click();
+  await capture('history-signed-out');
 });
 
 test('account settings', async ({ page, context, t, capture }) => {
@@ -52,6 +55,10 @@ test('account settings', async ({ page, context, t, capture }) => {
   await pressButton(t('account.language'));
   await capture('account-language');
   await pressButton(t('common.close'));
+
+  const download = page.waitForEvent('download');
+  await pressButton(t('account.export'));
+  expect((await download).suggestedFilename()).toMatch(/\.json$/);
 
   await pressButton(t('about.title'));
   await capture('about');

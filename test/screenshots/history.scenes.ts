@@ -52,6 +52,48 @@ test('history without purchases', async ({ page, t, capture }) => {
   await capture('history-empty');
 });
 
+test('history with long names, large amounts and a pending purchase', async ({
+  page,
+  context,
+  t,
+  capture,
+}) => {
+  const storeName = 'Supermercado e Atacadista Nossa Senhora do Bom Despacho';
+  const items = [
+    { name: 'Picanha', quantity: '12', pricePaid: '99999.99' },
+    { name: 'Tomate', pricePaid: '7.99' },
+  ];
+  const { email } = await seedAccount({ purchases: [{ daysAgo: 1, storeName, items }] });
+  await openSignedInApp(page, {
+    email,
+    url: '/history',
+    prepare: ({ list }) => list.addItem({ name: 'Café', pricePaid: '18.90' }),
+  });
+  await page.getByRole('button', { name: t('history.filters.category') }).click();
+  await capture('history-category-filter');
+  await page.getByRole('radio', { name: t('categories.produce') }).click();
+  await expect(page.getByText(storeName)).toBeVisible();
+  await capture('history-category');
+  await page
+    .getByLabel(t('history.filters.clearNamed', { name: t('history.filters.category') }))
+    .click();
+  await expect(page.getByText(t('common.itemCount', { count: 2 }))).toBeVisible();
+
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: t('navigation.list') }).click();
+  await page.getByRole('button', { name: t('list.finish') }).click();
+  await page.getByRole('radio', { name: storeName }).click();
+  await page.getByRole('button', { name: t('checkout.finish'), exact: true }).click();
+  await expect(page).toHaveURL(/purchase/);
+  await page
+    .getByRole('button', { name: t('common.back'), exact: true })
+    .last()
+    .click();
+  await page.getByRole('tab', { name: t('navigation.history') }).click();
+  await expect(page.getByText(t('history.pending'), { exact: true })).toBeVisible();
+  await capture('history-offline-pending');
+});
+
 test('a Pro history loads more pages as it scrolls', async ({ page, t, capture }) => {
   const { email } = await seedAccount({ preset: 'pro' });
   await openSignedInApp(page, { email, url: '/history' });

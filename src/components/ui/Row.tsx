@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 
 import type { TextTone, Tone } from '@/constants/colors';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsCompact, useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Icon, type IconComponent } from './Icon';
@@ -14,6 +14,8 @@ import { Touchable } from './Touchable';
 export type RowProps = AccessibilityProps & {
   title: string;
   titleTone?: TextTone;
+  /** Shortens a title that the screen it opens shows in full. */
+  maxTitleLines?: number;
   subtitle?: string;
   /** Pills that follow the subtitle and wrap with it. */
   badges?: ReactNode;
@@ -31,6 +33,7 @@ export type RowProps = AccessibilityProps & {
 export function Row({
   title,
   titleTone,
+  maxTitleLines,
   subtitle,
   badges,
   icon,
@@ -44,14 +47,21 @@ export function Row({
   ...accessibilityProps
 }: RowProps) {
   const styles = useStyles();
-  // Beside an amount, the title needs the room more than the icon does.
-  const isIconHidden = useIsCompact() && value !== undefined;
+  const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
+  // The title needs the room more than the icon does.
+  const isIconHidden = isStacked || (isCompact && value !== undefined);
+  const amount = value !== undefined && (
+    <Text variant="rowTitle" tabular style={!isStacked && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
       {icon && !isIconHidden && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.body}>
-        <Text variant="rowTitle" tone={titleTone}>
+        <Text variant="rowTitle" tone={titleTone} numberOfLines={maxTitleLines}>
           {title}
         </Text>
         {Boolean(subtitle || badges) && (
@@ -64,12 +74,9 @@ export function Row({
             {badges}
           </View>
         )}
+        {isStacked && amount}
       </View>
-      {value !== undefined && (
-        <Text variant="rowTitle" align="right" tabular style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isStacked && amount}
       {trailing}
       {chevron && <Icon icon={ChevronRight} tone="muted" size={18} />}
     </>
@@ -112,5 +119,5 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     rowGap: spacing.xs,
   },
   subtitle: { flexShrink: 1 },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Text } from './Text';
@@ -27,6 +28,7 @@ export function TitleHeader({ title, subtitle, badge, trailing }: TitleHeaderPro
           accessibilityRole="header"
           variant={isLong ? 'heading' : 'title'}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.title}
           style={styles.title}
         >
           {title}

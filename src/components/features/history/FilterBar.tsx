@@ -36,7 +36,8 @@ export function FilterBar() {
 
   return (
     <>
-      <ChipStrip>
+      {/* The key scrolls the strip back to the active filters when they change. */}
+      <ChipStrip key={activeFilters.length}>
         {[...activeFilters, ...inactiveFilters].map((filter) => {
           const name = t(`history.filters.${filter.name}`);
           return (

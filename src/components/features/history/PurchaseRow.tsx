@@ -27,6 +27,7 @@ export function PurchaseRow({ purchase }: { purchase: HistoryPurchase }) {
       iconTone={isReceipt ? 'accent' : 'brand'}
       accessibilityHint={isReceipt ? t('history.fromReceipt') : undefined}
       title={store.name}
+      maxTitleLines={2}
       subtitle={`${formatDate(purchasedAt, 'day')} · ${detail}`}
       badges={isPending && <Pill tone="warning" icon={CloudUpload} label={t('history.pending')} />}
       value={formatMoney(categoryTotal ?? total)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryField } from '@/components/ui/EntryField';
 import { spacing } from '@/constants/theme';
+import { useIsStacked } from '@/hooks/useIsCompact';
 
 import { EntrySuggestions } from './EntrySuggestions';
 import { useQuickEntry } from './useQuickEntry';
@@ -11,6 +12,7 @@ import { useQuickEntry } from './useQuickEntry';
 export function QuickEntry() {
   const { t } = useTranslation();
   const router = useRouter();
+  const isStacked = useIsStacked();
   const { text, error, changeText, addEntry, submitField } = useQuickEntry();
 
   return (
@@ -19,7 +21,7 @@ export function QuickEntry() {
         // A single-line native input drops the line breaks of a pasted list.
         multiline
         label={t('list.addLabel')}
-        placeholder={t('listEntry.placeholder')}
+        placeholder={t(isStacked ? 'list.addLabel' : 'listEntry.placeholder')}
         submitLabel={t('list.add')}
         scanLabel={t('list.scan')}
         value={text}

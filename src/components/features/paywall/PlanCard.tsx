@@ -5,6 +5,7 @@ import { CheckCircle } from '@/components/ui/CheckCircle';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 import type { BillingProduct } from '@/services/billing/billing';
 
@@ -28,10 +29,16 @@ export function PlanCard({
 }: PlanCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStacked();
   const isYearly = product.period === 'yearly';
   const monthlyPrice = isYearly ? formatMonthlyEquivalent(product) : null;
   const savingPercent =
     isYearly && monthlyProduct ? calculateSavingPercent(product, monthlyProduct) : 0;
+  const price = (
+    <Text variant="heading" tabular>
+      {product.priceText}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -54,10 +61,9 @@ export function PlanCard({
             ? t('paywall.perMonth', { price: monthlyPrice })
             : t('paywall.cancelAnytime')}
         </Text>
+        {isStacked && price}
       </View>
-      <Text variant="heading" tabular>
-        {product.priceText}
-      </Text>
+      {!isStacked && price}
     </Touchable>
   );
 }
