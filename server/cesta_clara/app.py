@@ -15,6 +15,7 @@ from cesta_clara.monitoring.request_log import init_request_log
 from cesta_clara.settings import Settings
 from cesta_clara.subscriptions.commands import pro_commands
 from cesta_clara.subscriptions.verifier import SubscriptionVerifier
+from cesta_clara.users.commands import mark_restored
 
 
 def create_app(settings: Settings, subscription_verifier: SubscriptionVerifier) -> APIFlask:
@@ -22,7 +23,9 @@ def create_app(settings: Settings, subscription_verifier: SubscriptionVerifier) 
     app.extensions["settings"] = settings
     app.extensions["subscription_verifier"] = subscription_verifier
     app.cli.add_command(pro_commands)
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)
+    app.cli.add_command(mark_restored)
+    if settings.proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)
 
     import_domain_modules("models")
     app.register_blueprint(health_blueprint)

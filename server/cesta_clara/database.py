@@ -1,63 +1,32 @@
-"""The declarative base, and access to the current request's transaction.
+"""The database connection of the current request, task or command.
 
-A route or task commits once, at its end. Services only execute statements.
+A route or task calls `commit_transaction` once, at its end; services only call `execute`. Whatever
+is not committed is rolled back. A GET request runs in autocommit mode instead, which saves two
+round trips and keeps psycopg's prepared statements, since a rollback discards them.
 """
 
-from collections.abc import Mapping, Sequence
-from datetime import datetime
-from decimal import Decimal
-from enum import StrEnum
-from typing import Annotated, Any, ClassVar
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass
+from typing import Any
 
-from flask import Flask
-from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import (
-    URL,
-    CheckConstraint,
-    CursorResult,
-    DateTime,
-    Enum,
-    Executable,
-    MetaData,
-    Numeric,
-    Text,
-    make_url,
-)
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from flask import Flask, current_app, g, request
+from pydantic_core import from_json
+from sqlalchemy import URL, Connection, CursorResult, Engine, Executable, create_engine, make_url
+from sqlalchemy.exc import DBAPIError
 
 CONNECT_TIMEOUT_SECONDS = 5
 
-MoneyColumn = Annotated[Decimal, mapped_column(Numeric(16, 2))]
-QuantityColumn = Annotated[Decimal, mapped_column(Numeric(9, 4))]
+Parameters = Mapping[str, Any] | Sequence[Mapping[str, Any]] | None
 
 
-def _get_enum_values(enum_class: type[StrEnum]) -> list[str]:
-    return [member.value for member in enum_class]
+@dataclass(frozen=True)
+class Engines:
+    transactional: Engine
+    autocommit: Engine
 
-
-class Base(DeclarativeBase):
-    metadata = MetaData(
-        naming_convention={
-            "pk": "pk_%(table_name)s",
-            "fk": "fk_%(table_name)s_%(referred_table_name)s",
-            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
-            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
-            "ck": "ck_%(table_name)s_%(constraint_name)s",
-        }
-    )
-    type_annotation_map: ClassVar = {
-        str: Text,
-        datetime: DateTime(timezone=True),
-        StrEnum: Enum(StrEnum, native_enum=False, length=20, values_callable=_get_enum_values),
-    }
-
-
-db = SQLAlchemy(metadata=Base.metadata)
-
-
-def build_enum_constraint(column_name: str, enum_class: type[StrEnum]) -> CheckConstraint:
-    values = ", ".join(f"'{member}'" for member in enum_class)
-    return CheckConstraint(f"{column_name} IN ({values})", name=f"{column_name}_value")
+    def dispose(self) -> None:
+        self.transactional.dispose()
+        self.autocommit.dispose()
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -65,20 +34,63 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def init_database(app: Flask, database_url: str) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+    url = parse_database_url(database_url)
+    options: dict[str, Any] = {
         # Parameters are the users' data, and an exception's text reaches the logs.
         "hide_parameters": True,
-        # Otherwise the first request of each process fails after PostgreSQL has restarted.
-        "pool_pre_ping": True,
+        "json_deserializer": from_json,
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     }
-    db.init_app(app)
+    app.extensions["engines"] = Engines(
+        transactional=create_engine(url, **options),
+        autocommit=create_engine(
+            url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True, **options
+        ),
+    )
+    app.before_request(_choose_engine)
+    app.teardown_appcontext(_release_connection)
 
 
-def execute(
-    statement: Executable,
-    parameters: Mapping[str, Any] | Sequence[Mapping[str, Any]] | None = None,
-) -> CursorResult[*tuple[Any, ...]]:
-    """Run `statement` in the current transaction, returning plain rows instead of ORM objects."""
-    return db.session.connection().execute(statement, parameters)
+def execute(statement: Executable, parameters: Parameters = None) -> CursorResult[*tuple[Any, ...]]:
+    """Run `statement` on the current connection. It returns plain rows, not ORM objects."""
+    connection: Connection | None = g.get("connection")
+    if connection is not None:
+        return connection.execute(statement, parameters)
+    try:
+        return _open_connection().execute(statement, parameters)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+    # The pooled connection predates a restart of PostgreSQL. Nothing ran on it, so a retry is safe.
+    _release_connection()
+    return _open_connection().execute(statement, parameters)
+
+
+def commit_transaction() -> None:
+    """Commit and return the connection to the pool, then run the deferred side effects."""
+    if connection := g.get("connection"):
+        connection.commit()
+    _release_connection()
+    for callback in g.pop("after_commit_callbacks", []):
+        callback()
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer an event or a task until the transaction has committed. It must not raise."""
+    g.setdefault("after_commit_callbacks", []).append(callback)
+
+
+def _choose_engine() -> None:
+    g.is_autocommit = request.method == "GET"
+
+
+def _open_connection() -> Connection:
+    engines: Engines = current_app.extensions["engines"]
+    engine = engines.autocommit if g.get("is_autocommit") else engines.transactional
+    connection = g.connection = engine.connect()
+    return connection
+
+
+def _release_connection(_error: BaseException | None = None) -> None:
+    if connection := g.pop("connection", None):
+        connection.close()

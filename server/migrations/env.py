@@ -1,7 +1,8 @@
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-from cesta_clara.database import Base, parse_database_url
+from cesta_clara.common.tables import Base
+from cesta_clara.database import parse_database_url
 from cesta_clara.domains import import_domain_modules
 from cesta_clara.settings import DatabaseSettings
 

@@ -8,7 +8,7 @@ from hypothesis import settings as hypothesis_settings
 
 from cesta_clara.app import create_app
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import Base, db
+from cesta_clara.common.tables import Base
 from cesta_clara.migration import upgrade_database
 from cesta_clara.settings import Settings
 from dev.database import create_temporary_database
@@ -72,10 +72,9 @@ def shared_app(settings):
 
 @pytest.fixture(scope="session")
 def engine(shared_app):
-    with shared_app.app_context():
-        engine = db.engine
-    yield engine
-    engine.dispose()
+    engines = shared_app.extensions["engines"]
+    yield engines.transactional
+    engines.dispose()
 
 
 @pytest.fixture
@@ -117,7 +116,7 @@ def clock():
 
 
 @pytest.fixture
-def query_log(engine):
+def query_log(app):
     """The SQL statements executed since the last `query_log.clear()`."""
-    with record_queries(engine) as statements:
+    with record_queries() as statements:
         yield statements

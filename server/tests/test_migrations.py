@@ -3,7 +3,7 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import CheckConstraint, inspect
 
-from cesta_clara.database import Base
+from cesta_clara.common.tables import Base
 from cesta_clara.migration import build_alembic_config
 from dev.database import create_temporary_database
 from dev.environment import DevEnvironment

@@ -11,7 +11,8 @@ from cesta_clara.account.schemas import AccountExport
 from cesta_clara.auth.codes import calculate_email_digest
 from cesta_clara.common.clock import get_current_time
 from cesta_clara.common.json_queries import select_json_array
-from cesta_clara.database import Base, execute
+from cesta_clara.common.tables import Base
+from cesta_clara.database import execute
 from cesta_clara.users.changes import read_email
 
 # A file that the user shares must not help anyone sign in, and `user_id` is the same on every row.

@@ -4,7 +4,7 @@ from cesta_clara.account.deletion import delete_account
 from cesta_clara.account.export import export_account
 from cesta_clara.account.schemas import AccountExport
 from cesta_clara.auth.guard import get_current_user
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 
 blueprint = APIBlueprint("account", __name__)
 
@@ -21,5 +21,5 @@ def get_account_export() -> AccountExport:
 def delete_own_account() -> str:
     """Delete the user and all of their data. A repeated request answers `account_deleted`."""
     delete_account(get_current_user().id)
-    db.session.commit()
+    commit_transaction()
     return ""

@@ -9,7 +9,7 @@ from sqlalchemy import delete, func, insert, select, update
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.auth.models import SignInCode
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import db, execute
+from cesta_clara.database import commit_transaction, execute
 from cesta_clara.settings import get_settings
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -72,7 +72,7 @@ def _commit_failed_attempt(code_id: int) -> None:
         .where(SignInCode.id == code_id)
         .values(attempt_count=SignInCode.attempt_count + 1)
     )
-    db.session.commit()
+    commit_transaction()
 
 
 def _lock_address(email: str) -> str:

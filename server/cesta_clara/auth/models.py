@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cesta_clara.database import Base
+from cesta_clara.common.tables import Base
 from cesta_clara.users.models import OwnerKey
 
 

@@ -6,7 +6,7 @@ from cesta_clara.auth.codes import CODE_LIFETIME, consume_code, issue_code
 from cesta_clara.auth.guard import get_current_user, public
 from cesta_clara.auth.schemas import CodeDelivery, CodeRequest, Session, SessionRequest
 from cesta_clara.auth.sessions import create_session, revoke_session
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.settings import get_settings
 
 blueprint = APIBlueprint("auth", __name__)
@@ -25,7 +25,7 @@ def request_code(body: CodeRequest) -> CodeDelivery:
     """Mail a sign-in code. The reply is the same for known and unknown addresses."""
     code = issue_code(body.email)
     # Committing first counts the code against the limits even if the delivery fails.
-    db.session.commit()
+    commit_transaction()
     send_code_mail(body.email, code, body.language)
     return CodeDelivery(expires_in_seconds=int(CODE_LIFETIME.total_seconds()))
 
@@ -39,7 +39,7 @@ def sign_in(body: SessionRequest) -> Session:
     """Exchange a mailed code for a session token."""
     consume_code(body.email, body.code)
     session = create_session(body.email)
-    db.session.commit()
+    commit_transaction()
     return session
 
 
@@ -48,5 +48,5 @@ def sign_in(body: SessionRequest) -> Session:
 def sign_out() -> str:
     """Revoke the request's session."""
     revoke_session(get_current_user())
-    db.session.commit()
+    commit_transaction()
     return ""

@@ -15,7 +15,7 @@ from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.auth.models import UserSession
 from cesta_clara.auth.schemas import Session
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import db, execute
+from cesta_clara.database import commit_transaction, execute
 from cesta_clara.live.publisher import close_sockets
 from cesta_clara.users.models import User
 
@@ -77,7 +77,7 @@ def authenticate_token(token: str) -> CurrentUser:
         raise ApiError(ErrorCode.SESSION_EXPIRED, "the session of token has ended")
     if now - row.last_used_at > RENEWAL_INTERVAL:
         execute(update(UserSession).where(_IS_SESSION).values(last_used_at=now), key)
-        db.session.commit()
+        commit_transaction()
     return CurrentUser(id=row.id, session_id=session_id, pro_expires_at=row.pro_expires_at)
 
 

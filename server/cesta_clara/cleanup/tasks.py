@@ -9,7 +9,7 @@ from cesta_clara.auth.codes import MAX_CODES_BY_PERIOD
 from cesta_clara.auth.models import SignInCode, UserSession
 from cesta_clara.auth.sessions import SESSION_IDLE_TIMEOUT
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import db, execute
+from cesta_clara.database import commit_transaction, execute
 from cesta_clara.lists.models import ListItem
 from cesta_clara.receipts.imports import IMPORT_LIFETIME
 from cesta_clara.receipts.models import ReceiptImport
@@ -27,7 +27,7 @@ def delete_expired_rows() -> None:
     execute(delete(SignInCode).where(SignInCode.created_at < now - max(MAX_CODES_BY_PERIOD)))
     execute(delete(UserSession).where(UserSession.last_used_at < now - SESSION_IDLE_TIMEOUT))
     execute(delete(ReceiptImport).where(ReceiptImport.created_at < now - IMPORT_LIFETIME))
-    db.session.commit()
+    commit_transaction()
 
 
 @shared_task
@@ -44,4 +44,4 @@ def delete_old_tombstones() -> None:
             # The lock of a sync batch, which may be restoring one of these items.
             execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
             execute(delete(model).where(model.user_id == user_id, is_old))
-            db.session.commit()
+            commit_transaction()

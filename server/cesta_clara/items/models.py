@@ -5,8 +5,8 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKeyConstraint, Index,
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.schema import SchemaItem
 
+from cesta_clara.common.tables import Base, QuantityColumn, build_enum_constraint
 from cesta_clara.common.units import Unit
-from cesta_clara.database import Base, QuantityColumn, build_enum_constraint
 from cesta_clara.users.models import OwnerKey
 
 

@@ -4,7 +4,7 @@ from sqlalchemy import BigInteger, CheckConstraint, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cesta_clara.database import Base, MoneyColumn
+from cesta_clara.common.tables import Base, MoneyColumn
 from cesta_clara.items.models import SyncedItem, build_item_constraints
 from cesta_clara.users.models import OwnerKey
 

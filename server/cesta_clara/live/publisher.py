@@ -10,7 +10,7 @@ from uuid import UUID
 from flask import Flask, current_app
 from socketio import RedisManager, Server
 
-from cesta_clara.after_commit import run_after_commit
+from cesta_clara.database import run_after_commit
 from cesta_clara.settings import Settings
 
 CHANGED_EVENT = "changed"

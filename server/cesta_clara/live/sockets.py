@@ -8,7 +8,7 @@ from socketio import exceptions
 
 from cesta_clara.api.errors import ApiError
 from cesta_clara.auth.sessions import attach_socket, authenticate_token
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.live.publisher import get_channel_name, get_room_name
 from cesta_clara.settings import Settings
 
@@ -42,4 +42,4 @@ def _accept_connection(auth: object = None) -> None:
     except ApiError as error:
         raise exceptions.ConnectionRefusedError(error.code.value) from error
     join_room(get_room_name(user.id))
-    db.session.commit()
+    commit_transaction()

@@ -1,8 +1,8 @@
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from cesta_clara.common.tables import Base, QuantityColumn, build_enum_constraint
 from cesta_clara.common.units import Unit
-from cesta_clara.database import Base, QuantityColumn, build_enum_constraint
 from cesta_clara.users.models import OwnerKey
 
 

@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint, EmptySchema
 
 from cesta_clara.auth.guard import get_current_user
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.product_links.schemas import ProductLinkKey, ProductLinksRequest
 from cesta_clara.product_links.service import remove_link, save_links
 from cesta_clara.users.changes import Section, lock_user, record_change
@@ -18,7 +18,7 @@ def put_product_links(body: ProductLinksRequest) -> str:
     lock_user(user_id)
     save_links(user_id, body.cnpj, body.links)
     record_change(user_id, [Section.PURCHASES])
-    db.session.commit()
+    commit_transaction()
     return ""
 
 
@@ -31,5 +31,5 @@ def delete_product_link(query: ProductLinkKey) -> str:
     lock_user(user_id)
     remove_link(user_id, query.cnpj, query.store_code)
     record_change(user_id, [Section.PURCHASES])
-    db.session.commit()
+    commit_transaction()
     return ""

@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cesta_clara.database import Base
+from cesta_clara.common.tables import Base
 from cesta_clara.users.models import OwnerKey
 
 

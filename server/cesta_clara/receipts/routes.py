@@ -4,7 +4,7 @@ from apiflask import APIBlueprint, EmptySchema
 
 from cesta_clara.api.errors import ErrorCode
 from cesta_clara.auth.guard import get_current_user
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.receipts import schemas
 from cesta_clara.receipts.imports import create_import, delete_import, read_result
 from cesta_clara.receipts.preview import build_preview
@@ -25,7 +25,7 @@ def start_receipt_import(body: schemas.ReceiptImportRequest) -> schemas.StartedI
     access_key = parse_qr_code(body.qr_code).access_key
     lock_user(user_id)
     import_id = create_import(user_id, access_key.value)
-    db.session.commit()
+    commit_transaction()
     start_import(user_id, import_id, body.qr_code)
     return schemas.StartedImport(id=import_id)
 
@@ -51,7 +51,7 @@ def get_receipt_import(import_id: UUID, query: schemas.ReceiptImportQuery) -> sc
 def cancel_receipt_import(import_id: UUID) -> str:
     """Discard an unsaved import."""
     delete_import(get_current_user().id, import_id)
-    db.session.commit()
+    commit_transaction()
     return ""
 
 
@@ -61,5 +61,5 @@ def cancel_receipt_import(import_id: UUID) -> str:
 def save_receipt_import(import_id: UUID, body: schemas.SaveReceiptRequest) -> schemas.SavedReceipt:
     """Save a ready import as a purchase. Repeating the request changes nothing."""
     save_import(get_current_user(), import_id, body)
-    db.session.commit()
+    commit_transaction()
     return schemas.SavedReceipt(purchase_id=import_id)

@@ -5,7 +5,7 @@ from celery import shared_task
 from flask import current_app
 
 from cesta_clara.api.errors import ApiError, ErrorCode
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.jobs import publish_task
 from cesta_clara.receipts.imports import PENDING_TIMEOUT, store_result
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
@@ -23,13 +23,13 @@ def start_import(user_id: UUID, import_id: UUID, qr_text: str) -> None:
     timeout_seconds = math.ceil(get_settings().portal_timeout_seconds)
     if not publish_task(import_receipt.name, arguments, PENDING_TIMEOUT, timeout_seconds):
         store_result(user_id, import_id, ErrorCode.PORTAL_UNAVAILABLE)
-        db.session.commit()
+        commit_transaction()
 
 
 @shared_task(time_limit=TIME_LIMIT_SECONDS)
 def import_receipt(user_id: str, import_id: str, qr_text: str) -> None:
     store_result(UUID(user_id), UUID(import_id), _fetch_result(qr_text))
-    db.session.commit()
+    commit_transaction()
 
 
 def _fetch_result(qr_text: str) -> ParsedReceipt | ErrorCode:

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cesta_clara.database import Base, MoneyColumn
+from cesta_clara.common.tables import Base, MoneyColumn
 
 MIN_SAMPLE_COUNT = 3
 

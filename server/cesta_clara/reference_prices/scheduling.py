@@ -5,9 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from cesta_clara.after_commit import run_after_commit
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import execute
+from cesta_clara.database import execute, run_after_commit
 from cesta_clara.jobs import publish_task
 from cesta_clara.purchases.joins import IS_ITEM_OF_PURCHASE, IS_STORE_OF_PURCHASE
 from cesta_clara.purchases.models import Purchase, PurchaseItem

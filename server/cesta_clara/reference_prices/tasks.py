@@ -1,6 +1,6 @@
 from celery import shared_task
 
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.reference_prices.aggregation import (
     list_shared_store_keys,
     refresh_reference_prices,
@@ -10,7 +10,7 @@ from cesta_clara.reference_prices.aggregation import (
 @shared_task
 def refresh_store_prices(store_key: str, *barcodes: str) -> None:
     refresh_reference_prices(store_key, barcodes)
-    db.session.commit()
+    commit_transaction()
 
 
 @shared_task
@@ -18,4 +18,4 @@ def refresh_all_prices() -> None:
     """Drops samples that have aged out, and makes up for tasks lost while Redis was down."""
     for store_key in list_shared_store_keys():
         refresh_reference_prices(store_key)
-        db.session.commit()
+        commit_transaction()

@@ -12,7 +12,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cesta_clara.database import Base
+from cesta_clara.common.tables import Base
 from cesta_clara.users.models import OwnerKey
 
 

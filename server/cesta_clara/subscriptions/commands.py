@@ -7,7 +7,7 @@ import click
 from flask.cli import AppGroup
 from sqlalchemy import select
 
-from cesta_clara.database import db, execute
+from cesta_clara.database import commit_transaction, execute
 from cesta_clara.subscriptions.service import set_pro_grant
 from cesta_clara.users.models import User
 from cesta_clara.users.pro import is_pro
@@ -24,7 +24,7 @@ def grant_pro(email: str, until: datetime) -> None:
     if not is_pro(expires_at):
         raise click.BadParameter(f"{until:%Y-%m-%d} is in the past")
     set_pro_grant(_find_user_id(email), expires_at)
-    db.session.commit()
+    commit_transaction()
     click.echo(f"Granted Pro until {expires_at.isoformat()}")
 
 
@@ -33,7 +33,7 @@ def grant_pro(email: str, until: datetime) -> None:
 def revoke_pro(email: str) -> None:
     """Remove the user's grant. A subscription stays in effect."""
     set_pro_grant(_find_user_id(email), None)
-    db.session.commit()
+    commit_transaction()
     click.echo("Removed the grant")
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cesta_clara.database import Base
+from cesta_clara.common.tables import Base
 from cesta_clara.users.models import OwnerKey
 
 

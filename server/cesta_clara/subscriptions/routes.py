@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from cesta_clara.auth.guard import get_current_user
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.subscriptions.schemas import ProStatus, SubscriptionRequest
 from cesta_clara.subscriptions.service import link_subscription
 
@@ -14,5 +14,5 @@ blueprint = APIBlueprint("subscriptions", __name__)
 def put_subscription(body: SubscriptionRequest) -> ProStatus:
     """Verify a purchase token and link its subscription to the user."""
     expires_at = link_subscription(get_current_user().id, body.purchase_token)
-    db.session.commit()
+    commit_transaction()
     return ProStatus(pro_expires_at=expires_at)

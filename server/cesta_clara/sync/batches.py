@@ -39,7 +39,6 @@ def apply_batch(user: CurrentUser, batch: SyncRequest) -> None:
 
         occurred_at = _convert_to_server_time(operation.edited_at, batch.sent_at, received_at)
         progress.last_edited_at = max(progress.last_edited_at, occurred_at)
-        handler = HANDLER_BY_OPERATION[type(operation)]
         context = OperationContext(
             user=user,
             device_id=batch.device_id,
@@ -48,14 +47,23 @@ def apply_batch(user: CurrentUser, batch: SyncRequest) -> None:
             occurred_at=occurred_at,
             edited_at=progress.last_edited_at,
         )
-        try:
-            handler.apply(context, operation)
-            changed_sections |= handler.changed_sections
-        except ApiError as error:
-            _reject_operation(progress, operation, error.code)
+        changed_sections |= _apply_operation(context, operation, progress)
 
     save_progress(user.id, batch.device_id, progress)
     record_change(user.id, changed_sections)
+
+
+def _apply_operation(
+    context: OperationContext, operation: BaseOperation, progress: DeviceProgress
+) -> set[Section]:
+    """Return the sections that changed."""
+    handler = HANDLER_BY_OPERATION[type(operation)]
+    try:
+        handler.apply(context, operation)
+    except ApiError as error:
+        _reject_operation(progress, operation, error.code)
+        return set()
+    return handler.changed_sections
 
 
 def _convert_to_server_time(

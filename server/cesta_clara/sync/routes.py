@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from cesta_clara.auth.guard import get_current_user
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.sync.batches import apply_batch
 from cesta_clara.sync.schemas import Snapshot, SnapshotQuery, SyncRequest
 from cesta_clara.sync.snapshots import read_snapshot
@@ -25,5 +25,5 @@ def sync_operations(body: SyncRequest) -> Snapshot:
     user = get_current_user()
     apply_batch(user, body)
     snapshot = read_snapshot(user.id, body)
-    db.session.commit()
+    commit_transaction()
     return snapshot

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cesta_clara.database import Base
+from cesta_clara.common.tables import Base
 
 RevisionColumn = Annotated[int, mapped_column(BigInteger, server_default="0")]
 

@@ -2,7 +2,7 @@
 
 from typing import get_args
 
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from dev.seeds.accounts import create_account, find_user_id
 from dev.seeds.neighbors import seed_neighbors
 from dev.seeds.presets import Preset
@@ -15,4 +15,4 @@ def seed_test_logins() -> None:
         if find_user_id(email) is None:
             create_account(email, preset)
     seed_neighbors()
-    db.session.commit()
+    commit_transaction()

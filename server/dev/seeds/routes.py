@@ -7,7 +7,7 @@ from pydantic import AwareDatetime
 
 from cesta_clara.api.schemas import RequestSchema
 from cesta_clara.auth.guard import public
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.subscriptions.service import set_pro_grant
 from dev.seeds.accounts import apply_operations, create_account, find_user_id
 from dev.seeds.operations import Fields, build_checkout, build_create_store, build_store
@@ -48,5 +48,5 @@ def seed_account() -> dict[str, object]:
         purchase_ids.append(checkout["purchaseId"])
     if "pro_expires_at" in seed.model_fields_set:
         set_pro_grant(user_id, seed.pro_expires_at)
-    db.session.commit()
+    commit_transaction()
     return {"email": seed.email, "purchaseIds": purchase_ids}

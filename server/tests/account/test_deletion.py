@@ -1,4 +1,4 @@
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.receipts.imports import store_result
 from cesta_clara.reference_prices.tasks import refresh_all_prices
 from tests.support.accounts import BARCODE, dump_tables, fill_account
@@ -54,7 +54,7 @@ def test_task_in_flight_recreates_nothing(app, engine, phone):
 
     with app.app_context():
         store_result(phone.user_id, import_id, build_receipt())
-        db.session.commit()
+        commit_transaction()
 
     assert count_rows(engine) == 0
 

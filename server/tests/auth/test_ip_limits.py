@@ -1,7 +1,6 @@
 import pytest
 
 from cesta_clara.app import create_app
-from cesta_clara.database import db
 from dev.fake_verifier import FakeVerifier
 from tests.support.factories import create_id
 from tests.support.ports import find_free_port
@@ -20,8 +19,7 @@ def create_limited_client(app, settings):
 
     yield create_client
     for limited_app in limited_apps:
-        with limited_app.app_context():
-            db.engine.dispose()
+        limited_app.extensions["engines"].dispose()
     # The limiter and Celery's default are per process, so point them at the shared settings again.
     create_app(settings, FakeVerifier())
 

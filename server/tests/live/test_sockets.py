@@ -10,7 +10,6 @@ from redis import Redis
 from werkzeug.serving import make_server
 
 from cesta_clara.app import create_app
-from cesta_clara.database import db
 from cesta_clara.live.publisher import get_channel_name, init_publisher
 from cesta_clara.live.sockets import init_sockets
 from dev.fake_verifier import FakeVerifier
@@ -27,8 +26,7 @@ def socket_url(settings):
     Thread(target=server.serve_forever, daemon=True).start()
     yield f"http://127.0.0.1:{server.port}"
     server.shutdown()
-    with socket_app.app_context():
-        db.engine.dispose()
+    socket_app.extensions["engines"].dispose()
 
 
 @pytest.fixture

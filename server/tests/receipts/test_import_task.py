@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy import select
 
-from cesta_clara.database import Base
+from cesta_clara.common.tables import Base
 from dev.isolated_services import serve_in_thread
 from dev.stubs.app import create_stub_app
 from dev.stubs.mailbox import Mailbox

@@ -6,7 +6,7 @@ from datetime import timedelta
 import pytest
 from celery import Celery
 
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.receipts.imports import store_result
 from dev.stubs.receipts import create_sample_qr_code
 from tests.support.ports import find_free_port
@@ -74,7 +74,7 @@ def test_late_result_does_not_revive_a_cancelled_import(app, phone):
 
     with app.app_context():
         store_result(phone.user_id, import_id, build_receipt())
-        db.session.commit()
+        commit_transaction()
 
     assert read_import(phone, import_id)["code"] == "receipt_import_expired"
 

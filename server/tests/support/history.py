@@ -1,5 +1,5 @@
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.subscriptions.service import set_pro_grant
 
 
@@ -17,4 +17,4 @@ def grant_pro(phone, duration):
     with phone.app.app_context():
         expires_at = get_current_time() + duration
         set_pro_grant(phone.user_id, expires_at)
-        db.session.commit()
+        commit_transaction()

@@ -7,7 +7,7 @@ from itertools import count
 from cesta_clara.api.application import API_PREFIX
 from cesta_clara.auth.sessions import create_session
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from tests.support.factories import (
     build_add,
     build_checkout,
@@ -21,7 +21,7 @@ from tests.support.factories import (
 def sign_in_phone(app, email):
     with app.app_context():
         session = create_session(email)
-        db.session.commit()
+        commit_transaction()
     return Phone(app, session)
 
 

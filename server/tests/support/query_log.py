@@ -1,17 +1,17 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 
 @contextmanager
-def record_queries(engine):
+def record_queries():
     statements = []
 
     def record_statement(statement, **_):
         statements.append(statement)
 
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     try:
         yield statements
     finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)

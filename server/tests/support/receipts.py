@@ -4,7 +4,7 @@ from decimal import Decimal
 from itertools import count
 
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.database import db
+from cesta_clara.database import commit_transaction
 from cesta_clara.receipts.imports import create_import, store_result
 from cesta_clara.receipts.parsed_receipt import ParsedItem, ParsedReceipt
 
@@ -44,7 +44,7 @@ def create_ready_import(phone, receipt):
     with phone.app.app_context():
         import_id = create_import(phone.user_id, receipt.access_key)
         store_result(phone.user_id, import_id, receipt)
-        db.session.commit()
+        commit_transaction()
     return import_id
 
 

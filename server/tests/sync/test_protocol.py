@@ -151,3 +151,14 @@ def test_snapshot_takes_one_query_after_authentication(phone, query_log):
     phone.read_snapshot()
 
     assert len(query_log) == 2
+
+
+def test_phone_reads_every_section_after_a_restore_that_the_server_has_overtaken(app, phone):
+    revision_before_restore = 2
+    app.test_cli_runner().invoke(args=["mark-restored"])
+    for _ in range(3):
+        phone.add_item()
+
+    snapshot = phone.read_snapshot(knownRevision=revision_before_restore)
+
+    assert (snapshot["stores"], snapshot["stock"]) == ([], [])
