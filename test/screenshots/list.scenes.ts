@@ -1,6 +1,6 @@
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
-import { fillSampleList } from './sampleList';
+import { fillExtremeList, fillSampleList } from './sampleList';
 
 test('list', async ({ page, t, capture }) => {
   await openSignedInApp(page, { prepare: fillSampleList });
@@ -36,4 +36,43 @@ test('signed out', async ({ page, t, capture }) => {
   await page.goto('/');
   await expect(page.getByText(t('list.signedOutTitle'))).toBeVisible();
   await capture('list-signed-out');
+
+  await page.goto('/checkout');
+  await expect(page.getByText(t('checkout.signedOutTitle'))).toBeVisible();
+  await capture('checkout-signed-out');
+
+  await page.goto('/stores');
+  await expect(page.getByText(t('stores.signedOutTitle'))).toBeVisible();
+  await capture('stores-signed-out');
+});
+
+test('long names and large amounts', async ({ page, t, capture }) => {
+  await openSignedInApp(page, { prepare: fillExtremeList });
+  await expect(page.getByText(t('list.cartTotal'))).toBeVisible();
+  await capture('list-extremes');
+
+  await page.getByRole('button', { name: t('list.finish') }).click();
+  await capture('checkout-extremes');
+
+  await page.getByRole('button', { name: t('checkout.finish') }).click();
+  await capture('purchase-extremes');
+});
+
+test('loading and error', async ({ page, t, capture }) => {
+  await openSignedInApp(page);
+  await expect(page.getByText(t('list.emptyTitle'))).toBeVisible();
+  await page.addInitScript(() => {
+    const listKeys = Object.keys(localStorage).filter((key) => key.endsWith('.list'));
+    listKeys.forEach((key) => localStorage.removeItem(key));
+  });
+
+  await page.route('**/api/v1/snapshot*', () => {});
+  await page.reload();
+  await expect(page.getByText(t('list.title'))).toBeVisible();
+  await capture('list-loading');
+
+  await page.route('**/api/v1/snapshot*', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(t('list.errorTitle'))).toBeVisible();
+  await capture('list-error');
 });

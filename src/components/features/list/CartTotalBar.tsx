@@ -6,21 +6,26 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { useListSummary } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 
-/** From R$ 1.000,00 on, a small phone has no room for both the total and the button's icon. */
+/** As the total grows, the button gives up its icon and then its label, to leave it room. */
 const MAX_TOTAL_LENGTH_WITH_ICON = 'R$ 999,99'.length;
+const MAX_TOTAL_LENGTH_WITH_LABEL = 'R$ 99.999,99'.length;
 
 export function CartTotalBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const router = useRouter();
+  const isStacked = useIsStacked();
   const { total, itemCount } = useListSummary();
   if (itemCount === 0) return null;
   const totalText = formatMoney(total);
+  const openCheckout = () => router.push('/checkout');
 
   return (
     <FadeIn>
@@ -33,11 +38,20 @@ export function CartTotalBar() {
             {totalText}
           </Text>
         </View>
-        <Button
-          label={t('list.finish')}
-          icon={totalText.length > MAX_TOTAL_LENGTH_WITH_ICON ? undefined : ShoppingCart}
-          onPress={() => router.push('/checkout')}
-        />
+        {isStacked || totalText.length > MAX_TOTAL_LENGTH_WITH_LABEL ? (
+          <IconButton
+            variant="filled"
+            icon={ShoppingCart}
+            accessibilityLabel={t('list.finish')}
+            onPress={openCheckout}
+          />
+        ) : (
+          <Button
+            label={t('list.finish')}
+            icon={totalText.length > MAX_TOTAL_LENGTH_WITH_ICON ? undefined : ShoppingCart}
+            onPress={openCheckout}
+          />
+        )}
       </Card>
     </FadeIn>
   );

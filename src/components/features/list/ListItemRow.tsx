@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { useIsCompact, useIsStacked } from '@/hooks/useIsCompact';
 import { useListActions, useListItem } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
@@ -14,11 +15,6 @@ import { ItemPriceInput } from './ItemPriceInput';
 import { ItemSummary } from './ItemSummary';
 import { StockBadge } from './StockBadge';
 import { useDeleteItem } from './useDeleteItem';
-
-/** Below this window width, in text-scaled points, the price goes under the name. */
-const MIN_SINGLE_LINE_WIDTH = 300;
-/** Below this one, badges get a line of their own that runs under the price. */
-const MIN_INLINE_BADGES_WIDTH = 360;
 
 export type RowHandlers = {
   onEdit: (item: ListItem) => void;
@@ -37,11 +33,11 @@ export const ListItemRow = memo(function ListItemRow({
   const item = useListItem(itemId);
   const { setInCart } = useListActions();
   const deleteItem = useDeleteItem();
-  const { width, fontScale } = useWindowDimensions();
+  const isStacked = useIsStacked();
+  // On a small phone, badges get a line of their own that runs under the price.
+  const hasBadgeLine = useIsCompact() && !isStacked;
   if (!item) return null;
 
-  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
-  const hasBadgeLine = width / fontScale < MIN_INLINE_BADGES_WIDTH && !isStacked;
   const badges = (
     <>
       <AvoidanceBadge barcode={item.barcode} />
