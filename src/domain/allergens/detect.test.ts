@@ -145,3 +145,45 @@ describe('lactose', () => {
     expect(lactose).toEqual({ presence: 'yes', note: 'traces' });
   });
 });
+
+describe('statements that run together', () => {
+  it.each([
+    'CONTÉM LACTOSE E GLÚTEN - ZERO GORDURA TRANS',
+    'CONTÉM SOJA E GLÚTEN\nZERO LACTOSE',
+    'CONTÉM SOJA E GLÚTEN ZERO',
+    'PODE CONTER GLÚTEN - ZERO LACTOSE',
+    'aveia, mel. CONTÉM AVEIA E GLÚTEN ZERO AÇÚCAR',
+    'sal, glúten zero conservantes',
+    'Lactose: não contém\nGlúten: contém',
+    'Lactose: não contém\nGlúten',
+    'Lactose: não\nGlúten: sim',
+    'Lactose não Glúten sim',
+    'Gordura trans 0% Glúten: contém',
+    'Gordura trans 0% Glúten contém',
+    'Glúten: não recomendado para celíacos',
+    'barley, gluten free from nuts',
+    'wheat free range eggs',
+  ])('do not hide the gluten in %j', (text) => {
+    expect(detectIn({ ingredients: [text] }).gluten.presence).toBe('yes');
+  });
+
+  it.each([
+    'CONTÉM GLÚTEN E LACTOSE\nZERO GORDURA TRANS',
+    'Iogurte com lactose zero açúcar',
+    'Gorduras trans: 0\nLactose: 4,5 g',
+    'Gorduras trans 0 Lactose 4,5 g',
+    'contains milk free from gluten',
+  ])('do not hide the lactose in %j', (text) => {
+    expect(detectIn({ names: [text] }).lactose.presence).toBe('yes');
+  });
+
+  it.each([
+    'Leite Lactose Zero 1L',
+    'Lactose: não contém\nGlúten: contém',
+    'Glúten: sim. Lactose: não',
+    'CONTÉM SOJA E GLÚTEN\nZERO LACTOSE',
+    'ALÉRGICOS: NÃO CONTÉM: LACTOSE',
+  ])('keep the lactose-free claim in %j', (text) => {
+    expect(detectIn({ names: [text] }).lactose.presence).toBe('no');
+  });
+});

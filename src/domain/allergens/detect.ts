@@ -1,5 +1,6 @@
 import type { Allergen, AllergenStatus } from '../product';
-import { findMentions, type Mention, type Subject } from './mentions';
+import { findMentions, type Mention } from './mentions';
+import type { Subject } from './vocabulary';
 
 /** Each text is read on its own. Tags are given without their language prefix. */
 export interface LabelTexts {

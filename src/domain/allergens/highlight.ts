@@ -1,6 +1,7 @@
 import { getAllergenStatus } from '../avoidance';
 import type { Allergen, Product } from '../product';
-import { findMentions, type Subject } from './mentions';
+import { findMentions } from './mentions';
+import type { Subject } from './vocabulary';
 
 export interface IngredientSegment {
   text: string;

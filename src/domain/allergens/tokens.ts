@@ -19,13 +19,16 @@ interface Word extends TextRange {
 }
 
 export interface Token extends TextRange {
-  kind: PhraseKind | 'other';
+  kind: PhraseKind | 'number' | 'other';
+  isBeforeColon: boolean;
 }
 
 /** Hyphens, underscores, colons and line breaks only separate words, so they are not matched. */
 const WORD_PATTERN = /\d+(?:[.,]\d+)?%?|[\p{L}\p{M}][\p{L}\p{M}\d]*|[.,;!&/()[\]]/gu;
 /** Text read by OCR loses spaces, as in "CONTÉMGLÚTEN". */
 const JOINED_SUBSTANCE = /(gluten|lactose)/;
+const FREE_PHRASE = /^free (from|of|range)$/;
+const LEADING_COLON = /^[_* ]*:/;
 const MIN_REPAIRED_WORD_LENGTH = 5;
 
 function splitJoinedWord(word: Word): Word[] {
@@ -72,9 +75,11 @@ function matchLongestPhrase(words: Word[]): { kind: Token['kind']; wordCount: nu
   const texts = words.map((word) => word.text);
   for (let wordCount = texts.length; wordCount > 0; wordCount -= 1) {
     const kind = PHRASE_KINDS.get(texts.slice(0, wordCount).join(' '));
-    if (kind) return { kind, wordCount };
+    // In "contains milk free from gluten", "free" starts the next phrase.
+    const takesNextPhrase = FREE_PHRASE.test(texts.slice(wordCount - 1, wordCount + 1).join(' '));
+    if (kind && !takesNextPhrase) return { kind, wordCount };
   }
-  return { kind: 'other', wordCount: 1 };
+  return { kind: /^\d/.test(texts[0] ?? '') ? 'number' : 'other', wordCount: 1 };
 }
 
 /** Splits label text into the vocabulary's phrases and other words, with their ranges in `text`. */
@@ -88,7 +93,9 @@ export function tokenizeLabel(text: string): Token[] {
       words.slice(index, index + MAX_PHRASE_WORD_COUNT),
     );
     nextIndex = index + wordCount;
-    tokens.push({ kind, start, end: words[nextIndex - 1]?.end ?? end });
+    const phraseEnd = words[nextIndex - 1]?.end ?? end;
+    const isBeforeColon = LEADING_COLON.test(text.slice(phraseEnd));
+    tokens.push({ kind, start, end: phraseEnd, isBeforeColon });
   });
   return tokens;
 }

@@ -31,3 +31,12 @@ const PHRASE_WORDS = [...PHRASE_KINDS.keys()].map((phrase) => phrase.split(' '))
 export const KNOWN_WORDS = new Set(PHRASE_WORDS.flat());
 export const MAX_PHRASE_WORD_COUNT = Math.max(...PHRASE_WORDS.map((words) => words.length));
 export const OFTEN_MISSPELLED_WORDS = data.oftenMisspelled;
+
+const SUBJECTS = ['gluten', 'glutenGrain', 'oats', 'lactose', 'dairy', 'lactase'] as const;
+
+/** The kinds of term that are evidence. */
+export type Subject = (typeof SUBJECTS)[number];
+
+export function isSubject(kind: string | undefined): kind is Subject {
+  return SUBJECTS.some((subject) => subject === kind);
+}
