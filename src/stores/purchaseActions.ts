@@ -1,3 +1,4 @@
+import { getRepeatedItems } from '@/domain/repeatedItems';
 import type { Purchase } from '@/types/api';
 
 import type { AddItemsResult, ListActions } from './listActions';
@@ -11,10 +12,7 @@ export interface PurchaseActions {
 
 export function createPurchaseActions(context: ActionContext, list: ListActions): PurchaseActions {
   return {
-    repeatOnList: ({ items }) =>
-      list.addItems(
-        items.map(({ name, barcode, quantity, unit }) => ({ name, barcode, quantity, unit })),
-      ),
+    repeatOnList: ({ items }) => list.addItems(getRepeatedItems(items)),
     deletePurchase({ id, items, keptStockUpdates }, { revertStock }) {
       context.enqueueEdit(
         { type: 'deletePurchase', purchaseId: id, revertStock },

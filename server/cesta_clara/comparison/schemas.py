@@ -68,4 +68,6 @@ class Comparison(ResponseSchema):
     stores: list[ComparisonStore] = Field(
         description="Those with a price for the list: ranked ones first, then by coverage."
     )
-    items: list[ComparisonItem] = Field(description="In list order.")
+    items: list[ComparisonItem] = Field(
+        description="In list order, with those that have no price last."
+    )

@@ -62,7 +62,8 @@ def _build_items(row: Row[*tuple[Any, ...]]) -> list[ComparisonItem]:
         else:
             store_name = store_name_by_id[price["store_id"]]
             item["other_unit_prices"].append({**price, "store_name": store_name})
-    return [ComparisonItem.model_validate(item) for item in item_by_id.values()]
+    items = map(ComparisonItem.model_validate, item_by_id.values())
+    return sorted(items, key=lambda item: not (item.prices or item.other_unit_prices))
 
 
 def _sum_line_totals(prices: Iterable[ComparisonPrice]) -> Decimal:

@@ -45,6 +45,13 @@ class TestItemPrices:
 
         assert prices == [("5.00", True), ("6.00", False)]
 
+    def test_items_without_prices_come_last(self, phone):
+        buy_at_store(phone, "Ipê", {"Sal": "2.00"})
+
+        items = compare_list(phone, "Arroz", "Sal")["items"]
+
+        assert [item["name"] for item in items] == ["Sal", "Arroz"]
+
     def test_only_price_is_not_called_cheapest(self, phone):
         buy_at_store(phone, "Ipê", {"Arroz": "5.00"})
 

@@ -14,6 +14,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { isSameProduct } from '@/domain/names';
 import { formatMeasure } from '@/domain/quantity';
+import { getRepeatedItems } from '@/domain/repeatedItems';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePurchaseActions } from '@/hooks/usePurchase';
 import type { Purchase } from '@/types/api';
@@ -25,7 +26,7 @@ export function RepeatOnListButton({ purchase }: { purchase: Purchase }) {
   const { repeatOnList } = usePurchaseActions();
   const [result, setResult] = useState<ReturnType<typeof repeatOnList> | null>(null);
   const refusedInputs = result?.refusedInputs ?? [];
-  const addedItems = purchase.items.filter(
+  const addedItems = (result ? getRepeatedItems(purchase.items) : []).filter(
     (item) => !refusedInputs.some((input) => isSameProduct({ barcode: null, ...input }, item)),
   );
 
@@ -70,8 +71,8 @@ export function RepeatOnListButton({ purchase }: { purchase: Purchase }) {
           <Footnote icon={Info} text={t('purchase.repeatedMessage')} />
           {addedItems.length > 0 && (
             <RowGroup>
-              {addedItems.map((item) => (
-                <ValueRow key={item.id} label={item.name} value={formatMeasure(item)} />
+              {addedItems.map((item, index) => (
+                <ValueRow key={index} label={item.name} value={formatMeasure(item)} />
               ))}
             </RowGroup>
           )}

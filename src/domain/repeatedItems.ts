@@ -1,0 +1,38 @@
+import Big from 'big.js';
+
+import { normalizeName, type ProductIdentity } from './names';
+import { MAX_QUANTITY, QUANTITY_DECIMAL_PLACES, sumQuantities, type Measure } from './quantity';
+
+type RepeatedItem = ProductIdentity & Measure;
+
+interface BoughtItem extends RepeatedItem {
+  receiptLine: { link: { packSize: Measure | null } | null } | null;
+}
+
+/** A tray linked as 30 un is 30 eggs on the list, as it is in stock. */
+function getListQuantity({ quantity, unit, receiptLine }: BoughtItem): string {
+  const packSize = receiptLine?.link?.packSize;
+  if (unit !== 'un' || packSize?.unit !== 'un') return quantity;
+  const pieceCount = new Big(quantity).times(packSize.quantity).round(QUANTITY_DECIMAL_PLACES);
+  return pieceCount.gt(MAX_QUANTITY) ? quantity : pieceCount.toFixed();
+}
+
+/** Returns what repeating a purchase adds to the list. A product's several lines become one. */
+export function getRepeatedItems(items: readonly BoughtItem[]): RepeatedItem[] {
+  const repeatedItems: RepeatedItem[] = [];
+  const itemsByKey = new Map<string, RepeatedItem>();
+  for (const item of items) {
+    const { name, barcode, unit } = item;
+    const addition = { name, barcode, unit, quantity: getListQuantity(item) };
+    const key = `${unit} ${barcode ?? normalizeName(name)}`;
+    const target = itemsByKey.get(key);
+    const sum = target && sumQuantities(target, addition);
+    if (target && sum) {
+      target.quantity = sum;
+    } else {
+      repeatedItems.push(addition);
+      itemsByKey.set(key, addition);
+    }
+  }
+  return repeatedItems;
+}
