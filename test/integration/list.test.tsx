@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { addItem, replaceText, typePrice } from '../support/listSteps';
 import { pressButton } from '../support/pressButton';
@@ -51,6 +52,15 @@ test('a row moves to the cart only after its price field loses focus', async () 
 
   await fireEvent(screen.getByLabelText('Price of Leite'), 'blur');
   expect(await screen.findByText('In the cart')).toBeOnTheScreen();
+});
+
+test('hiding the keyboard lets a priced row move to the cart', async () => {
+  await renderList({ name: 'Leite' });
+  await typePrice('Leite', '5,49', { skipBlur: true });
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+  expect(screen.getByText('In the cart')).toBeOnTheScreen();
 });
 
 test('the editor names an invalid quantity and keeps the item unchanged', async () => {

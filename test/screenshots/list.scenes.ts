@@ -7,7 +7,8 @@ test('list', async ({ page, t, capture }) => {
   await expect(page.getByText('Tomate')).toBeVisible();
   await capture('list');
 
-  await page.getByLabel(t('fields.priceOf', { name: 'Tomate' })).fill('12345,67');
+  await page.getByLabel(t('fields.priceOf', { name: 'Tomate' })).click();
+  await page.keyboard.type('7,99', { delay: 200 });
   await capture('list-typing-price');
 
   await page.getByRole('button', { name: /^Biscoito/ }).click();

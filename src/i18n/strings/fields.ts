@@ -4,7 +4,7 @@ export const fields = defineStrings({
   'pt-BR': {
     discardQuestion: 'Descartar as alterações?',
     discard: 'Descartar',
-    keepEditing: 'Continuar',
+    keepEditing: 'Manter',
     name: 'Nome',
     quantity: 'Quantidade',
     unit: 'Unidade',

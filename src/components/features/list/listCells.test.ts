@@ -33,7 +33,7 @@ test('a section whose rows are all hidden has no header', () => {
 test('a row dropped under another row follows it', () => {
   const cells = buildListCells(SECTIONS, new Set());
 
-  expect(getDropTarget(cells, new Set(['milk']))).toEqual({
+  expect(getDropTarget(cells, 2)).toEqual({
     inCart: false,
     previousItemId: 'rice',
   });

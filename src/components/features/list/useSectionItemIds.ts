@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useListAisles, useListItemIds } from '@/hooks/useList';
 import { useIsGroupedByAisle } from '@/hooks/usePreferences';
@@ -41,6 +42,16 @@ export function useSectionItemIds() {
   const unfreeze = useCallback(() => {
     unfreezeTimer.current = setTimeout(() => setIsFrozen(false), UNFREEZE_DELAY_MS);
   }, []);
+
+  // Android's back button hides the keyboard without a blur, and so does deleting the focused row.
+  useEffect(() => {
+    if (!isFrozen) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      Keyboard.dismiss();
+      setIsFrozen(false);
+    });
+    return () => subscription.remove();
+  }, [isFrozen]);
 
   useEffect(() => () => clearTimeout(unfreezeTimer.current), []);
 

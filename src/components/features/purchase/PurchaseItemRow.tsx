@@ -60,7 +60,10 @@ export function PurchaseItemRow({ item, onSelect, onAcceptSuggestion }: Purchase
 const useStyles = createStyles(({ sizes, spacing }) => ({
   suggestion: {
     flexDirection: 'row',
-    marginTop: -spacing.xs,
+    // A hit slop ends at the parent's bounds, so the padding makes room for it.
+    marginTop: -14,
+    paddingTop: 10,
+    pointerEvents: 'box-none',
     paddingHorizontal: sizes.rowPadding,
     paddingBottom: spacing.md,
   },

@@ -15,6 +15,8 @@ import { createStyles } from '@/hooks/useTheme';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import type { Purchase } from '@/types/api';
 
+const MAX_DISPLAY_TOTAL_LENGTH = 'R$ 99.999,99'.length;
+
 const SOURCE_PILLS = {
   manual: { icon: ShoppingCart, tone: 'brand' },
   receipt: { icon: BadgeCheck, tone: 'good' },
@@ -27,7 +29,7 @@ export function PurchaseSummaryCard({ purchase, isPending }: PurchaseSummaryCard
   const styles = useStyles();
   const formatDate = useDateFormat();
   const { store, source } = purchase;
-  const details = [store.city, formatDate(purchase.purchasedAt, 'dateTime')].filter(Boolean);
+  const totalText = formatMoney(purchase.total);
 
   return (
     <Card variant="main">
@@ -35,8 +37,13 @@ export function PurchaseSummaryCard({ purchase, isPending }: PurchaseSummaryCard
         <IconTile icon={Store} tone="brand" size="large" />
         <View accessible style={styles.storeTexts}>
           <Text variant="heading">{store.name}</Text>
+          {store.city !== null && (
+            <Text variant="caption" tone="muted">
+              {store.city}
+            </Text>
+          )}
           <Text variant="caption" tone="muted">
-            {details.join(' · ')}
+            {formatDate(purchase.purchasedAt, 'dateTime')}
           </Text>
         </View>
       </View>
@@ -45,8 +52,13 @@ export function PurchaseSummaryCard({ purchase, isPending }: PurchaseSummaryCard
         <Text variant="caption" tone="muted">
           {t('purchase.totalPaid')}
         </Text>
-        <Text variant="display" tabular numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(purchase.total)}
+        <Text
+          variant={totalText.length > MAX_DISPLAY_TOTAL_LENGTH ? 'title' : 'display'}
+          tabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {totalText}
         </Text>
       </View>
       <View style={styles.pills}>
