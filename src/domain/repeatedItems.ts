@@ -1,7 +1,6 @@
-import Big from 'big.js';
-
 import { normalizeName, type ProductIdentity } from './names';
-import { MAX_QUANTITY, QUANTITY_DECIMAL_PLACES, sumQuantities, type Measure } from './quantity';
+import { applyPackSize } from './packSize';
+import { sumQuantities, type Measure } from './quantity';
 
 type RepeatedItem = ProductIdentity & Measure;
 
@@ -10,11 +9,9 @@ interface BoughtItem extends RepeatedItem {
 }
 
 /** A tray linked as 30 un is 30 eggs on the list, as it is in stock. */
-function getListQuantity({ quantity, unit, receiptLine }: BoughtItem): string {
-  const packSize = receiptLine?.link?.packSize;
-  if (unit !== 'un' || packSize?.unit !== 'un') return quantity;
-  const pieceCount = new Big(quantity).times(packSize.quantity).round(QUANTITY_DECIMAL_PLACES);
-  return pieceCount.gt(MAX_QUANTITY) ? quantity : pieceCount.toFixed();
+function getListQuantity(item: BoughtItem): string {
+  const contents = applyPackSize(item, item.receiptLine?.link?.packSize ?? null);
+  return contents.unit === item.unit ? contents.quantity : item.quantity;
 }
 
 /** Returns what repeating a purchase adds to the list. A product's several lines become one. */
