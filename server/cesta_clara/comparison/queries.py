@@ -13,6 +13,7 @@ from sqlalchemy import (
     func,
     or_,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on
@@ -22,7 +23,8 @@ from cesta_clara.common.json_queries import select_json_array
 from cesta_clara.common.units import Unit
 from cesta_clara.lists.models import ListItem
 from cesta_clara.lists.queries import IS_ON_LIST
-from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.joins import ItemOfPurchase
+from cesta_clara.purchases.models import Purchase
 from cesta_clara.purchases.prices import HAS_PRICE
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE
 from cesta_clara.stores.queries import SELECT_STORES
@@ -35,16 +37,16 @@ _PRICING_QUANTITY = case(
 
 def _aggregate_latest(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
     """Take the value of the group's latest line, or of the cheapest one in the same purchase."""
-    order = (Purchase.purchased_at.desc(), PurchaseItem.comparable_price)
+    order = (Purchase.purchased_at.desc(), ItemOfPurchase.comparable_price)
     values = func.array_agg(aggregate_order_by(column, *order))
     return values[1].label(column.key)
 
 
 _PRODUCT_AT_STORE = (
-    PurchaseItem.name_key,
-    PurchaseItem.barcode,
-    PurchaseItem.unit,
-    PurchaseItem.comparable_unit,
+    ItemOfPurchase.name_key,
+    ItemOfPurchase.barcode,
+    ItemOfPurchase.unit,
+    ItemOfPurchase.comparable_unit,
     Purchase.store_id,
 )
 
@@ -53,10 +55,10 @@ _LAST_LINES = (
     select(
         *_PRODUCT_AT_STORE,
         func.max(Purchase.purchased_at).label("purchased_at"),
-        _aggregate_latest(PurchaseItem.unit_price),
-        _aggregate_latest(PurchaseItem.comparable_price),
+        _aggregate_latest(ItemOfPurchase.unit_price),
+        _aggregate_latest(ItemOfPurchase.comparable_price),
     )
-    .join_from(PurchaseItem, Purchase)
+    .join_from(Purchase, ItemOfPurchase, true())
     .where(IS_VISIBLE_PURCHASE, HAS_PRICE)
     .group_by(*_PRODUCT_AT_STORE)
     .cte("last_lines")

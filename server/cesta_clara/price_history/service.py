@@ -9,7 +9,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row, bindparam, select, true
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.local_time import format_month, get_local_month
@@ -22,7 +22,8 @@ from cesta_clara.price_history.schemas import (
     PriceHistoryQuery,
     StorePrice,
 )
-from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.joins import ItemOfPurchase
+from cesta_clara.purchases.models import Purchase
 from cesta_clara.purchases.prices import HAS_PRICE, get_stale_price_cutoff
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.stores.queries import SELECT_STORES
@@ -40,15 +41,15 @@ _SELECT_LINES = (
     select(
         Purchase.store_id,
         Purchase.purchased_at,
-        PurchaseItem.unit,
-        PurchaseItem.unit_price,
-        PurchaseItem.comparable_unit,
-        PurchaseItem.comparable_price,
+        ItemOfPurchase.unit,
+        ItemOfPurchase.unit_price,
+        ItemOfPurchase.comparable_unit,
+        ItemOfPurchase.comparable_price,
     )
-    .join_from(PurchaseItem, Purchase)
-    .where(IS_VISIBLE_PURCHASE, PurchaseItem.barcode == bindparam("barcode"), HAS_PRICE)
+    .join_from(Purchase, ItemOfPurchase, true())
+    .where(IS_VISIBLE_PURCHASE, ItemOfPurchase.barcode == bindparam("barcode"), HAS_PRICE)
     # Of two lines in one purchase, the cheaper counts as the latest, as in Comparison.
-    .order_by(Purchase.purchased_at, PurchaseItem.comparable_price.desc())
+    .order_by(Purchase.purchased_at, ItemOfPurchase.comparable_price.desc())
 )
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from typing import Any, NamedTuple
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, func, select, true
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.stock import PackSize
@@ -12,7 +12,8 @@ from cesta_clara.database import execute
 from cesta_clara.lists.queries import SELECT_LIST_ITEMS
 from cesta_clara.product_links.matching import suggest_links
 from cesta_clara.product_links.schemas import LinkedProduct, ReceiptLine
-from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.joins import ItemOfPurchase
+from cesta_clara.purchases.models import Purchase
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.stock.queries import SELECT_STOCK_ITEMS
 
@@ -23,12 +24,14 @@ MIN_PIECE_COUNT = 6
 # Items that the shopper named: those of a checkout have left the list before the receipt arrives.
 _SELECT_PAST_PRODUCTS = (
     select(
-        PurchaseItem.name, PurchaseItem.barcode, func.max(PurchaseItem.quantity).label("quantity")
+        ItemOfPurchase.name,
+        ItemOfPurchase.barcode,
+        func.max(ItemOfPurchase.quantity).label("quantity"),
     )
-    .join_from(PurchaseItem, Purchase)
-    .where(IS_VISIBLE_PURCHASE, PurchaseItem.name.is_distinct_from(PurchaseItem.description))
-    .group_by(PurchaseItem.name, PurchaseItem.barcode)
-    .order_by(func.max(Purchase.purchased_at).desc(), PurchaseItem.name)
+    .join_from(Purchase, ItemOfPurchase, true())
+    .where(IS_VISIBLE_PURCHASE, ItemOfPurchase.name.is_distinct_from(ItemOfPurchase.description))
+    .group_by(ItemOfPurchase.name, ItemOfPurchase.barcode)
+    .order_by(func.max(Purchase.purchased_at).desc(), ItemOfPurchase.name)
     .limit(MAX_PAST_PRODUCTS)
 )
 

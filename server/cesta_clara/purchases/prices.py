@@ -3,12 +3,12 @@
 from datetime import datetime, timedelta
 
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.purchases.models import PurchaseItem
+from cesta_clara.purchases.joins import ItemOfPurchase
 
 STALE_PRICE_AGE = timedelta(days=90)
 
 # An item with no price, or a free gift, says nothing about what the store charges.
-HAS_PRICE = PurchaseItem.comparable_price > 0
+HAS_PRICE = ItemOfPurchase.comparable_price > 0
 
 
 def get_stale_price_cutoff() -> datetime:

@@ -1,8 +1,9 @@
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.database import execute
-from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.joins import ItemOfPurchase
+from cesta_clara.purchases.models import Purchase
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.suggestions.schemas import Suggestions
 
@@ -10,17 +11,17 @@ MAX_SUGGESTIONS = 2000
 
 _LATEST_ITEMS = (
     select(
-        PurchaseItem.name,
-        PurchaseItem.barcode,
-        PurchaseItem.unit,
-        PurchaseItem.category,
+        ItemOfPurchase.name,
+        ItemOfPurchase.barcode,
+        ItemOfPurchase.unit,
+        ItemOfPurchase.category,
         Purchase.purchased_at,
-        func.count().over(partition_by=PurchaseItem.name_key).label("purchase_count"),
+        func.count().over(partition_by=ItemOfPurchase.name_key).label("purchase_count"),
         func.row_number()
-        .over(partition_by=PurchaseItem.name_key, order_by=Purchase.purchased_at.desc())
+        .over(partition_by=ItemOfPurchase.name_key, order_by=Purchase.purchased_at.desc())
         .label("recency_rank"),
     )
-    .join_from(PurchaseItem, Purchase)
+    .join_from(Purchase, ItemOfPurchase, true())
     .where(IS_VISIBLE_PURCHASE)
     .subquery()
 )

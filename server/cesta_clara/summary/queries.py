@@ -1,10 +1,11 @@
 """Reads the three breakdowns in one statement, so that they cover the same purchases."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, select, true
 
 from cesta_clara.common.json_queries import select_json_array
 from cesta_clara.history.queries import MONTH_NUMBER
-from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.joins import ItemOfPurchase
+from cesta_clara.purchases.models import Purchase
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE
 from cesta_clara.stores.models import Store
 from cesta_clara.stores.queries import STORE_JSON
@@ -15,7 +16,7 @@ _IS_IN_PERIOD = (
     Purchase.purchased_at < bindparam("end"),
 )
 _PURCHASE_SUM = func.sum(Purchase.total)
-_ITEM_SUM = func.sum(PurchaseItem.net_total)
+_ITEM_SUM = func.sum(ItemOfPurchase.net_total)
 _PURCHASE_COUNT = func.count().label("purchase_count")
 
 _SELECT_MONTHS = (
@@ -24,12 +25,12 @@ _SELECT_MONTHS = (
     .group_by(MONTH_NUMBER)
 )
 _SELECT_CATEGORIES = (
-    select(PurchaseItem.category, _ITEM_SUM.label("total"))
-    .join_from(Purchase, PurchaseItem)
+    select(ItemOfPurchase.category, _ITEM_SUM.label("total"))
+    .join_from(Purchase, ItemOfPurchase, true())
     .where(*_IS_IN_PERIOD)
-    .group_by(PurchaseItem.category)
+    .group_by(ItemOfPurchase.category)
     .having(_ITEM_SUM > 0)
-    .order_by(_ITEM_SUM.desc(), PurchaseItem.category)
+    .order_by(_ITEM_SUM.desc(), ItemOfPurchase.category)
 )
 _SELECT_STORES = (
     select(STORE_JSON.label("store"), _PURCHASE_SUM.label("total"), _PURCHASE_COUNT)
