@@ -61,6 +61,19 @@ describe('adding', () => {
   });
 });
 
+test('a warning outlasts the next scan, until it is dismissed', async () => {
+  await renderSignedInApp({ url, prepare: avoidGluten });
+  await scanCode(SAMPLE_BARCODES.glutenTag);
+  await screen.findByText('contains gluten');
+
+  await scanCode(SAMPLE_BARCODES.rice);
+  await screen.findByText('Arroz branco tipo 1 is on the list');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Contains gluten.*Biscoito recheado/);
+  await pressButton('Got it');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
 describe('naming', () => {
   test('an unknown product keeps its barcode', async () => {
     const { runtime } = await renderSignedInApp({ url });

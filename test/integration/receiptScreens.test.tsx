@@ -72,6 +72,9 @@ describe('starting an import', () => {
     await scanCode('https://example.com/promo', 'qr');
 
     expect(screen.queryByText('Import this receipt')).not.toBeOnTheScreen();
+    expect(screen.getByTestId('camera')).toHaveProp('barcodeScannerSettings', {
+      barcodeTypes: expect.not.arrayContaining(['qr']),
+    });
   });
 
   test('a visitor signs in, and the import goes on with no second scan', async () => {

@@ -65,6 +65,10 @@ test('product without data', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('product.addToCart') }).click();
   await capture('product-add-by-name');
 
+  await page.goto(`/product/${SAMPLE_BARCODES.storeLabel}`);
+  await expect(page.getByText(t('product.missing.storeLabel.title'))).toBeVisible();
+  await capture('product-store-label');
+
   await page.route('**/api/v2/product/**', (route) => route.abort());
   await page.goto(`/product/${SAMPLE_BARCODES.rice}`);
   await expect(page.getByText(t('product.missing.unavailable.title'))).toBeVisible();

@@ -74,7 +74,7 @@ test('receipt with the most lines', async ({ page, t, capture }) => {
   await capture('receipt-preview-large');
 });
 
-test('receipt failures', async ({ page, t, capture }) => {
+test('receipt failures', async ({ page, context, t, capture }) => {
   await openSignedInApp(page, { url });
   const failures = [
     ['otherState', 'unsupported_state'],
@@ -88,6 +88,11 @@ test('receipt failures', async ({ page, t, capture }) => {
     await capture(`receipt-${code.replace('receipt_', '').replaceAll('_', '-')}`);
     await page.getByRole('button', { name: t('receipt.scanAnother') }).click();
   }
+
+  await context.setOffline(true);
+  await pasteLink(page, t, SAMPLE_RECEIPTS.valid);
+  await expect(page.getByText(t('receiptAdvice.offline'))).toBeVisible();
+  await capture('receipt-offline');
 });
 
 test.describe('in the product scanner', () => {

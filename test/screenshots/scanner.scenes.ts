@@ -48,3 +48,18 @@ test.describe('from the list', () => {
     await capture('scanner-name-item');
   });
 });
+
+test('warning of an earlier scan', async ({ page, t, capture }) => {
+  await openSignedInApp(page, {
+    url: '/scanner?mode=list',
+    prepare: ({ preferences }) => preferences.setAvoidances({ avoidGluten: true }),
+  });
+  for (const barcode of [SAMPLE_BARCODES.glutenTag, SAMPLE_BARCODES.rice]) {
+    await page.getByRole('button', { name: t('scanner.manualEntry.open') }).click();
+    await page.getByLabel(t('scanner.manualEntry.label')).fill(barcode);
+    await page.getByRole('button', { name: t('scanner.manualEntry.submit') }).click();
+    await expect(page.getByRole('button', { name: t('common.undo') })).toBeVisible();
+  }
+  await expect(page.getByText(t('scanner.dismissWarning'))).toBeVisible();
+  await capture('scanner-earlier-warning');
+});

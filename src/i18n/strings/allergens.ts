@@ -28,10 +28,11 @@ export const allergens = defineStrings({
       lactose: 'Você marcou que evita lactose.',
     },
     conflict: 'Os dados deste produto divergem. Confira o rótulo.',
-    notConfirmed: 'Não há dados para garantir. Confira o rótulo.',
+    notConfirmed: 'Faltam dados para confirmar. Confira o rótulo.',
     question: {
       title: 'Você evita algum destes?',
-      message: 'Avisamos quando um produto tiver. Fica só neste aparelho, e você muda em Conta.',
+      message:
+        'Avisamos se o produto contiver. A escolha fica só neste aparelho e pode ser mudada em Conta.',
       skip: 'Agora não',
       done: 'Pronto',
     },

@@ -33,7 +33,6 @@ export const receipt = defineStrings({
     newStore: 'Loja nova',
     onSave: 'Ao salvar',
     removeFromList: 'Tirar da lista o que já comprei',
-    moreItems: '{{names}} e mais {{count}}',
     replacePurchase: 'Substituir a compra de {{total}}',
     replaceHint:
       'Você já registrou uma compra neste dia. Se for a mesma, substitua para não contar duas vezes.',
@@ -75,7 +74,6 @@ export const receipt = defineStrings({
     newStore: 'New store',
     onSave: 'When you save',
     removeFromList: 'Remove what I bought from the list',
-    moreItems: '{{names}} and {{count}} more',
     replacePurchase: 'Replace the {{total}} purchase',
     replaceHint:
       'You already recorded a purchase on this day. If it is the same trip, replace it so that it counts once.',

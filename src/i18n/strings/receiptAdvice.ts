@@ -12,11 +12,10 @@ export const receiptAdvice = defineStrings({
     receipt_not_transmitted:
       'Ela pode levar algumas horas para chegar à Sefaz. Guarde o cupom e tente mais tarde.',
     too_many_receipt_items: 'Uma nota pode ter até 990 itens.',
-    portal_unavailable: 'Nada foi salvo. Para tentar agora, não precisa escanear de novo.',
+    portal_unavailable: 'Nada foi salvo. Você pode tentar agora sem escanear de novo.',
     receipt_already_imported: 'Esta compra já está guardada na sua conta.',
     receipt_import_expired: 'Ela vale por uma hora. Busque a nota de novo, sem precisar escanear.',
-    offline:
-      'A importação precisa de internet. Quando o sinal voltar, não precisa escanear de novo.',
+    offline: 'A importação precisa de internet. Quando o sinal voltar, é só tocar no botão.',
   },
   en: {
     not_a_receipt_code: 'Look for the QR code at the end of the receipt, near the access key.',
@@ -29,9 +28,9 @@ export const receiptAdvice = defineStrings({
     receipt_not_transmitted:
       'It can take a few hours to reach the tax portal. Keep the receipt and try later.',
     too_many_receipt_items: 'A receipt can have up to 990 items.',
-    portal_unavailable: 'Nothing was saved. To try now, you need not scan again.',
+    portal_unavailable: 'Nothing was saved. You can retry now without scanning again.',
     receipt_already_imported: 'This purchase is already in your account.',
     receipt_import_expired: 'It lasts for one hour. Fetch the receipt again, with no second scan.',
-    offline: 'Importing needs the internet. When the signal returns, you need not scan again.',
+    offline: 'Importing needs the internet. When the signal returns, just tap Retry.',
   },
 });

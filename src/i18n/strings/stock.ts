@@ -12,7 +12,7 @@ export const stock = defineStrings({
     section: { ranOut: 'Acabou', atHome: 'Em casa' },
     emptyTitle: 'Nada no estoque ainda.',
     emptyMessage:
-      'Anote o que você tem em casa. Cada compra soma sozinha, e a lista avisa o que você já tem.',
+      'Anote o que você tem em casa. As compras entram sozinhas, e a lista avisa o que já tem.',
     scanPantry: 'Escanear a despensa',
     noMatchTitle: 'Você não tem “{{name}}”',
     addNamed: 'Adicionar {{measure}} ao estoque',

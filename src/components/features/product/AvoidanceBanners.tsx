@@ -17,7 +17,13 @@ export function AvoidanceBanners({ product }: { product: Product | null }) {
   const { t } = useTranslation();
   const avoidances = useAvoidances();
 
-  return getAvoidanceWarnings(product, avoidances).map((warning) => (
+  const warnings = getAvoidanceWarnings(product, avoidances);
+  const confirmedFirst = [
+    ...warnings.filter(({ level }) => level !== 'notConfirmed'),
+    ...warnings.filter(({ level }) => level === 'notConfirmed'),
+  ];
+
+  return confirmedFirst.map((warning) => (
     <Banner
       key={warning.allergen}
       title={t(`allergens.warning.${warning.allergen}.${warning.level}`)}

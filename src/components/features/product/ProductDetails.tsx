@@ -25,8 +25,8 @@ export function ProductDetails({ product }: { product: Product }) {
       <FadeIn index={2}>
         <HighInCard product={product} />
       </FadeIn>
-      <IngredientsCard product={product} />
       <NutritionTable product={product} />
+      <IngredientsCard product={product} />
       <ProductPrices barcode={product.barcode} />
       <ProductCredit barcode={product.barcode} />
     </>

@@ -7,7 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { capitalizeName } from '@/domain/names';
 import type { Product } from '@/domain/product';
+import { useScaledBasis } from '@/hooks/useScaledBasis';
 import { createStyles } from '@/hooks/useTheme';
 
 import { ListStatusPills } from './ListStatusPills';
@@ -18,20 +20,21 @@ import { ScoreSummary } from './ScoreSummary';
 export function ProductHero({ product }: { product: Product }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const namesBasis = useScaledBasis(150);
   const overline = [product.brand, product.quantityText].filter(Boolean).join(' · ');
 
   return (
     <Card variant="main">
       <View style={styles.identity}>
         <ProductImage product={product} />
-        <View style={styles.names}>
+        <View style={[styles.names, namesBasis]}>
           {overline !== '' && (
             <Text variant="label" tone="muted" numberOfLines={2}>
               {overline}
             </Text>
           )}
           <Text variant="heading" accessibilityRole="header" numberOfLines={5}>
-            {product.name ?? t('product.unnamed')}
+            {capitalizeName(product.name ?? t('product.unnamed'))}
           </Text>
           <View style={styles.pills}>
             <StockBadge product={{ name: product.name ?? '', barcode: product.barcode }} />
@@ -60,7 +63,7 @@ export function ProductHero({ product }: { product: Product }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1, gap: 2 },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Product } from '@/domain/product';
 import { getScoreBand } from '@/domain/score';
+import { useScaledBasis } from '@/hooks/useScaledBasis';
 import { createStyles } from '@/hooks/useTheme';
 
 import { ScoreExplanationSheet } from './ScoreExplanationSheet';
@@ -21,6 +22,7 @@ const NOVA_TONES = { 1: 'good', 2: 'neutral', 3: 'neutral', 4: 'warning' } as co
 export function ScoreSummary({ product }: { product: Product }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const detailsBasis = useScaledBasis(128);
   const [isExplaining, setIsExplaining] = useState(false);
   const { score, nutriScore, novaGroup } = product;
   const band = score === null ? null : getScoreBand(score);
@@ -28,7 +30,7 @@ export function ScoreSummary({ product }: { product: Product }) {
   return (
     <View style={styles.summary}>
       <ScoreRing score={score} />
-      <View style={styles.details}>
+      <View style={[styles.details, detailsBasis]}>
         {band ? (
           <Text variant="subtitle" tone={BAND_TONES[band]}>
             {t(`score.band.${band}`)}
@@ -66,8 +68,8 @@ export function ScoreSummary({ product }: { product: Product }) {
 }
 
 const useStyles = createStyles(({ spacing, sizes, radii }) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  details: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  details: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
   scales: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   // Negative margins keep a full touch target without spreading the lines apart.
   link: {

@@ -20,11 +20,11 @@ interface ProductIcon {
 
 /** Specific categories come before the ones that contain them. */
 const CATEGORY_ICONS: [tag: string, ProductIcon][] = [
+  ['en:breads', { icon: Croissant, tone: 'warning' }],
   ['en:biscuits', { icon: Cookie, tone: 'warning' }],
   ['en:popcorn', { icon: Popcorn, tone: 'warning' }],
   ['en:sweet-snacks', { icon: Candy, tone: 'warning' }],
   ['en:snacks', { icon: Popcorn, tone: 'warning' }],
-  ['en:breads', { icon: Croissant, tone: 'warning' }],
   ['en:dairies', { icon: Milk, tone: 'accent' }],
   ['en:coffees', { icon: Coffee, tone: 'warning' }],
   ['en:beverages', { icon: CupSoda, tone: 'accent' }],

@@ -1,4 +1,4 @@
-import { truncateItemName } from '@/domain/names';
+import { capitalizeName, truncateItemName } from '@/domain/names';
 import type { Product } from '@/domain/product';
 
 /** What a scan tells about an item. `name` is empty when the shopper has to give one. */
@@ -10,7 +10,7 @@ export interface ItemDraft {
 
 export function createItemDraft(barcode: string | null, product?: Product): ItemDraft {
   return {
-    name: truncateItemName(product?.name ?? ''),
+    name: truncateItemName(capitalizeName(product?.name ?? '')),
     barcode,
     categoryTags: product?.categoryTags ?? [],
   };

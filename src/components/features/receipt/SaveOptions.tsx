@@ -36,7 +36,7 @@ export function SaveOptions({
           <SwitchRow
             title={t('receipt.removeFromList')}
             subtitle={
-              unlistedCount > 0 ? t('receipt.moreItems', { names, count: unlistedCount }) : names
+              unlistedCount > 0 ? t('common.namesAndMore', { names, count: unlistedCount }) : names
             }
             checked={choices.removesListItems}
             onChange={choices.setRemovesListItems}

@@ -8,7 +8,7 @@ import { parseBarcode } from '@/domain/barcode';
 
 import { BarcodeEntrySheet } from './BarcodeEntrySheet';
 import { readQrText } from './readQrText';
-import { createScanGate } from './scanGate';
+import { createScanDeduplicator } from './scanDeduplicator';
 import { ScannerView } from './ScannerView';
 
 const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e'];
@@ -48,7 +48,7 @@ export function BarcodeScanner({
   children,
 }: BarcodeScannerProps) {
   const { t } = useTranslation();
-  const [gate] = useState(createScanGate);
+  const [deduplicator] = useState(createScanDeduplicator);
   const [isTyping, setIsTyping] = useState(false);
 
   function handleCameraScan(result: ScanningResult) {
@@ -58,8 +58,8 @@ export function BarcodeScanner({
     const scan = data ? toBarcodeScan(data, type) : null;
     if (!scan) return;
     if (isPaused || isTyping) {
-      gate.holdCode(scan.code);
-    } else if (gate.admitCode(scan.code)) {
+      deduplicator.extendScan(scan.code);
+    } else if (deduplicator.recordScan(scan.code)) {
       triggerHaptic('scan');
       onScan(scan);
     }
@@ -69,7 +69,7 @@ export function BarcodeScanner({
     const scan = toBarcodeScan(text);
     if (!scan) return;
     // The package may be in front of the camera, which must not count it a second time.
-    gate.admitCode(scan.code);
+    deduplicator.recordScan(scan.code);
     onScan(scan);
   }
 

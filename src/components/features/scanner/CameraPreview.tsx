@@ -4,7 +4,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -49,6 +49,8 @@ export function CameraPreview({
       {isVisible && <StatusBar style="light" />}
       {isVisible && hasPermission && (
         <CameraView
+          // Android reads the barcode types only when the camera starts.
+          key={Platform.OS === 'android' ? barcodeTypes.join() : undefined}
           style={StyleSheet.absoluteFill}
           facing="back"
           enableTorch={isTorchOn}

@@ -15,6 +15,7 @@ export function ProductScanner() {
   // A ref, because the camera can report a neighbouring package before the next render.
   const hasScanned = useRef(false);
   const [receiptCode, setReceiptCode] = useState<string | null>(null);
+  const [isQrDisabled, setIsQrDisabled] = useState(false);
 
   function openProduct({ code }: BarcodeScan) {
     if (hasScanned.current) return;
@@ -24,15 +25,20 @@ export function ProductScanner() {
   }
 
   function offerReceipt(text: string) {
-    // Packages carry QR codes of their own, which are ignored.
     const qrCode = findReceiptCode(text);
-    if (qrCode === null || qrCode === receiptCode) return;
+    // Android reports one code per frame, so a package's own QR code would hide its barcode.
+    if (qrCode === null) return setIsQrDisabled(true);
+    if (qrCode === receiptCode) return;
     triggerHaptic('scan');
     setReceiptCode(qrCode);
   }
 
   return (
-    <BarcodeScanner title={t('scanner.title')} onScan={openProduct} onQrCode={offerReceipt}>
+    <BarcodeScanner
+      title={t('scanner.title')}
+      onScan={openProduct}
+      onQrCode={isQrDisabled ? undefined : offerReceipt}
+    >
       {receiptCode !== null && <ReceiptOffer qrCode={receiptCode} />}
     </BarcodeScanner>
   );

@@ -1,5 +1,5 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 export interface CameraAccess {
@@ -12,11 +12,13 @@ export interface CameraAccess {
 /** Asks for the camera on first use, and reads the permission again on return from the settings. */
 export function useCameraAccess(): CameraAccess {
   const [permission, requestPermission, getPermission] = useCameraPermissions();
-  const isUndetermined = permission?.status === 'undetermined';
+  // A prompt that is dismissed without an answer leaves the status undetermined.
+  const [hasAsked, setHasAsked] = useState(false);
+  const shouldAsk = permission?.status === 'undetermined' && !hasAsked;
 
   useEffect(() => {
-    if (isUndetermined) void requestPermission();
-  }, [isUndetermined, requestPermission]);
+    if (shouldAsk) void requestPermission().then(() => setHasAsked(true));
+  }, [shouldAsk, requestPermission]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -25,9 +27,9 @@ export function useCameraAccess(): CameraAccess {
     return () => subscription.remove();
   }, [getPermission]);
 
-  const answer = permission?.granted ? 'granted' : 'denied';
+  const decidedStatus = permission?.granted ? 'granted' : 'denied';
   return {
-    status: !permission || isUndetermined ? 'pending' : answer,
+    status: !permission || shouldAsk ? 'pending' : decidedStatus,
     canAskAgain: permission?.canAskAgain ?? true,
     requestAccess: () => void requestPermission(),
   };

@@ -69,7 +69,11 @@ export function useScanQueue({ collection, onNamed }: ScanQueueOptions) {
     if (isStoreLabel) return requestName(createItemDraft(null), 'storeLabel');
     const draft = createItemDraft(code);
     const knownName = collection.getItems().find((item) => item.barcode === code)?.name;
-    if (knownName) return onNamed({ ...draft, name: knownName });
+    if (knownName) {
+      // Refreshes an old or missing copy, on which the warning depends.
+      void lookUpProduct(code);
+      return onNamed({ ...draft, name: knownName });
+    }
 
     setPendingCount(pendingDrafts.current.add(draft).size);
     const result = await lookUpProduct(code);

@@ -2,9 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
+import { useAvoidanceWarnings } from '@/components/features/product/useAvoidanceWarnings';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useScaledBasis } from '@/hooks/useScaledBasis';
 import { createStyles } from '@/hooks/useTheme';
 import type { StockItem } from '@/types/api';
 
@@ -28,7 +31,10 @@ export const StockRow = memo(function StockRow({
 }: StockRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const bodyBasis = useScaledBasis(120);
   const { addToList, stepQuantity, deleteItem } = useStockItemActions(item);
+  const warnings = useAvoidanceWarnings(item.barcode);
+  const hasPills = offersRestock || (item.barcode !== null && warnings.length > 0);
 
   function handleStep(direction: 1 | -1) {
     onStep(item);
@@ -40,22 +46,23 @@ export const StockRow = memo(function StockRow({
     <SwipeToDelete key={item.id} onDelete={deleteItem}>
       {(isSwiping) => (
         <View style={styles.row}>
-          <View style={styles.body}>
+          <View style={[styles.body, bodyBasis]}>
             <Touchable
               accessibilityHint={t('stock.editHint')}
               accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
               onAccessibilityAction={deleteItem}
               disabled={isSwiping}
-              style={[styles.name, offersRestock && styles.nameAbovePill]}
+              style={[styles.name, hasPills && styles.nameAbovePills]}
               onPress={() => onEdit(item)}
             >
               <Text variant="rowTitle" numberOfLines={3}>
                 {item.name}
               </Text>
             </Touchable>
-            {offersRestock && (
-              <View style={styles.restock}>
-                <RestockPill item={item} onPress={addToList} />
+            {hasPills && (
+              <View style={styles.pills}>
+                {offersRestock && <RestockPill item={item} onPress={addToList} />}
+                <AvoidanceBadge barcode={item.barcode} />
               </View>
             )}
           </View>
@@ -74,8 +81,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     justifyContent: 'flex-end',
     paddingRight: 10,
   },
-  // With large text the stepper no longer fits beside this basis, and wraps under the name.
-  body: { flexGrow: 1, flexBasis: 130 },
+  body: { flexGrow: 1, flexShrink: 1 },
   name: {
     justifyContent: 'center',
     minHeight: sizes.row,
@@ -83,6 +89,12 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingLeft: sizes.rowPadding,
     paddingRight: spacing.xs,
   },
-  nameAbovePill: { minHeight: 0, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  restock: { flexDirection: 'row', paddingLeft: sizes.rowPadding, paddingBottom: spacing.md },
+  nameAbovePills: { minHeight: 0, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    paddingLeft: sizes.rowPadding,
+    paddingBottom: spacing.md,
+  },
 }));

@@ -35,7 +35,6 @@ export function StockStepper({ item, disabled, onStep }: StockStepperProps) {
         tone={quantity === 0 ? 'muted' : 'text'}
         align="center"
         tabular
-        accessibilityLiveRegion="polite"
         style={styles.measure}
       >
         {formatMeasure(item)}

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { triggerHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
 import { useDeletionToast } from '@/components/ui/useDeletionToast';
-import { getPricingUnit, MAX_QUANTITY, QUANTITY_STEPS } from '@/domain/quantity';
+import { formatMeasure, getPricingUnit, MAX_QUANTITY, QUANTITY_STEPS } from '@/domain/quantity';
+import { adjustStockQuantity } from '@/domain/stock';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
 import { useStockActions } from '@/hooks/useStock';
@@ -35,6 +37,9 @@ export function useStockItemActions(item: StockItem) {
       // The "ran out" section may be scrolled out of view.
       const action = { label: t('stock.addToList'), onPress: addToList };
       showToast({ tone: 'warning', message: t('stock.ranOut', { name }), action });
+    } else {
+      const nextQuantity = adjustStockQuantity(quantity, String(delta));
+      AccessibilityInfo.announceForAccessibility(formatMeasure({ quantity: nextQuantity, unit }));
     }
   }
 
