@@ -10,7 +10,7 @@ test('counted packs are multiplied by their size', () => {
 });
 
 test('weighed goods ignore the pack size', () => {
-  const bought = { quantity: '0.354', unit: 'kg' } as const;
+  const purchasedMeasure = { quantity: '0.354', unit: 'kg' } as const;
 
-  expect(applyPackSize(bought, PACK_SIZE)).toEqual(bought);
+  expect(applyPackSize(purchasedMeasure, PACK_SIZE)).toEqual(purchasedMeasure);
 });

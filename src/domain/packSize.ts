@@ -2,10 +2,12 @@ import Big from 'big.js';
 
 import { MAX_QUANTITY, type Measure, QUANTITY_DECIMAL_PLACES } from './quantity';
 
-/** Returns what `bought` packs contain: 2 un of 5 kg is 10 kg. Weighed goods have no pack. */
-export function applyPackSize(bought: Measure, packSize: Measure | null): Measure {
-  if (packSize === null || bought.unit !== 'un')
-    return { quantity: bought.quantity, unit: bought.unit };
-  const total = new Big(bought.quantity).times(packSize.quantity).round(QUANTITY_DECIMAL_PLACES);
+/** Returns what `purchasedMeasure` packs contain: 2 un of 5 kg is 10 kg. Weighed goods have no pack. */
+export function applyPackSize(purchasedMeasure: Measure, packSize: Measure | null): Measure {
+  if (packSize === null || purchasedMeasure.unit !== 'un')
+    return { quantity: purchasedMeasure.quantity, unit: purchasedMeasure.unit };
+  const total = new Big(purchasedMeasure.quantity)
+    .times(packSize.quantity)
+    .round(QUANTITY_DECIMAL_PLACES);
   return { quantity: total.gt(MAX_QUANTITY) ? MAX_QUANTITY : total.toFixed(), unit: packSize.unit };
 }

@@ -18,7 +18,7 @@ import { useDeleteItem } from './useDeleteItem';
 
 export type RowHandlers = {
   onEdit: (item: ListItem) => void;
-  onPriceFocus: () => void;
+  onPriceFocus: (itemId: string) => void;
   onPriceBlur: () => void;
 };
 
@@ -44,7 +44,9 @@ export const ListItemRow = memo(function ListItemRow({
       <StockBadge product={item} />
     </>
   );
-  const priceInput = <ItemPriceInput item={item} onFocus={onPriceFocus} onBlur={onPriceBlur} />;
+  const priceInput = (
+    <ItemPriceInput item={item} onFocus={() => onPriceFocus(itemId)} onBlur={onPriceBlur} />
+  );
 
   function changeInCart(inCart: boolean) {
     triggerHaptic('tick');

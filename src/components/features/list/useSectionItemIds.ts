@@ -28,27 +28,32 @@ function useCurrentSections(): SectionItemIds[] {
  */
 export function useSectionItemIds() {
   const currentSections = useCurrentSections();
-  const [isFrozen, setIsFrozen] = useState(false);
+  const [focusedItemId, setFocusedItemId] = useState<string | null>(null);
   const [sections, setSections] = useState(currentSections);
   const unfreezeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  // A row that is deleted while it has focus reports no blur.
+  const isFrozen =
+    focusedItemId !== null &&
+    currentSections.some(({ itemIds }) => itemIds.includes(focusedItemId));
 
+  if (!isFrozen && focusedItemId !== null) setFocusedItemId(null);
   if (!isFrozen && sections !== currentSections) setSections(currentSections);
 
-  const freeze = useCallback(() => {
+  const freeze = useCallback((itemId: string) => {
     clearTimeout(unfreezeTimer.current);
-    setIsFrozen(true);
+    setFocusedItemId(itemId);
   }, []);
 
   const unfreeze = useCallback(() => {
-    unfreezeTimer.current = setTimeout(() => setIsFrozen(false), UNFREEZE_DELAY_MS);
+    unfreezeTimer.current = setTimeout(() => setFocusedItemId(null), UNFREEZE_DELAY_MS);
   }, []);
 
-  // Android's back button hides the keyboard without a blur, and so does deleting the focused row.
+  // Android's back button hides the keyboard without a blur.
   useEffect(() => {
     if (!isFrozen) return;
     const subscription = Keyboard.addListener('keyboardDidHide', () => {
       Keyboard.dismiss();
-      setIsFrozen(false);
+      setFocusedItemId(null);
     });
     return () => subscription.remove();
   }, [isFrozen]);

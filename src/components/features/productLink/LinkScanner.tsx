@@ -6,7 +6,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useProductLookup } from '@/hooks/useProduct';
 
-import { publishBarcode } from './barcodeChannel';
+import { scannedBarcodeStore } from './scannedBarcodeStore';
 
 /** Reads one barcode for the link sheet underneath. */
 export function LinkScanner() {
@@ -22,7 +22,7 @@ export function LinkScanner() {
     if (isStoreLabel) return showToast({ message: t('productLink.storeLabel'), tone: 'warning' });
     hasScanned.current = true;
     void lookUpProduct(code);
-    publishBarcode(code);
+    scannedBarcodeStore.setState({ barcode: code });
     goBack();
   }
 

@@ -15,9 +15,9 @@ import type { Measure } from '@/domain/quantity';
 import { useCachedProduct } from '@/hooks/useProduct';
 import type { ReceiptLine } from '@/types/api';
 
-import { subscribeToBarcodes } from './barcodeChannel';
 import { PackSizeFields } from './PackSizeFields';
 import { ProductPicker } from './ProductPicker';
+import { scannedBarcodeStore } from './scannedBarcodeStore';
 import { useLinkMutation } from './useLinkMutation';
 import { usePackSizeForm } from './usePackSizeForm';
 
@@ -27,13 +27,13 @@ type PickedProduct = { name: string | null; barcode: string | null };
 type LinkSheetProps = {
   cnpj: string;
   line: ReceiptLine;
-  bought: Measure;
+  purchasedMeasure: Measure;
   actions?: ReactNode;
   onClose: () => void;
 };
 
 /** Links a receipt line in two steps: pick the product, then confirm it with a pack size. */
-export function LinkSheet({ cnpj, line, bought, actions, onClose }: LinkSheetProps) {
+export function LinkSheet({ cnpj, line, purchasedMeasure, actions, onClose }: LinkSheetProps) {
   const { t } = useTranslation();
   const router = useRouter();
   // A modal would cover the scanner that is pushed over this screen.
@@ -45,7 +45,10 @@ export function LinkSheet({ cnpj, line, bought, actions, onClose }: LinkSheetPro
   const cachedProduct = useCachedProduct(product?.barcode ?? null);
   const name = truncateItemName(product?.name ?? cachedProduct?.name ?? line.description);
 
-  useEffect(() => subscribeToBarcodes((barcode) => setProduct({ name: null, barcode })), []);
+  useEffect(
+    () => scannedBarcodeStore.subscribe(({ barcode }) => setProduct({ name: null, barcode })),
+    [],
+  );
 
   if (product === null) {
     return (
@@ -101,7 +104,9 @@ export function LinkSheet({ cnpj, line, bought, actions, onClose }: LinkSheetPro
           }
         />
       </RowGroup>
-      {bought.unit === 'un' && <PackSizeFields control={control} bought={bought} />}
+      {purchasedMeasure.unit === 'un' && (
+        <PackSizeFields control={control} purchasedMeasure={purchasedMeasure} />
+      )}
       <Footnote icon={Info} text={t('productLink.scope')} />
       {actions}
     </Sheet>

@@ -14,10 +14,10 @@ import { packSizeSchema, type usePackSizeForm } from './usePackSizeForm';
 
 type PackSizeFieldsProps = {
   control: ReturnType<typeof usePackSizeForm>['control'];
-  bought: Measure;
+  purchasedMeasure: Measure;
 };
 
-export function PackSizeFields({ control, bought }: PackSizeFieldsProps) {
+export function PackSizeFields({ control, purchasedMeasure }: PackSizeFieldsProps) {
   const { t } = useTranslation();
   const { field: hasPackSize } = useController({ control, name: 'hasPackSize' });
   const values = useWatch({ control });
@@ -43,8 +43,8 @@ export function PackSizeFields({ control, bought }: PackSizeFieldsProps) {
         <Footnote
           icon={Package}
           text={t('productLink.packTotal', {
-            bought: formatMeasure(bought),
-            total: formatMeasure(applyPackSize(bought, packSize)),
+            purchasedMeasure: formatMeasure(purchasedMeasure),
+            total: formatMeasure(applyPackSize(purchasedMeasure, packSize)),
           })}
         />
       )}

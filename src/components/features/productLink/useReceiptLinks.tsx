@@ -65,7 +65,7 @@ export function useReceiptLinks(
       <LinkSheet
         cnpj={cnpj}
         line={editedItem.receiptLine}
-        bought={editedItem}
+        purchasedMeasure={editedItem}
         onClose={closeSheet}
         actions={ItemActions && <ItemActions item={editedItem} onClose={closeSheet} />}
       />
