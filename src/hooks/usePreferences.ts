@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
+import type { Avoidances } from '@/domain/avoidance';
 import { useRuntime } from '@/runtime/RuntimeProvider';
 import {
-  type Avoidances,
   type LanguagePreference,
   NO_AVOIDANCES,
   type Preferences,
@@ -32,6 +32,10 @@ export function useLanguagePreference(): LanguagePreference {
 
 export function useIsGroupedByAisle(): boolean {
   return usePreference((state) => state.appearance.isGroupedByAisle);
+}
+
+export function useHasAvoidanceLoadFailed(): boolean {
+  return usePreference((state) => state.hasLoadFailed);
 }
 
 export function useHasPreferenceSaveFailed(): boolean {

@@ -81,6 +81,7 @@ export function createRuntime(options: RuntimeOptions) {
     void queryClient.invalidateQueries();
     void subscription.refreshEntitlement();
     void revoker.retryRevocations();
+    void preferences.retryLoad();
     products.prefetcher.retryNow();
   }
 

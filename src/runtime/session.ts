@@ -38,21 +38,21 @@ export function createSession(options: SessionOptions): Session {
   const publicApi = createApiClient(options.apiUrl);
   const credentialsEntry = createStorageEntry(options.secureStorage, CREDENTIALS_ENTRY);
   const visitorEntry = createStorageEntry(options.storage, VISITOR_ENTRY);
-  let active: { scope: UserScope; credentials: Credentials } | null = null;
+  let signedInUser: { scope: UserScope; credentials: Credentials } | null = null;
   let lastClose: Promise<void> | undefined;
 
   async function closeScope(retention: Retention): Promise<void> {
-    if (active !== null) lastClose = active.scope.close(retention);
-    active = null;
+    if (signedInUser !== null) lastClose = signedInUser.scope.close(retention);
+    signedInUser = null;
     await lastClose;
   }
 
   async function openScope(credentials: Credentials): Promise<UserScope> {
     await closeScope('unsentEdits');
     const scope = await openUserScope(options, credentials, (reason) => {
-      if (active?.credentials === credentials) void endSession(reason);
+      if (signedInUser?.credentials === credentials) void endSession(reason);
     });
-    active = { scope, credentials };
+    signedInUser = { scope, credentials };
     return scope;
   }
 
@@ -72,10 +72,10 @@ export function createSession(options: SessionOptions): Session {
 
   return {
     store,
-    getScope: () => active?.scope ?? null,
+    getScope: () => signedInUser?.scope ?? null,
     requireScope() {
-      if (active === null) throw new AppError('session_expired', 'no user is signed in');
-      return active.scope;
+      if (signedInUser === null) throw new AppError('session_expired', 'no user is signed in');
+      return signedInUser.scope;
     },
     unload: () => closeScope('everything'),
 
@@ -102,19 +102,20 @@ export function createSession(options: SessionOptions): Session {
       const scope = await openScope(credentials);
       // An action that was waiting for sign-in must see the list, or it could add a duplicate.
       await scope.engine.syncNow();
-      if (active?.scope !== scope) return;
+      if (signedInUser?.scope !== scope) return;
       store.setState({ status: 'signedIn', user: credentials.user, endReason: null });
     },
 
     async signOut() {
-      const revocation = active && options.revoker.revokeToken(active.credentials.token);
+      const revocation =
+        signedInUser && options.revoker.revokeToken(signedInUser.credentials.token);
       await Promise.all([revocation, endSession(null)]);
     },
 
     async deleteAccount() {
-      if (active === null) return { ok: false, code: 'session_expired' };
+      if (signedInUser === null) return { ok: false, code: 'session_expired' };
       if (!options.deviceState.getState().isOnline) return { ok: false, code: 'offline' };
-      const { api, engine } = active.scope;
+      const { api, engine } = signedInUser.scope;
       try {
         await api.delete('/api/v1/account', { timeoutMs: ACCOUNT_TIMEOUT_MS });
       } catch (error) {

@@ -9,7 +9,6 @@ function buildReplyError(data: unknown) {
 test.each([
   ['invalid_code', 'an API error', buildReplyError({ code: 'invalid_code', message: '' })],
   ['server_unavailable', "a proxy's page", buildReplyError('<html>Bad gateway</html>')],
-  ['timeout', 'a timeout', new AxiosError('timeout', 'ECONNABORTED')],
   ['offline', 'a network error', new AxiosError('Network Error', 'ERR_NETWORK')],
   ['storage_failed', "the app's own error", new AppError('storage_failed', 'disk is full')],
   ['unknown', 'any other error', new TypeError('not a function')],

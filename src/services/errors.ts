@@ -9,6 +9,7 @@ export type ErrorCode =
   | 'server_unavailable'
   | 'storage_failed'
   | 'unreadable_edits'
+  | 'unreadable_avoidances'
   | 'units_incompatible'
   | 'unknown';
 
@@ -29,7 +30,6 @@ export class AppError extends Error {
 export function classifyError(error: unknown): ErrorCode {
   if (error instanceof AppError) return error.code;
   if (!isAxiosError<Partial<ApiErrorBody> | null>(error)) return 'unknown';
-  if (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT') return 'timeout';
   if (error.response === undefined) return 'offline';
   // A reply without a code came from a proxy or a captive portal, not from the API.
   return error.response.data?.code ?? 'server_unavailable';

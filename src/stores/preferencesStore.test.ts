@@ -42,3 +42,30 @@ test('a failed save is reported', async () => {
 
   expect(preferences.store.getState().hasSaveFailed).toBe(true);
 });
+
+describe('after a failed read of the avoidances', () => {
+  async function restartWithFailedRead() {
+    const { storage, secureStorage, preferences } = setUp();
+    preferences.setAvoidances({ avoidGluten: true });
+    await waitForWrites();
+    jest.spyOn(secureStorage, 'getItem').mockRejectedValueOnce(new Error('decryption failed'));
+    const restarted = createPreferences(storage, secureStorage);
+    await restarted.load();
+    return restarted;
+  }
+
+  test('the failure is reported', async () => {
+    expect((await restartWithFailedRead()).store.getState().hasLoadFailed).toBe(true);
+  });
+
+  test('skipping the question or changing the theme does not erase them', async () => {
+    const preferences = await restartWithFailedRead();
+    preferences.setAvoidances({});
+    preferences.setTheme('dark');
+    await waitForWrites();
+
+    await preferences.retryLoad();
+
+    expect(preferences.store.getState().avoidances?.avoidGluten).toBe(true);
+  });
+});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import type { Avoidances } from '@/domain/avoidance';
 import { createStorageEntry } from '@/services/storage/storageEntry';
 import type { KeyValueStorage } from '@/services/storage/types';
 
@@ -11,7 +12,6 @@ const appearanceSchema = z.object({
   isGroupedByAisle: z.boolean(),
 });
 
-export type Avoidances = z.infer<typeof avoidancesSchema>;
 type Appearance = z.infer<typeof appearanceSchema>;
 export type ThemePreference = Appearance['theme'];
 export type LanguagePreference = Appearance['language'];
@@ -21,6 +21,8 @@ export interface PreferencesState {
   avoidances: Avoidances | null;
   appearance: Appearance;
   hasSaveFailed: boolean;
+  /** Secure storage has avoidances that could not be read, so warnings are off. */
+  hasLoadFailed: boolean;
 }
 
 export const NO_AVOIDANCES: Avoidances = { avoidGluten: false, avoidLactose: false };
@@ -35,6 +37,7 @@ export function createPreferences(storage: KeyValueStorage, secureStorage: KeyVa
     avoidances: null,
     appearance: DEFAULT_APPEARANCE,
     hasSaveFailed: false,
+    hasLoadFailed: false,
   }));
   // Avoidances are health data: secure storage keeps them out of device backups.
   const avoidancesEntry = createStorageEntry(secureStorage, {
@@ -48,35 +51,47 @@ export function createPreferences(storage: KeyValueStorage, secureStorage: KeyVa
     schema: appearanceSchema,
   });
 
-  function updatePreferences(changes: Partial<PreferencesState>): void {
-    store.setState(changes);
-    const { avoidances, appearance } = store.getState();
-    Promise.all([avoidancesEntry.write(avoidances), appearanceEntry.write(appearance)]).then(
+  function trackWrite(write: Promise<void>): void {
+    write.then(
       () => store.setState({ hasSaveFailed: false }),
       () => store.setState({ hasSaveFailed: true }),
     );
   }
 
   function updateAppearance(changes: Partial<Appearance>): void {
-    updatePreferences({ appearance: { ...store.getState().appearance, ...changes } });
+    const appearance = { ...store.getState().appearance, ...changes };
+    store.setState({ appearance });
+    trackWrite(appearanceEntry.write(appearance));
+  }
+
+  async function loadAvoidances(): Promise<void> {
+    try {
+      store.setState({ avoidances: await avoidancesEntry.readStrictly(), hasLoadFailed: false });
+    } catch {
+      store.setState({ hasLoadFailed: true });
+    }
   }
 
   return {
     store,
     async load(): Promise<void> {
-      const [avoidances, appearance] = await Promise.all([
-        avoidancesEntry.read(),
-        appearanceEntry.read(),
-      ]);
-      store.setState({ avoidances, appearance: appearance ?? DEFAULT_APPEARANCE });
+      const [appearance] = await Promise.all([appearanceEntry.read(), loadAvoidances()]);
+      store.setState({ appearance: appearance ?? DEFAULT_APPEARANCE });
+    },
+    async retryLoad(): Promise<void> {
+      if (store.getState().hasLoadFailed) await loadAvoidances();
     },
     async clear(): Promise<void> {
       store.setState(store.getInitialState());
       await Promise.all([avoidancesEntry.write(null), appearanceEntry.write(null)]);
     },
     setAvoidances(changes: Partial<Avoidances>): void {
-      const current = store.getState().avoidances ?? NO_AVOIDANCES;
-      updatePreferences({ avoidances: { ...current, ...changes } });
+      const avoidances = { ...NO_AVOIDANCES, ...store.getState().avoidances, ...changes };
+      store.setState({ avoidances });
+      // Skipping the question must not erase choices that a later read may still recover.
+      if (store.getState().hasLoadFailed && Object.keys(changes).length === 0) return;
+      store.setState({ hasLoadFailed: false });
+      trackWrite(avoidancesEntry.write(avoidances));
     },
     setTheme: (theme: ThemePreference) => updateAppearance({ theme }),
     setGroupedByAisle: (isGroupedByAisle: boolean) => updateAppearance({ isGroupedByAisle }),

@@ -79,3 +79,16 @@ test('prefetching shows a cached product without a request', async () => {
   expect(restarted.store.getState()[barcode]).toEqual(product);
   expect(fetchProduct).toHaveBeenCalledTimes(1);
 });
+
+test('prefetching refreshes a copy that is over a day old', async () => {
+  const { products, fetchProduct } = setUp();
+  await products.lookUpProduct(barcode);
+  jest.advanceTimersByTime(DAY_MS + 1);
+  const newProduct = buildProduct({ containsGluten: 'yes', fetchedAt: new Date().toISOString() });
+  fetchProduct.mockResolvedValue({ status: 'found', product: newProduct });
+
+  products.prefetcher.setBarcodes(new Set([barcode]));
+  await jest.runAllTimersAsync();
+
+  expect(products.store.getState()[barcode]).toEqual(newProduct);
+});

@@ -25,7 +25,7 @@ export function createProducts({ client, storage, getTimeMs }: ProductsOptions) 
   const isPinned = (barcode: string): boolean => prefetcher.hasBarcode(barcode);
   const cache = createProductCache({ storage, isPinned });
   const catalog = createProductCatalog({ client, cache, getTimeMs, onProduct: publishProduct });
-  const prefetcher = createProductPrefetcher(catalog);
+  const prefetcher = createProductPrefetcher(catalog, getTimeMs);
 
   return {
     store,

@@ -31,11 +31,11 @@ const FINAL_CODES: readonly ErrorCode[] = ['receipt_already_imported', 'receipt_
 
 export function createReceiptImport(server: ServerContext) {
   const store = createStore<ReceiptImportState>(() => ({ status: 'idle' }));
-  let current: Attempt | null = null;
+  let currentAttempt: Attempt | null = null;
 
   /** Ignores an attempt that was cancelled or replaced. */
   function publishState(attempt: Attempt, state: ReceiptImportState): void {
-    if (attempt === current) store.setState(state, true);
+    if (attempt === currentAttempt) store.setState(state, true);
   }
 
   function publishFailure(attempt: Attempt, error: unknown): void {
@@ -52,7 +52,7 @@ export function createReceiptImport(server: ServerContext) {
   }
 
   async function loadPreview(attempt: Attempt): Promise<void> {
-    const isCancelled = () => attempt !== current;
+    const isCancelled = () => attempt !== currentAttempt;
     const remote = await startRemoteImport(
       await server.connectToApi(),
       attempt.qrCode,
@@ -67,8 +67,8 @@ export function createReceiptImport(server: ServerContext) {
   function replaceAttempt(attempt: Attempt | null): void {
     const state = store.getState();
     const isBeingSaved = state.status === 'ready' && state.isSaving;
-    if (!isBeingSaved) current?.remote?.discard();
-    current = attempt;
+    if (!isBeingSaved) currentAttempt?.remote?.discard();
+    currentAttempt = attempt;
     store.setState({ status: attempt === null ? 'idle' : 'loading' }, true);
     if (attempt !== null) loadPreview(attempt).catch((error) => publishFailure(attempt, error));
   }
@@ -76,12 +76,12 @@ export function createReceiptImport(server: ServerContext) {
   return {
     store,
     start: (qrCode: string, timeZone: string) => replaceAttempt({ qrCode, timeZone }),
-    retry: () => replaceAttempt(current && { ...current, remote: undefined }),
+    retry: () => replaceAttempt(currentAttempt && { ...currentAttempt, remote: undefined }),
     cancel: () => replaceAttempt(null),
 
     /** Reads the preview again, if one is open. A failure leaves it as it is, unless it is final. */
     async refreshPreview(): Promise<void> {
-      const attempt = current;
+      const attempt = currentAttempt;
       if (!attempt?.remote || store.getState().status !== 'ready') return;
       try {
         const { preview, errorCode } = await attempt.remote.read();
@@ -94,7 +94,7 @@ export function createReceiptImport(server: ServerContext) {
 
     /** After a success `isSaving` stays set, so that the screen holds still until it closes. */
     async save(options: ReceiptSaveOptions): Promise<ActionResult<{ purchaseId: string }>> {
-      const attempt = current;
+      const attempt = currentAttempt;
       if (!attempt?.remote) return { ok: false, code: 'receipt_import_expired' };
       updateReadyState(attempt, { isSaving: true });
       try {

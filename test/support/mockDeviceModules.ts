@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('./fakeReanimated'));
+// expo-router's testing library replaces the mock above with this module.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('./fakeReanimated'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -8,6 +8,8 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     server_unavailable: 'Não foi possível falar com o servidor. Tente de novo em instantes.',
     unreadable_edits:
       'Não deu para ler as alterações guardadas neste celular, e algumas podem não ter sido enviadas. Confira a lista, o estoque e o histórico.',
+    unreadable_avoidances:
+      'Não deu para ler o que você evita, e os avisos estão desligados. Marque de novo em Conta.',
     storage_failed: 'Não foi possível salvar neste aparelho. Veja se há espaço livre.',
     unknown: 'Algo deu errado. Tente de novo.',
     invalid_request: 'Algum dado não foi aceito. Confira e tente de novo.',
@@ -63,6 +65,8 @@ export const errors = defineStrings<Record<ErrorCode, string>>({
     server_unavailable: 'The server could not be reached. Try again in a moment.',
     unreadable_edits:
       'The changes kept on this phone could not be read, and some may not have been sent. Check your list, stock and history.',
+    unreadable_avoidances:
+      'What you avoid could not be read, so warnings are off. Choose it again in Account.',
     storage_failed: 'Could not save on this phone. Check that it has free space.',
     unknown: 'Something went wrong. Try again.',
     invalid_request: 'Some of the details were not accepted. Check them and try again.',

@@ -1,6 +1,7 @@
 import { create as createAxios } from 'axios';
 
 import { AppError, classifyError, type ErrorCode } from '@/services/errors';
+import { runWithTimeout } from '@/services/runWithTimeout';
 import type { paths } from '@/types/api.generated';
 
 const API_TIMEOUT_MS = 10_000;
@@ -68,15 +69,18 @@ function fillPath(template: string, parameters: Record<string, string> = {}): st
 export function createApiClient(apiUrl: string, authentication?: Authentication): ApiClient {
   const http = createAxios({
     baseURL: apiUrl,
-    signal: authentication?.signal,
     headers: authentication && { Authorization: `Bearer ${authentication.token}` },
   });
 
   async function sendRequest(method: Method, template: string, input: UntypedInput) {
     const url = fillPath(template, input.path);
-    const { query: params, body: data, timeoutMs: timeout = API_TIMEOUT_MS } = input;
+    const { query: params, body: data, timeoutMs = API_TIMEOUT_MS } = input;
     try {
-      const response = await http.request({ method, url, params, data, timeout });
+      const response = await runWithTimeout(
+        (signal) => http.request({ method, url, params, data, signal }),
+        timeoutMs,
+        authentication?.signal,
+      );
       if (typeof response.data === 'string' && response.data.trim() !== '') {
         throw new AppError('server_unavailable', `${method} ${template} did not return JSON`);
       }

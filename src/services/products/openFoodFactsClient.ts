@@ -2,6 +2,7 @@ import { create as createAxios } from 'axios';
 
 import { parseProductReply, PRODUCT_FIELDS } from '@/domain/openFoodFacts/reply';
 import { classifyError } from '@/services/errors';
+import { runWithTimeout } from '@/services/runWithTimeout';
 
 import { createRateLimiter, type RequestPriority } from './rateLimiter';
 import type { ProductResult } from './types';
@@ -25,7 +26,6 @@ export function createOpenFoodFactsClient(options: ClientOptions): OpenFoodFacts
   const rateLimiter = createRateLimiter(options.getTimeMs);
   const http = createAxios({
     baseURL: options.baseUrl,
-    timeout: PRODUCT_TIMEOUT_MS,
     headers: { 'User-Agent': options.userAgent },
     params: { fields: PRODUCT_FIELDS.join(',') },
     // An unknown barcode is a 404 with a JSON body.
@@ -33,8 +33,10 @@ export function createOpenFoodFactsClient(options: ClientOptions): OpenFoodFacts
   });
 
   async function requestProduct(barcode: string): Promise<ProductResult> {
-    const { status, headers, data } = await http.get<unknown>(
-      `/api/v2/product/${encodeURIComponent(barcode)}.json`,
+    const url = `/api/v2/product/${encodeURIComponent(barcode)}.json`;
+    const { status, headers, data } = await runWithTimeout(
+      (signal) => http.get<unknown>(url, { signal }),
+      PRODUCT_TIMEOUT_MS,
     );
     const retryAfter: unknown = headers['retry-after'];
     if (typeof retryAfter === 'string') rateLimiter.applyRetryAfter(retryAfter);

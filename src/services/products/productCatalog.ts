@@ -5,7 +5,7 @@ import type { ProductCache } from './productCache';
 import type { RequestPriority } from './rateLimiter';
 import type { ProductResult } from './types';
 
-const MAX_FRESH_AGE_MS = 24 * 60 * 60_000;
+export const MAX_FRESH_AGE_MS = 24 * 60 * 60_000;
 
 interface CatalogOptions {
   client: OpenFoodFactsClient;

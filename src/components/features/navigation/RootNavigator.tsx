@@ -3,11 +3,13 @@ import { useEffect } from 'react';
 
 import { useSession } from '@/hooks/useSession';
 
+import { useAvoidanceLoadToast } from './useAvoidanceLoadToast';
 import { useRejectionToasts } from './useRejectionToasts';
 
 export function RootNavigator() {
   const { status, endReason } = useSession();
   useRejectionToasts();
+  useAvoidanceLoadToast();
 
   useEffect(() => {
     // Screens above the tabs may show data of the session that the server just ended.
