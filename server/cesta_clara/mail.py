@@ -14,6 +14,10 @@ class MailError(Exception):
     """The SMTP server was unreachable or refused the message."""
 
 
+class UnconfirmedMailError(MailError):
+    """The connection failed during the transfer, so the message may still arrive."""
+
+
 def send_mail(recipient: str, subject: str, body: str) -> None:
     settings = get_settings()
     _, sender_address = parseaddr(settings.smtp_sender)
@@ -37,7 +41,10 @@ def _deliver_message(message: EmailMessage, settings: Settings) -> None:
             connection.starttls(context=ssl.create_default_context())
         if settings.smtp_username:
             connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-        connection.send_message(message)
+        try:
+            connection.send_message(message)
+        except smtplib.SMTPServerDisconnected:
+            raise UnconfirmedMailError("SMTP connection ended before the server's reply") from None
 
 
 def _open_connection(settings: Settings) -> smtplib.SMTP:

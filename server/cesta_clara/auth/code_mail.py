@@ -3,9 +3,9 @@ from datetime import timedelta
 from flask import current_app
 
 from cesta_clara.api.errors import ApiError, ErrorCode
-from cesta_clara.auth.codes import CODE_LIFETIME
+from cesta_clara.auth.codes import CODE_LIFETIME, withdraw_code
 from cesta_clara.auth.schemas import Language
-from cesta_clara.mail import MailError, send_mail
+from cesta_clara.mail import MailError, UnconfirmedMailError, send_mail
 
 _SUBJECT_BY_LANGUAGE: dict[Language, str] = {
     "pt-BR": "{code} é o seu código do Cesta Clara",
@@ -31,4 +31,6 @@ def send_code_mail(email: str, code: str, language: Language) -> None:
         send_mail(email, subject, body)
     except MailError as error:
         current_app.logger.error("Sign-in code not sent: %s", error)
+        if not isinstance(error, UnconfirmedMailError):
+            withdraw_code(email, code)
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, str(error)) from error

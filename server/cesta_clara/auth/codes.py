@@ -57,6 +57,21 @@ def consume_code(email: str, code: str) -> None:
     execute(delete(SignInCode).where(is_for_address))
 
 
+def withdraw_code(email: str, code: str) -> None:
+    """Undo `issue_code` for a code that was never sent, and commit.
+
+    A code with a failed attempt stays, or an SMTP outage would allow unlimited guesses.
+    """
+    execute(
+        delete(SignInCode).where(
+            SignInCode.email_digest == _lock_address(email),
+            SignInCode.code_digest == _calculate_digest(email, code),
+            SignInCode.attempt_count == 0,
+        )
+    )
+    commit_transaction()
+
+
 def discard_codes(email: str) -> None:
     execute(delete(SignInCode).where(SignInCode.email_digest == _lock_address(email)))
 

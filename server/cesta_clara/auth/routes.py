@@ -24,7 +24,7 @@ def _get_sign_in_limit() -> str:
 def request_code(body: CodeRequest) -> CodeDelivery:
     """Mail a sign-in code. The reply is the same for known and unknown addresses."""
     code = issue_code(body.email)
-    # Committing first counts the code against the limits even if the delivery fails.
+    # Committing first makes concurrent requests count this code against the limits.
     commit_transaction()
     send_code_mail(body.email, code, body.language)
     return CodeDelivery(expires_in_seconds=int(CODE_LIFETIME.total_seconds()))

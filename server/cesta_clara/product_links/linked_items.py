@@ -1,5 +1,7 @@
 """Derives a purchase item from a printed receipt line and its link."""
 
+import re
+from collections import defaultdict
 from collections.abc import Mapping
 
 from cesta_clara.categories.category import Category
@@ -10,6 +12,25 @@ from cesta_clara.common.units import Unit
 from cesta_clara.product_links.schemas import LinkedProduct
 from cesta_clara.purchases.items import NewPurchaseItem
 from cesta_clara.receipts.parsed_receipt import ParsedItem, ParsedReceipt
+
+_PLACEHOLDER_CODE = re.compile(
+    r"[0\W]*|9{4,}|CFOP\W*\d{4}|SEM\W*(GTIN|EAN|C[OÓ]D.*)", re.IGNORECASE
+)
+
+
+def replace_shared_codes(receipt: ParsedReceipt) -> ParsedReceipt:
+    """Identify a line by its description when its code does not stand for one product."""
+    descriptions_by_code = defaultdict[str, set[str]](set)
+    for line in receipt.items:
+        descriptions_by_code[line.store_code].add(line.description)
+    items = [
+        line.model_copy(update={"store_code": line.description})
+        if _PLACEHOLDER_CODE.fullmatch(line.store_code)
+        or len(descriptions_by_code[line.store_code]) > 1
+        else line
+        for line in receipt.items
+    ]
+    return receipt.model_copy(update={"items": items})
 
 
 def build_linked_items(

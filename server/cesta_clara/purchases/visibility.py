@@ -19,10 +19,10 @@ IS_HIDDEN_PURCHASE = and_(_IS_OWN_PURCHASE, Purchase.purchased_at < bindparam("v
 
 def build_visibility_parameters(user: CurrentUser) -> dict[str, object]:
     """Return the parameters of `IS_VISIBLE_PURCHASE` and `IS_HIDDEN_PURCHASE`."""
-    return {"user": user.id, "visible_since": get_visible_since(user)}
+    return {"user": user.id, "visible_since": get_visible_since(user.pro_expires_at)}
 
 
-def get_visible_since(user: CurrentUser) -> datetime:
-    if is_pro(user.pro_expires_at):
+def get_visible_since(pro_expires_at: datetime | None) -> datetime:
+    if is_pro(pro_expires_at):
         return EARLIEST_INSTANT
     return get_current_time() - FREE_HISTORY_WINDOW

@@ -9,8 +9,10 @@ from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.common.clock import get_current_time
 from cesta_clara.database import execute
 from cesta_clara.purchases.models import Purchase
+from cesta_clara.purchases.visibility import get_visible_since
 from cesta_clara.receipts.models import ReceiptImport
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
+from cesta_clara.users.models import User
 
 IMPORT_LIFETIME = timedelta(hours=1)
 # Covers the portal's timeout and a wait in the queue. After it, the worker is taken as stopped.
@@ -39,12 +41,18 @@ def create_import(user_id: UUID, access_key: str) -> UUID:
 
 
 def require_new_receipt(user_id: UUID, access_key: str) -> None:
-    purchase_id = execute(
-        select(Purchase.id).where(Purchase.user_id == user_id, Purchase.receipt_key == access_key)
-    ).scalar()
-    if purchase_id:
-        message = "a purchase already has this access key"
-        raise ApiError(ErrorCode.RECEIPT_ALREADY_IMPORTED, message, purchase_id=purchase_id)
+    purchase = execute(
+        select(Purchase.id, Purchase.purchased_at, User.pro_expires_at)
+        .join_from(Purchase, User)
+        .where(Purchase.user_id == user_id, Purchase.receipt_key == access_key)
+    ).first()
+    if purchase:
+        is_visible = purchase.purchased_at >= get_visible_since(purchase.pro_expires_at)
+        raise ApiError(
+            ErrorCode.RECEIPT_ALREADY_IMPORTED,
+            "a purchase already has this access key",
+            purchase_id=purchase.id if is_visible else None,
+        )
 
 
 def store_result(user_id: UUID, import_id: UUID, result: ParsedReceipt | ErrorCode) -> None:

@@ -11,8 +11,8 @@ from cesta_clara.common.money import round_to_cents
 from cesta_clara.common.products import ProductSet
 from cesta_clara.database import execute
 from cesta_clara.lists.queries import SELECT_LIST_ITEMS
-from cesta_clara.product_links.linked_items import build_linked_items
-from cesta_clara.product_links.receipt_lines import PrintedLine, build_receipt_lines
+from cesta_clara.product_links.linked_items import build_linked_items, replace_shared_codes
+from cesta_clara.product_links.receipt_lines import PrintedLine, build_receipt_lines, match_products
 from cesta_clara.product_links.service import read_links
 from cesta_clara.purchases.models import Purchase, PurchaseSource
 from cesta_clara.purchases.visibility import (
@@ -21,6 +21,7 @@ from cesta_clara.purchases.visibility import (
     get_visible_since,
 )
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
+from cesta_clara.receipts.replacement import match_manual_items
 from cesta_clara.receipts.schemas import ReceiptPreview, ReceiptStore, ReplaceablePurchase
 from cesta_clara.receipts.stores import find_issuer_store
 from cesta_clara.stock.purchases import plan_stock_updates
@@ -46,14 +47,30 @@ _SELECT_MANUAL_PURCHASES = (
 
 
 def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo) -> ReceiptPreview:
-    lines = [PrintedLine(line.description, line.store_code) for line in receipt.items]
+    receipt = replace_shared_codes(receipt)
+    lines = [PrintedLine(line.description, line.store_code, line.barcode) for line in receipt.items]
     link_by_code = read_links(user.id, receipt.cnpj, {line.store_code for line in lines})
     items = build_linked_items(receipt, link_by_code)
     stock_updates = plan_stock_updates(user.id, items).updates
     receipt_lines = build_receipt_lines(user, lines, link_by_code)
+    manual_purchases = _read_manual_purchases(user, receipt.issued_at, time_zone)
+    manual_products = match_manual_items(user.id, [each.id for each in manual_purchases], items)
+    for line, product in zip(receipt_lines, manual_products, strict=True):
+        if line.link is None and line.suggestion is None:
+            line.suggestion = product
 
     bought_products = ProductSet(items)
-    list_items = execute(SELECT_LIST_ITEMS, {"user": user.id})
+    list_items = execute(SELECT_LIST_ITEMS, {"user": user.id}).all()
+    listed_products = ProductSet(list_items)
+    # A line linked to "Ovos" in stock also settles "ovo" on the list.
+    lines_linked_elsewhere = [
+        line
+        for line, item in zip(lines, items, strict=True)
+        if line.store_code in link_by_code and item not in listed_products
+    ]
+    resembling_ids = {
+        item.id for item in match_products(lines_linked_elsewhere, list_items).values()
+    }
     return ReceiptPreview.model_validate(
         {
             "store": _describe_store(user, receipt),
@@ -66,9 +83,11 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
                     items, stock_updates, receipt_lines, strict=True
                 )
             ],
-            "matched_list_items": [item for item in list_items if item in bought_products],
-            "replaceable_purchases": _read_manual_purchases(user, receipt.issued_at, time_zone),
-            "is_outside_window": receipt.issued_at < get_visible_since(user),
+            "matched_list_items": [
+                item for item in list_items if item in bought_products or item.id in resembling_ids
+            ],
+            "replaceable_purchases": manual_purchases,
+            "is_outside_window": receipt.issued_at < get_visible_since(user.pro_expires_at),
         }
     )
 

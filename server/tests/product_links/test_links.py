@@ -129,3 +129,29 @@ def test_item_of_an_earlier_checkout_is_suggested(phone):
     line = read_preview(phone, build_receipt())["items"][0]["receiptLine"]
 
     assert line["suggestion"]["name"] == "Arroz"
+
+
+def test_lines_that_share_a_code_are_linked_apart(phone):
+    receipt = build_receipt(
+        build_line(store_code="7"), build_line(store_code="7", description="PAO")
+    )
+    store_code = read_preview(phone, receipt)["items"][0]["receiptLine"]["storeCode"]
+
+    purchase_id = import_receipt(phone, receipt, links=[build_link(storeCode=store_code)])
+
+    items = phone.get(f"/purchases/{purchase_id}").json["items"]
+    assert [item["name"] for item in items] == ["Arroz", "PAO"]
+
+
+@pytest.mark.parametrize("placeholder", ["CFOP5102", "SEM GTIN", "0000", "-"])
+def test_link_of_a_placeholder_code_does_not_rename_another_product(phone, placeholder):
+    item = read_item(
+        phone, import_receipt(phone, build_receipt(build_line(store_code=placeholder)))
+    )
+    put_links(phone, build_link(storeCode=item["receiptLine"]["storeCode"]))
+
+    preview = read_preview(
+        phone, build_receipt(build_line(store_code=placeholder, description="PAO"))
+    )
+
+    assert preview["items"][0]["name"] == "PAO"

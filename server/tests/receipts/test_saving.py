@@ -168,3 +168,34 @@ def test_purchase_of_another_user_is_not_replaced(phone, other_user_phone):
     import_receipt(phone, build_receipt(), replacePurchaseId=other_user_phone.buy_items({}))
 
     assert read_history_totals(other_user_phone) == ["1.00"]
+
+
+def test_receipt_that_adds_less_than_the_replaced_purchase_loses_no_stock(phone):
+    phone.add_stock_item(name="Ovos", quantity="0")
+    manual_id = phone.buy_items({"name": "Ovos", "quantity": "30"})
+
+    import_receipt(
+        phone, build_receipt(), links=[build_link(name="Ovos")], replacePurchaseId=manual_id
+    )
+
+    assert phone.read_stock_quantities() == ["30"]
+
+
+@pytest.mark.parametrize(("line_count", "expected"), [(1, "Bebida gelada"), (2, None)])
+def test_manual_item_is_suggested_for_the_only_line_with_its_total(phone, line_count, expected):
+    phone.buy_items({"name": "Bebida gelada", "pricePaid": "3.50"})
+    lines = [build_line(description="XPT LT", unit_price="3.5")] * line_count
+
+    suggestion = read_preview(phone, build_receipt(*lines))["items"][0]["receiptLine"]["suggestion"]
+
+    assert (suggestion and suggestion["name"]) == expected
+
+
+def test_hidden_purchase_is_not_named_when_its_receipt_is_imported_again(phone):
+    receipt = build_receipt(issued_at=get_current_time() - timedelta(days=120))
+    first_id, second_id = (create_ready_import(phone, receipt) for _ in range(2))
+    post_save(phone, first_id)
+
+    error = post_save(phone, second_id).json
+
+    assert (error["code"], error["purchaseId"]) == ("receipt_already_imported", None)
