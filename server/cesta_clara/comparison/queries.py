@@ -1,5 +1,6 @@
 """The one statement behind Comparison: each list item's latest price at each store."""
 
+from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import (
@@ -28,6 +29,9 @@ from cesta_clara.purchases.models import Purchase
 from cesta_clara.purchases.prices import HAS_PRICE
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE
 from cesta_clara.stores.queries import SELECT_STORES
+
+# Pack sizes usually differ by a factor of 2 or more, and two stores' prices by much less.
+MAX_PRICE_RATIO = Decimal("1.5")
 
 _PRICING_UNIT = case({Unit.G: Unit.KG, Unit.ML: Unit.L}, value=ListItem.unit, else_=ListItem.unit)
 _PRICING_QUANTITY = case(
@@ -73,6 +77,7 @@ def _select_lines(is_same_product: ColumnElement[bool]) -> Select[*tuple[Any, ..
         select(
             ListItem.id.label("item_id"),
             _PRICING_QUANTITY.label("quantity"),
+            _PRICING_UNIT.label("pricing_unit"),
             line.store_id,
             line.purchased_at,
             line.unit_price,
@@ -119,21 +124,7 @@ _PACKS = (
     .cte("packs")
 )
 
-# A link can count eggs while another store's price is for the tray. The line's own price is used
-# when it is nearer, as a ratio, to the item's prices without a pack size.
-_PLAIN_PRICE = (
-    func.min(_LATEST.c.unit_price)
-    .filter(
-        _LATEST.c.unit_price == _LATEST.c.comparable_price, _LATEST.c.comparable_unit == Unit.UN
-    )
-    .over(partition_by=_LATEST.c.item_id)
-)
-_IS_PRICED_BY_PACKAGE = and_(
-    _LATEST.c.comparable_unit == Unit.UN,
-    _LATEST.c.unit_price * _LATEST.c.comparable_price < _PLAIN_PRICE * _PLAIN_PRICE,
-)
 _UNIT_PRICE = case(
-    (_IS_PRICED_BY_PACKAGE, _LATEST.c.unit_price),
     (_LATEST.c.pack_quantity.is_(None), _LATEST.c.comparable_price),
     (
         _LATEST.c.comparable_unit == _PACKS.c.pack_unit,
@@ -142,12 +133,37 @@ _UNIT_PRICE = case(
     else_=_LATEST.c.unit_price,
 )
 
+# How much is known of what one un is: 2 for a piece of a counted pack, 1 for a measured pack.
+_SIZE_CERTAINTY = case(
+    (or_(~_LATEST.c.is_convertible, _LATEST.c.pricing_unit != Unit.UN), 0),
+    (_LATEST.c.pack_quantity.is_not(None), 1),
+    (_LATEST.c.unit_price != _LATEST.c.comparable_price, 2),
+    else_=0,
+)
+
+
+def _select_from_most_certain(value: ColumnElement[Any]) -> ColumnElement[Any]:
+    order = (_SIZE_CERTAINTY.desc(), _LATEST.c.purchased_at.desc(), _LATEST.c.store_id)
+    return func.first_value(value).over(partition_by=_LATEST.c.item_id, order_by=order)
+
+
+# A price with no size that is far from the one with a size is for another size: a tray, not an egg.
+_SIZED_PRICE = _select_from_most_certain(_UNIT_PRICE)
+_IS_OF_UNKNOWN_SIZE = and_(
+    _select_from_most_certain(_SIZE_CERTAINTY) > _SIZE_CERTAINTY,
+    ~_UNIT_PRICE.between(_SIZED_PRICE / MAX_PRICE_RATIO, _SIZED_PRICE * MAX_PRICE_RATIO),
+)
+_OTHER_UNIT = case(
+    (~_LATEST.c.is_convertible, _LATEST.c.comparable_unit), (_IS_OF_UNKNOWN_SIZE, Unit.UN.value)
+)
+
 _PRICES = (
     select(
         _LATEST.c.item_id,
         _LATEST.c.store_id,
         _LATEST.c.purchased_at,
-        case((~_LATEST.c.is_convertible, _LATEST.c.comparable_unit)).label("other_unit"),
+        _OTHER_UNIT.label("other_unit"),
+        and_(_LATEST.c.is_convertible, _IS_OF_UNKNOWN_SIZE).label("is_size_unknown"),
         func.round(_UNIT_PRICE, 2, type_=Numeric).label("unit_price"),
         func.round(_UNIT_PRICE * _LATEST.c.quantity, 2, type_=Numeric).label("line_total"),
         (_LATEST.c.purchased_at < bindparam("stale_before")).label("is_stale"),
@@ -161,6 +177,7 @@ _PRICE_ORDER = (_PRICES.c.is_stale, _PRICES.c.unit_price)
 _SELECT_PRICES = select(
     *_PRICES.c,
     and_(
+        ~_PRICES.c.is_size_unknown,
         func.rank().over(partition_by=_PRICE_GROUP, order_by=_PRICE_ORDER) == 1,
         func.count().over(partition_by=_PRICE_GROUP) > 1,
     ).label("is_cheapest"),

@@ -25,6 +25,7 @@ class ComparisonPrice(LatestPrice):
 class OtherUnitPrice(LatestPrice):
     store_name: str
     other_unit: Unit
+    is_size_unknown: bool = Field(description="Too far from the prices that have a pack size.")
 
 
 class ComparisonItem(ResponseSchema):
@@ -37,7 +38,7 @@ class ComparisonItem(ResponseSchema):
     )
     pack_unit: Unit | None
     other_unit_prices: list[OtherUnitPrice] = Field(
-        description="Prices in a unit that does not convert to `unit`. They count in no total."
+        description="Prices in another unit or of an unknown size. They count in no total."
     )
     prices: list[ComparisonPrice] = Field(description="Recent before stale, then cheapest first.")
 

@@ -72,19 +72,18 @@ def _get_paid_prices(lines: Sequence[Row[*tuple[Any, ...]]]) -> list[PaidPrice]:
     """Price the package that the barcode names, which is normally what the line sold.
 
     A link's count is ambiguous: the barcode is that of a tray of 30 eggs, or of one can in a case
-    of 12. The price of one piece is used only when it is nearer to the prices without a pack size.
+    of 12. The price of one piece is used unless the pack's is nearer to the prices with no size.
     """
     plain_prices = [
         line.unit_price
         for line in lines
         if line.unit == Unit.UN and line.unit_price == line.comparable_price
     ]
-    usual_price = median(plain_prices) if plain_prices else None
+    usual_price = median(plain_prices) if plain_prices else 0
     prices = []
     for line in lines:
         is_case = (
-            usual_price is not None
-            and line.comparable_unit == Unit.UN
+            line.comparable_unit == Unit.UN
             and line.unit_price * line.comparable_price > usual_price**2
         )
         price = line.comparable_price if is_case else line.unit_price

@@ -39,29 +39,23 @@ _NEUTRAL_FIRST_WORDS = BRAND_WORDS | GENERIC_WORDS
 
 
 @dataclass(frozen=True, slots=True)
-class LinkMatch:
-    candidate_index: int
-    pack_size: PackSize | None
-
-
-@dataclass(frozen=True, slots=True)
 class _Name:
     words: tuple[str, ...]
     category: Category
     size: PackSize | None
 
 
-def suggest_links(
+def find_best_names(
     descriptions: Sequence[str], candidate_names: Sequence[str]
-) -> list[LinkMatch | None]:
-    """Return the best candidate, or None, for each description. Ties go to the earliest."""
+) -> list[int | None]:
+    """Return the best name's index, or None, for each description. Ties go to the earliest."""
     candidates = [_parse_name(name) for name in candidate_names]
     indexes_by_key = defaultdict(list)
     for index, candidate in enumerate(candidates):
         if candidate.words:
             indexes_by_key[candidate.category, candidate.words[0][0]].append(index)
 
-    def find_match(description: str) -> LinkMatch | None:
+    def find_match(description: str) -> int | None:
         line = _parse_name(description)
         keys = {
             (category, word[0])
@@ -77,7 +71,7 @@ def suggest_links(
         best_index = max(scores, key=scores.__getitem__, default=None)
         if best_index is None or scores[best_index] == 0:
             return None
-        return LinkMatch(best_index, line.size)
+        return best_index
 
     matches = {description: find_match(description) for description in set(descriptions)}
     return [matches[description] for description in descriptions]

@@ -1,16 +1,19 @@
 """Describes receipt lines to the shopper: the link of each, or a suggestion for one."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any, NamedTuple
 
 from sqlalchemy import Row, func, select, true
 
 from cesta_clara.auth.sessions import CurrentUser
+from cesta_clara.categories.category import Category
+from cesta_clara.categories.classifier import assign_category
 from cesta_clara.common.stock import PackSize
 from cesta_clara.common.units import Unit
 from cesta_clara.database import execute
 from cesta_clara.lists.queries import SELECT_LIST_ITEMS
-from cesta_clara.product_links.matching import suggest_links
+from cesta_clara.product_links.matching import find_best_names
+from cesta_clara.product_links.pack_sizes import read_contents, read_pack_size
 from cesta_clara.product_links.schemas import LinkedProduct, ReceiptLine
 from cesta_clara.purchases.joins import ItemOfPurchase
 from cesta_clara.purchases.models import Purchase
@@ -26,55 +29,94 @@ _SELECT_PAST_PRODUCTS = (
     select(
         ItemOfPurchase.name,
         ItemOfPurchase.barcode,
+        ItemOfPurchase.unit,
         func.max(ItemOfPurchase.quantity).label("quantity"),
     )
     .join_from(Purchase, ItemOfPurchase, true())
     .where(IS_VISIBLE_PURCHASE, ItemOfPurchase.name.is_distinct_from(ItemOfPurchase.description))
-    .group_by(ItemOfPurchase.name, ItemOfPurchase.barcode)
+    .group_by(ItemOfPurchase.name, ItemOfPurchase.barcode, ItemOfPurchase.unit)
     .order_by(func.max(Purchase.purchased_at).desc(), ItemOfPurchase.name)
     .limit(MAX_PAST_PRODUCTS)
 )
 
 
+Product = Row[*tuple[Any, ...]]
+
+
 class PrintedLine(NamedTuple):
     description: str
     store_code: str
+    barcode: str | None
 
 
 def build_receipt_lines(
     user: CurrentUser, lines: Sequence[PrintedLine], link_by_code: Mapping[str, LinkedProduct]
 ) -> list[ReceiptLine]:
-    unlinked = {line.description for line in lines if line.store_code not in link_by_code}
-    suggestions = _suggest_products(user, sorted(unlinked)) if unlinked else {}
+    unlinked_lines = {line for line in lines if line.store_code not in link_by_code}
+    suggestions = _suggest_products(user, unlinked_lines) if unlinked_lines else {}
     return [
         ReceiptLine(
-            description=description,
-            store_code=store_code,
-            link=link_by_code.get(store_code),
-            suggestion=None if store_code in link_by_code else suggestions.get(description),
+            description=line.description,
+            store_code=line.store_code,
+            link=link_by_code.get(line.store_code),
+            suggestion=suggestions.get(line),
         )
-        for description, store_code in lines
+        for line in lines
     ]
 
 
-def _suggest_products(user: CurrentUser, descriptions: Sequence[str]) -> dict[str, LinkedProduct]:
+def match_products(
+    lines: Collection[PrintedLine], products: Sequence[Product]
+) -> dict[PrintedLine, Product]:
+    """Match by description. A printed barcode rules out every product that has a barcode."""
+    typed_products = [product for product in products if product.barcode is None]
+    product_by_line = {}
+    for has_barcode, candidates in ((False, products), (True, typed_products)):
+        group = [line for line in lines if (line.barcode is not None) == has_barcode]
+        if not group:
+            continue
+        names = [candidate.name for candidate in candidates]
+        indexes = find_best_names([line.description for line in group], names)
+        for line, index in zip(group, indexes, strict=True):
+            if index is not None:
+                product_by_line[line] = candidates[index]
+    return product_by_line
+
+
+def _suggest_products(
+    user: CurrentUser, lines: Collection[PrintedLine]
+) -> dict[PrintedLine, LinkedProduct]:
     parameters = build_visibility_parameters(user)
-    candidates = [
-        row
+    list_items, stock_items, past_products = (
+        execute(statement, parameters).all()
         for statement in (SELECT_LIST_ITEMS, SELECT_STOCK_ITEMS, _SELECT_PAST_PRODUCTS)
-        for row in execute(statement, parameters)
-    ]
-    matches = suggest_links(descriptions, [candidate.name for candidate in candidates])
-    return {
-        description: _build_suggestion(candidates[match.candidate_index], match.pack_size)
-        for description, match in zip(descriptions, matches, strict=True)
-        if match is not None
-    }
+    )
+    known_barcodes = {item.barcode for item in (*list_items, *stock_items) if item.barcode}
+    lines = [line for line in lines if line.barcode not in known_barcodes]
+    stock_matches = match_products(lines, stock_items)
+    other_matches = match_products(lines, [*list_items, *past_products])
+
+    suggestions = {}
+    for line in lines:
+        # Stock comes first, since only a link to its own name updates it.
+        products = [matches[line] for matches in (stock_matches, other_matches) if line in matches]
+        if products:
+            pack_size = _suggest_pack_size(line.description, products)
+            suggestions[line] = LinkedProduct.model_validate(
+                {**products[0]._asdict(), "pack_size": pack_size}
+            )
+    return suggestions
 
 
-def _build_suggestion(product: Row[*tuple[Any, ...]], pack_size: PackSize | None) -> LinkedProduct:
-    """Suggest a printed count only to a shopper who counts that product by the piece."""
-    counts_pieces = product.barcode is None and product.quantity >= MIN_PIECE_COUNT
-    if pack_size and pack_size.unit == Unit.UN and not counts_pieces:
-        pack_size = None
-    return LinkedProduct.model_validate({**product._asdict(), "pack_size": pack_size})
+def _suggest_pack_size(description: str, products: Sequence[Product]) -> PackSize | None:
+    """Suggest a printed count only where the shopper counts that product by the piece."""
+    pack_size = read_pack_size(description)
+    if pack_size is None or pack_size.unit != Unit.UN:
+        return pack_size
+    if products[0].unit != Unit.UN:
+        return read_contents(description)
+    is_pack_named = read_pack_size(products[0].name) == pack_size
+    counts_pieces = assign_category(description) == Category.BEVERAGES or any(
+        product.quantity >= MIN_PIECE_COUNT for product in products
+    )
+    return pack_size if counts_pieces and not is_pack_named else None

@@ -32,6 +32,7 @@ _SELECT_ITEMS = (
         PurchaseItem.category,
         PurchaseItem.description,
         PurchaseItem.store_code,
+        PurchaseItem.source_barcode,
         case((PurchaseItem.stock_item_id.is_not(None), _STOCK_UPDATE_JSON)).label("stock_update"),
     )
     .where(
@@ -62,7 +63,10 @@ def read_purchase(user: CurrentUser, purchase_id: UUID) -> schemas.Purchase:
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"no purchase has id {purchase_id}")
     if row.source == PurchaseSource.RECEIPT:
-        lines = [PrintedLine(item["description"], item["store_code"]) for item in row.items]
+        lines = [
+            PrintedLine(item["description"], item["store_code"], item["source_barcode"])
+            for item in row.items
+        ]
         link_by_code = read_links(user.id, row.store["cnpj"], {line.store_code for line in lines})
         for item, line in zip(
             row.items, build_receipt_lines(user, lines, link_by_code), strict=True

@@ -85,3 +85,9 @@ def test_linked_case_is_priced_like_the_scanned_can(phone):
     import_pack(phone, "24", "12", "un")
 
     assert read_store_prices(phone, "latestPrice") == [("2.00",), ("2.50",)]
+
+
+def test_counted_pack_alone_is_priced_by_the_piece(phone):
+    import_pack(phone, "24", "12", "un")
+
+    assert read_store_prices(phone, "latestPrice") == [("2.00",)]

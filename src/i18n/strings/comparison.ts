@@ -25,6 +25,9 @@ export const comparison = defineStrings({
     noData: 'sem dados',
     otherStores: 'Outras {{count}} lojas',
     allStores: 'Nas suas lojas',
+    unknownSize: 'tamanho não informado',
+    unknownSizeHint:
+      'Parece outra embalagem e ficou fora dos totais. Informe o tamanho ao vincular a linha da nota.',
     otherUnit: 'Fora dos totais: a lista pede em {{unit}}.',
     cachedMessage: 'Mostrando a última comparação salva.',
     notRefreshed: 'Não foi possível atualizar',
@@ -73,6 +76,9 @@ export const comparison = defineStrings({
     noData: 'no data',
     otherStores: '{{count}} other stores',
     allStores: 'At your stores',
+    unknownSize: 'size not given',
+    unknownSizeHint:
+      'It looks like another pack, so it is left out of the totals. Give its size when you link the receipt line.',
     otherUnit: 'Left out of the totals: the list asks for {{unit}}.',
     cachedMessage: 'Showing the last saved comparison.',
     notRefreshed: 'Could not refresh',

@@ -32,6 +32,12 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
     ({ store }) => !allPrices.some(({ storeId }) => storeId === store.id),
   );
 
+  function describeBasis(price: ComparisonItem['otherUnitPrices'][number]): string {
+    return price.isSizeUnknown
+      ? t('comparison.unknownSize')
+      : t('comparison.perUnit', { unit: getUnitLabel(price.otherUnit) });
+  }
+
   function getUnpricedLabels(): string[] {
     if (allPrices.length === 0) return [t('comparison.allStores')];
     if (unpricedStores.length <= MAX_UNPRICED_LINE_COUNT)
@@ -60,7 +66,7 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
       {item.otherUnitPrices.map((price) => (
         <StorePriceLine
           key={price.storeId}
-          storeName={`${price.storeName} (${t('comparison.perUnit', { unit: getUnitLabel(price.otherUnit) })})`}
+          storeName={`${price.storeName} (${describeBasis(price)})`}
           price={{ ...price, amount: price.unitPrice }}
         />
       ))}
@@ -69,7 +75,9 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
       ))}
       {item.otherUnitPrices.length > 0 && (
         <Text variant="caption" tone="muted">
-          {t('comparison.otherUnit', { unit: getUnitLabel(item.unit) })}
+          {item.otherUnitPrices.some((price) => price.isSizeUnknown)
+            ? t('comparison.unknownSizeHint')
+            : t('comparison.otherUnit', { unit: getUnitLabel(item.unit) })}
         </Text>
       )}
     </Card>
