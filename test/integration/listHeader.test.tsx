@@ -21,7 +21,7 @@ test('renaming changes the title', async () => {
   await openList();
   await chooseOption('Rename list');
 
-  await fireEvent.changeText(screen.getByLabelText('List name'), ' Churrasco ');
+  await fireEvent.changeText(await screen.findByLabelText('List name'), ' Churrasco ');
   await fireEvent.press(screen.getByText('Save'));
 
   expect(await screen.findByRole('header', { name: 'Churrasco' })).toBeOnTheScreen();

@@ -24,6 +24,7 @@ test('list menu and pending edits', async ({ page, context, t, capture }) => {
   await capture('list-options');
 
   await page.getByText(t('listMenu.rename')).click();
+  await expect(page.getByLabel(t('listMenu.nameLabel'))).toBeFocused();
   await page.getByLabel(t('listMenu.nameLabel')).fill('Churrasco de domingo');
   await capture('list-rename');
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -13,6 +13,7 @@ import { formatMoney, parsePrice } from '@/domain/money';
 import { getPricingUnit, type Unit } from '@/domain/quantity';
 
 import { FieldFrame } from './FieldFrame';
+import { useAutoFocus } from './useAutoFocus';
 import { useInputProps } from './useInputProps';
 import { formatPriceText, usePriceInput } from './usePriceInput';
 
@@ -37,6 +38,7 @@ export function PriceField<Values extends FieldValues, Output>({
   label,
   hint,
   style,
+  autoFocus,
   ...props
 }: PriceFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function PriceField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const inputRef = useAutoFocus(autoFocus, ref);
   const maskInputProps = usePriceInput(value, {
     onChange: (text) => {
       setInputError(null);
@@ -76,7 +79,8 @@ export function PriceField<Values extends FieldValues, Output>({
         {...inputProps}
         {...maskInputProps}
         {...props}
-        ref={ref}
+        // MaskInput types its ref as the TextInput component, but forwards the instance.
+        ref={inputRef as Ref<never>}
         accessibilityLabel={fieldLabel}
         placeholder={formatMoney('0')}
         onFocus={() => setIsFocused(true)}

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { createStyles } from '@/hooks/useTheme';
 import { DiscardPrompt } from './DiscardPrompt';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 
 type SheetProps = {
@@ -27,10 +28,7 @@ type SheetProps = {
   isDirty?: boolean;
 };
 
-/**
- * A modal bottom sheet. iOS refuses to present a modal while another is still animating out, so
- * the native transition is off and only the panel animates.
- */
+/** A modal bottom sheet. */
 export function Sheet({
   visible,
   title,
@@ -54,15 +52,9 @@ export function Sheet({
   const topInsetStyle = { marginTop: insets.top + spacing.lg };
   const bottomInsetStyle = { paddingBottom: insets.bottom + spacing.lg };
 
+  if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      visible={visible}
-      onRequestClose={requestClose}
-    >
+    <SheetModal onRequestClose={requestClose}>
       <Pressable aria-hidden focusable={false} onPress={requestClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -102,7 +94,7 @@ export function Sheet({
           </View>
         </FadeIn>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

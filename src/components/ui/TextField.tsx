@@ -2,6 +2,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, TextInput, type ViewStyle } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
+import { useAutoFocus } from './useAutoFocus';
 import { useInputProps } from './useInputProps';
 
 export type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'style'> & {
@@ -23,11 +24,14 @@ export function TextField({
   leading,
   trailing,
   style,
+  ref,
+  autoFocus,
   onFocus,
   onBlur,
   ...props
 }: TextFieldProps) {
   const inputProps = useInputProps();
+  const inputRef = useAutoFocus(autoFocus, ref);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame
@@ -42,6 +46,7 @@ export function TextField({
         accessibilityLabel={label}
         {...inputProps}
         {...props}
+        ref={inputRef}
         style={[inputProps.style, props.multiline && styles.multiline]}
         onFocus={(event) => {
           setIsFocused(true);

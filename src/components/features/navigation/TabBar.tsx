@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { sizes } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
@@ -11,6 +11,9 @@ import { TABS } from './tabs';
 
 /** The bar, the part of the scan button that rises above it, and a gap. */
 export const TAB_BAR_CLEARANCE = sizes.tabBar + 18;
+
+/** VoiceOver announces tabs only inside 'tabbar', a role that Android lacks. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
   const styles = useStyles();
@@ -31,7 +34,7 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
 
   return (
     <View style={[styles.dock, clearanceStyle]}>
-      <View accessibilityRole="tablist" style={styles.bar}>
+      <View accessibilityRole={BAR_ROLE} style={styles.bar}>
         {buttons.slice(0, TABS.length / 2)}
         <ScanButton />
         {buttons.slice(TABS.length / 2)}
