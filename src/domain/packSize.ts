@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { MAX_QUANTITY, type Measure, QUANTITY_DECIMAL_PLACES } from './quantity';
 
-/** Returns what `purchasedMeasure` packs contain: 2 un of 5 kg is 10 kg. Weighed goods have no pack. */
+/** Returns what the packs contain: 2 un of 5 kg is 10 kg. Weighed goods have no pack. */
 export function applyPackSize(purchasedMeasure: Measure, packSize: Measure | null): Measure {
   if (packSize === null || purchasedMeasure.unit !== 'un')
     return { quantity: purchasedMeasure.quantity, unit: purchasedMeasure.unit };

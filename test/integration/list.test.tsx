@@ -63,6 +63,15 @@ test('hiding the keyboard lets a priced row move to the cart', async () => {
   expect(screen.getByText('In the cart')).toBeOnTheScreen();
 });
 
+test('deleting the row whose price has focus updates the list', async () => {
+  const { runtime } = await renderList({ name: 'Leite' });
+  await typePrice('Leite', '5', { skipBlur: true });
+
+  await act(() => runtime.list.deleteItem(runtime.list.getItems()[0].id));
+
+  expect(screen.getByText('Your list is empty.')).toBeOnTheScreen();
+});
+
 test('the editor names an invalid quantity and keeps the item unchanged', async () => {
   const { runtime } = await renderList({ name: 'Leite' });
   await pressButton(/^Leite/);

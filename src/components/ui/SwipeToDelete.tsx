@@ -47,7 +47,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       onSwipeableClose={() => setIsSwiping(false)}
       childrenContainerStyle={styles.row}
     >
-      {children(isSwiping)}
+      {/* A swipe that the system cancels reports no end, so a new touch also clears the flag. */}
+      <View onTouchStart={() => setIsSwiping(false)}>{children(isSwiping)}</View>
     </Swipeable>
   );
 }

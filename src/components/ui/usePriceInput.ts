@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Mask, MaskInputProps } from 'react-native-mask-input';
 
@@ -24,13 +25,36 @@ type PriceInputHandlers = {
  */
 export function usePriceInput(text: string, { onChange, onError }: PriceInputHandlers) {
   const { t } = useTranslation();
+  const refusedDigits = useRef('');
 
-  function changeText(_maskedText: string, unmaskedText: string) {
-    const nextText = unmaskedText.replace(/^[.,]/, '0,');
+  function applyText(nextText: string) {
+    refusedDigits.current = '';
     const parsed = parsePrice(nextText);
     if (parsed.ok) onChange(nextText, parsed.value);
     else if (parsed.error === 'empty') onChange('', null);
     else onError(t(`fields.priceError.${parsed.error}`));
+  }
+
+  /** A typed dot is a decimal comma, since some keypads offer only the dot. */
+  function appendKey(key: string) {
+    const isSeparator = key === '.' || key === ',';
+    if (isSeparator && refusedDigits.current.length === 1) {
+      // In "1.234," the second separator shows that the first one grouped thousands.
+      applyText(`${text.replace(',', '')}${refusedDigits.current},`);
+    } else if (isSeparator) {
+      applyText(`${text || '0'},`);
+    } else if (/,\d\d$/.test(text)) {
+      refusedDigits.current += key;
+      onError(t('fields.priceError.tooPrecise'));
+    } else {
+      applyText(text + key);
+    }
+  }
+
+  function changeText(_maskedText: string, nextText: string) {
+    const isOneKeyAppended = nextText.length === text.length + 1 && nextText.startsWith(text);
+    if (isOneKeyAppended) appendKey(nextText.slice(-1));
+    else applyText(nextText.replace(/^[.,]/, '0,'));
   }
 
   return {

@@ -26,7 +26,7 @@ export function CheckoutFooter({ storeId, onFinished }: CheckoutFooterProps) {
     showToast({ message, tone: 'warning' });
   }
 
-  function finish() {
+  function submitCheckout() {
     if (storeId === undefined) return showRefusal(t('checkout.storeRequired'));
     if (unpricedCount === cartCount) return showRefusal(t('checkout.priceRequired'));
     const result = finishPurchase(storeId);
@@ -45,7 +45,7 @@ export function CheckoutFooter({ storeId, onFinished }: CheckoutFooterProps) {
           unpricedCount > 0 ? t('checkout.unpricedCount', { count: unpricedCount }) : undefined
         }
       />
-      <Button label={t('checkout.finish')} icon={Check} onPress={finish} />
+      <Button label={t('checkout.finish')} icon={Check} onPress={submitCheckout} />
     </>
   );
 }

@@ -36,11 +36,11 @@ export function useReceiptLinks(
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { saveLinks } = useProductLinkActions();
-  const [editedItem, editLink] = useState<PurchaseItem | null>(null);
+  const [editedItem, setEditedItem] = useState<PurchaseItem | null>(null);
   // Shown as linked while the request is in flight. A failure brings the suggestion back.
   const [acceptedCodes, setAcceptedCodes] = useState<string[]>([]);
   const items = serverItems.map((item) => applySuggestion(item, acceptedCodes));
-  const closeSheet = () => editLink(null);
+  const closeSheet = () => setEditedItem(null);
 
   async function acceptSuggestions(acceptedItems: PurchaseItem[]) {
     if (cnpj === null) return;
@@ -57,7 +57,7 @@ export function useReceiptLinks(
 
   return {
     items,
-    editLink,
+    editLink: (item: PurchaseItem) => setEditedItem(item),
     suggestionCount: getSuggestedLinks(items).length,
     acceptSuggestion: (item: PurchaseItem) => void acceptSuggestions([item]),
     acceptAllSuggestions: () => void acceptSuggestions(items),
