@@ -7,7 +7,7 @@ from bs4 import BeautifulSoup
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.common.names import normalize_name
 
-_CANCELLED = re.compile(r"\b(cancelada|denegada)\b")
+_CANCELLED = re.compile(r"\b(cancelad|denegad)[ao]\b")
 _NOT_TRANSMITTED = re.compile(r"\bnao (existe|consta)\b")
 _INVALID = re.compile(r"qr.?code invalido|problema\S* na chave de acesso|\binconsisten")
 # The store writes these sections, and can use any word in them.

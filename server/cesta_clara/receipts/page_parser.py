@@ -8,19 +8,17 @@ from bs4 import BeautifulSoup, Tag, XMLParsedAsHTMLWarning
 
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.common.money import round_to_cents
-from cesta_clara.common.names import MAX_ITEM_NAME_LENGTH, MAX_STORE_NAME_LENGTH, clean_name
+from cesta_clara.common.names import MAX_STORE_NAME_LENGTH, clean_name
 from cesta_clara.purchases.schemas import MAX_PURCHASE_ITEMS
 from cesta_clara.receipts.access_key import ACCESS_KEY_PATTERN
+from cesta_clara.receipts.item_rows import read_item
 from cesta_clara.receipts.page_notices import check_not_cancelled, explain_missing_receipt
-from cesta_clara.receipts.parsed_receipt import ParsedItem, ParsedReceipt
+from cesta_clara.receipts.page_text import get_text, remove_label, shorten_text
+from cesta_clara.receipts.parsed_receipt import ParsedReceipt
 from cesta_clara.receipts.printed_values import (
-    find_barcode,
     find_issue_time,
-    parse_number,
-    parse_unit,
+    parse_optional_number,
 )
-
-MAX_STORE_CODE_LENGTH = 60
 
 # Some pages start with an XML declaration, and are HTML all the same.
 warnings.filterwarnings("ignore", category=XMLParsedAsHTMLWarning)
@@ -68,50 +66,30 @@ def _read_receipt(page: BeautifulSoup, rows: list[Tag]) -> ParsedReceipt:
     access_key = _PUNCTUATION.sub("", _select_text(page, "span.chave"))
     if not ACCESS_KEY_PATTERN.fullmatch(access_key):
         raise ValueError("span.chave is not an access key")
-    cnpj = _PUNCTUATION.sub("", _remove_label(_select_text(page, "#u20 ~ .text")))
+    cnpj = _PUNCTUATION.sub("", remove_label(_select_text(page, "#u20 ~ .text")))
     if not _CNPJ.fullmatch(cnpj):
         raise ValueError("the store has no CNPJ")
 
+    items = [read_item(row) for row in rows]
+    discount = _find_total(page, "desconto") or Decimal(0)
+
     return ParsedReceipt(
         access_key=access_key,
-        store_name=_shorten(_select_text(page, "#u20"), MAX_STORE_NAME_LENGTH),
+        store_name=shorten_text(_select_text(page, "#u20"), MAX_STORE_NAME_LENGTH),
         cnpj=cnpj,
         city=_find_city(page),
         issued_at=find_issue_time(_select_text(page, "#infos")),
-        discount=round_to_cents(_find_total(page, "desconto") or Decimal(0)),
+        discount=round_to_cents(discount),
         total=round_to_cents(total),
-        items=[_read_item(row) for row in rows],
-    )
-
-
-def _read_item(row: Tag) -> ParsedItem:
-    span_by_class = {
-        class_name: span
-        for span in reversed(row.find_all("span"))
-        for class_name in span.get_attribute_list("class")
-    }
-
-    def read_span(class_name: str) -> str:
-        return _get_text(span_by_class.get(class_name), f"span.{class_name}")
-
-    store_code = _remove_label(read_span("RCod")).removesuffix(")")
-    store_code = _shorten(store_code, MAX_STORE_CODE_LENGTH)
-    quantity = parse_number(_remove_label(read_span("Rqtd")))
-    return ParsedItem(
-        description=_shorten(read_span("txtTit"), MAX_ITEM_NAME_LENGTH),
-        store_code=store_code,
-        barcode=find_barcode(store_code),
-        quantity=quantity,
-        unit=parse_unit(_remove_label(read_span("RUN")), quantity),
-        unit_price=parse_number(_remove_label(read_span("RvlUnit"))),
-        line_total=round_to_cents(parse_number(read_span("valor"))),
+        items=items,
     )
 
 
 def _find_total(page: BeautifulSoup, label_prefix: str) -> Decimal | None:
-    for label in page.select("#totalNota label"):
+    # `.tx` marks a payment method, whose name can start with any word.
+    for label in page.select("#totalNota label:not(.tx)"):
         if clean_name(label.get_text()).lower().startswith(label_prefix):
-            return parse_number(_get_text(label.find_next_sibling("span"), label_prefix))
+            return parse_optional_number(get_text(label.find_next_sibling("span"), label_prefix))
     return None
 
 
@@ -119,22 +97,8 @@ def _find_city(page: BeautifulSoup) -> str | None:
     address = page.select_one("#u20 ~ .text ~ .text")
     fields = address.get_text().split(",") if address else []
     city = clean_name(fields[-2]) if len(fields) > 2 else ""
-    return _shorten(city, MAX_STORE_NAME_LENGTH) or None
+    return shorten_text(city, MAX_STORE_NAME_LENGTH) or None
 
 
 def _select_text(page: BeautifulSoup, selector: str) -> str:
-    return _get_text(page.select_one(selector), selector)
-
-
-def _get_text(element: Tag | None, description: str) -> str:
-    if element is None:
-        raise ValueError(f"the page has no element for {description}")
-    return clean_name(element.get_text(" "))
-
-
-def _remove_label(text: str) -> str:
-    return text.split(":", maxsplit=1)[-1].strip()
-
-
-def _shorten(text: str, max_length: int) -> str:
-    return text[:max_length].rstrip()
+    return get_text(page.select_one(selector), selector)

@@ -12,7 +12,7 @@ PORTAL_TIME_ZONE = ZoneInfo("America/Cuiaba")
 IN_STORE_PREFIXES = ("2", "02", "04")
 BRAZILIAN_PREFIXES = ("789", "790")
 
-_NUMBER = re.compile(r"([0-9]{1,9}|[1-9][0-9]{0,2}(\.[0-9]{3}){1,2})(,[0-9]{1,10})?")
+_NUMBER = re.compile(r"([0-9]{1,9}|[1-9][0-9]{0,2}(\.[0-9]{3}){1,2}|(?=,))(,[0-9]{1,10})?")
 _ISSUE_TIME = re.compile(
     r"Emiss\S+o ?: ?(\d\d)/(\d\d)/(20\d\d) (\d\d:\d\d:\d\d)(?: ?([+-]\d\d:\d\d))?", re.ASCII
 )
@@ -25,14 +25,23 @@ def parse_number(text: str) -> Decimal:
     return Decimal(text.replace(".", "").replace(",", "."))
 
 
+def parse_optional_number(text: str) -> Decimal | None:
+    """The portal prints NaN, or nothing, for a value that the store left out."""
+    return None if text in {"", "NaN"} else parse_number(text)
+
+
 def parse_unit(text: str, quantity: Decimal) -> Unit:
     # Stores append a digit to a unit, as in KG9.
     letters = re.sub(r"[^A-Z]", "", text.upper())
-    if letters in {"KG", "KGS", "KILO", "QUILO"}:
+    if letters in {"K", "KG", "KGM", "KGR", "KGS", "KILO", "KL", "QUI", "QUILO"}:
         return Unit.KG
     # LT also abbreviates "lata", a can.
-    if letters in {"L", "LITRO"} or (letters == "LT" and quantity % 1 != 0):
+    if letters in {"L", "LIT", "LITRO", "LTR"} or (letters in {"LT", "LTS"} and quantity % 1 != 0):
         return Unit.L
+    if letters in {"G", "GR", "GRS", "GRAMA"}:
+        return Unit.G
+    if letters == "ML":
+        return Unit.ML
     return Unit.UN
 
 

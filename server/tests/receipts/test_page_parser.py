@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.receipts.page_parser import parse_receipt_page
 from dev.stubs.receipt_page import CONSUMER_CPF, PAGE_ENCODING, render_receipt_page
-from dev.stubs.receipts import SAMPLE_RECEIPTS, create_sample_key
+from dev.stubs.receipts import SAMPLE_RECEIPTS, Line, create_sample_key
 
 
 def render_page(name="valid", **changes):
@@ -50,6 +50,50 @@ def test_row_gives_its_printed_values():
     }
 
 
+@pytest.mark.parametrize(
+    ("old_text", "new_text", "field", "expected"),
+    [
+        ("208871", "", "store_code", "QJO.MUSS.AURORA FAT"),
+        ("</strong>0,354", "</strong>0,35395", "quantity", Decimal("0.354")),
+        ("</strong>0,354", "</strong>,354", "quantity", Decimal("0.354")),
+        ("</strong>0,354", "</strong>0", "quantity", Decimal("0.3539")),
+        ("&nbsp;46,9", "", "unit_price", Decimal("46.89")),
+        ("&nbsp;46,9", "NaN", "unit_price", Decimal("46.89")),
+    ],
+)
+def test_odd_cell_is_rounded_or_derived(old_text, new_text, field, expected):
+    item = parse_receipt_page(replace_in_page(old_text, new_text)).items[3]
+
+    assert getattr(item, field) == expected
+
+
+@pytest.mark.parametrize(
+    ("printed", "expected"),
+    [
+        (("250", "GR", "0,04"), (Decimal("0.25"), "kg", 40)),
+        (("500", "ML", "0,02"), (Decimal("0.5"), "l", 20)),
+        (("12", "GR", "7,5"), (12, "un", Decimal("7.5"))),
+    ],
+)
+def test_grams_and_millilitres_are_told_from_packages(printed, expected):
+    [item] = parse_receipt_page(render_page(lines=(Line("PRODUTO", "1", *printed),))).items
+
+    assert (item.quantity, item.unit, item.unit_price) == expected
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        "<label>Descontos R$:</label><span>NaN</span>",
+        '<label class="tx">Desconto fidelidade</label><span>5,00</span>',
+    ],
+)
+def test_blank_discount_or_payment_method_is_no_discount(markup):
+    page = replace_in_page('<div id="linhaForma">', f'{markup}<div id="linhaForma">')
+
+    assert parse_receipt_page(page).discount == 0
+
+
 def test_printed_line_total_is_kept():
     receipt = parse_receipt_page(replace_in_page(">16,60<", ">16,61<"))
 
@@ -80,7 +124,9 @@ def test_991_rows_are_refused():
     assert get_error_code(page) == ErrorCode.TOO_MANY_RECEIPT_ITEMS
 
 
-@pytest.mark.parametrize("notice", ["NFC-e CANCELADA", "Nota denegada"])
+@pytest.mark.parametrize(
+    "notice", ["NFC-e CANCELADA", "Nota denegada", "Documento CANCELADO", "USO DENEGADO"]
+)
 def test_cancelled_receipt_is_refused_although_it_shows_items(notice):
     assert get_error_code(render_page(notice=notice)) == ErrorCode.RECEIPT_CANCELLED
 
@@ -119,7 +165,7 @@ def test_page_without_a_receipt_names_its_cause(notice, expected):
         pytest.param('"totalNumb">8<', '"totalNumb">9<', id="another item count"),
         pytest.param("Valor a pagar", "Outro valor", id="no total"),
         pytest.param(">16,60<", ">NaN<", id="no line total"),
-        pytest.param("</strong>0,354", "</strong>0", id="quantity 0"),
+        pytest.param("</strong>0,354", "</strong>muito", id="unreadable quantity"),
         pytest.param('class="chave"', "", id="no key"),
     ],
 )

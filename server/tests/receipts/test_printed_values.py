@@ -35,6 +35,11 @@ def test_other_number_format_is_refused(text):
     [
         ("KG9", "1", "kg"),
         ("kg", "0.5", "kg"),
+        ("KL", "0.5", "kg"),
+        ("QUI", "0.5", "kg"),
+        ("LIT", "2", "l"),
+        ("LTS", "1.5", "l"),
+        ("LTS", "6", "un"),
         ("UND9", "1", "un"),
         ("BDJ6", "1", "un"),
         ("LT", "6", "un"),
