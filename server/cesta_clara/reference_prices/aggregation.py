@@ -3,8 +3,9 @@
 import statistics
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
+from typing import NamedTuple
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import distinct_on, insert
@@ -15,12 +16,16 @@ from cesta_clara.common.units import Unit
 from cesta_clara.database import execute
 from cesta_clara.purchases.joins import IS_ITEM_OF_PURCHASE, IS_STORE_OF_PURCHASE
 from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.receipts.printed_values import PORTAL_TIME_ZONE
 from cesta_clara.reference_prices.models import MIN_SAMPLE_COUNT, ReferencePrice
 from cesta_clara.reference_prices.store_labels import find_public_label
 from cesta_clara.stores.models import Store, build_store_key
 
 SAMPLE_WINDOW = timedelta(days=90)
 
+_MONTH_START = func.date_trunc("month", Purchase.purchased_at, PORTAL_TIME_ZONE.key).label(
+    "month_start"
+)
 _INSERT_PRICE = insert(ReferencePrice)
 _UPSERT_PRICE = _INSERT_PRICE.on_conflict_do_update(
     index_elements=[ReferencePrice.barcode, ReferencePrice.store_key],
@@ -29,6 +34,11 @@ _UPSERT_PRICE = _INSERT_PRICE.on_conflict_do_update(
         for name in ("store_name", "store_city", "median_price", "sample_count", "updated_at")
     },
 )
+
+
+class Sample(NamedTuple):
+    price: Decimal
+    month_start: datetime
 
 
 def list_shared_store_keys() -> list[str]:
@@ -54,9 +64,9 @@ def refresh_reference_prices(store_key: str, barcodes: Collection[str] = ()) -> 
             "store_key": store_key,
             "store_name": label.name,
             "store_city": label.city,
-            "median_price": round_to_cents(statistics.median(samples)),
+            "median_price": round_to_cents(statistics.median(sample.price for sample in samples)),
             "sample_count": len(samples),
-            "updated_at": get_current_time(),
+            "updated_at": max(sample.month_start for sample in samples),
         }
         for barcode, samples in _read_samples(store_key, barcodes).items()
         if len(samples) >= MIN_SAMPLE_COUNT
@@ -65,11 +75,11 @@ def refresh_reference_prices(store_key: str, barcodes: Collection[str] = ()) -> 
         execute(_UPSERT_PRICE, rows)
 
 
-def _read_samples(store_key: str, barcodes: Collection[str]) -> dict[str, list[Decimal]]:
+def _read_samples(store_key: str, barcodes: Collection[str]) -> dict[str, list[Sample]]:
     """Return each user's latest price, by barcode. A product link's barcode does not count."""
     barcode = PurchaseItem.source_barcode
     statement = (
-        select(barcode, PurchaseItem.unit_price)
+        select(barcode, PurchaseItem.unit_price, _MONTH_START)
         .ext(distinct_on(barcode, Store.user_id))
         .select_from(Store)
         .join(Purchase, IS_STORE_OF_PURCHASE)
@@ -88,5 +98,5 @@ def _read_samples(store_key: str, barcodes: Collection[str]) -> dict[str, list[D
     )
     samples_by_barcode = defaultdict(list)
     for row in execute(statement):
-        samples_by_barcode[row.source_barcode].append(row.unit_price)
+        samples_by_barcode[row.source_barcode].append(Sample(row.unit_price, row.month_start))
     return samples_by_barcode

@@ -23,4 +23,5 @@ class ReferencePrice(Base):
     store_city: Mapped[str | None]
     median_price: Mapped[MoneyColumn]
     sample_count: Mapped[int]
+    # The start of the newest sample's month. The instant would point to one purchase.
     updated_at: Mapped[datetime]

@@ -13,7 +13,7 @@ class ReferencePrice(ResponseSchema):
     store_city: str | None
     median_price: MoneyOutput
     sample_count: int
-    # Not the instant, which would tell when one of the shoppers was at the store.
+    # The month of the newest sample.
     month: str = Field(examples=["2027-01"])
 
 

@@ -1,10 +1,11 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import delete, select
 
 from cesta_clara.reference_prices.models import ReferencePrice
 from cesta_clara.users.models import User
+from tests.support.phone import sign_in_phone
 from tests.support.receipts import build_line, build_link, build_receipt, import_receipt
 
 BARCODE = "7890000010078"
@@ -189,6 +190,15 @@ def test_renaming_a_store_refreshes_the_price(phones, read_prices, run_tasks):
     rename_only_store(phones[2], "Mercado Ipê")
 
     assert read_prices() == ["5.00"]
+
+
+def test_month_is_that_of_the_newest_sample(app, clock, read_prices):
+    clock.move_to(datetime(2026, 3, 10, tzinfo=UTC))
+    for age_days in (20, 60, 85):
+        phone = sign_in_phone(app, f"shopper-{age_days}@example.com")
+        buy_product(phone, "5.00", age=timedelta(days=age_days))
+
+    assert read_prices("month") == ["2026-02"]
 
 
 def test_row_keeps_its_month_when_samples_age_out(clock, phones, read_prices, run_nightly_task):
