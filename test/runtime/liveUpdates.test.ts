@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { startSignedInPhone } from '../support/phones';
+import { createClientWithToken, startSignedInPhone } from '../support/phones';
 
 async function startTwoPhones() {
   const first = await startSignedInPhone();
@@ -33,7 +33,7 @@ test('a phone that was in the background catches up in the foreground', async ()
 test('a revoked session signs an idle phone out', async () => {
   const phone = await startSignedInPhone();
 
-  await phone.getApi().delete('/api/v1/auth/sessions/current', {});
+  await createClientWithToken(phone).delete('/api/v1/auth/sessions/current', {});
 
   await waitFor(() => expect(phone.session.store.getState().endReason).toBe('session_expired'));
 });

@@ -1,19 +1,25 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createApiClient } from '@/services/api/apiClient';
 import { classifyError } from '@/services/errors';
 
-import { API_URL, createEmailAddress } from '../support/addresses';
+import { createEmailAddress } from '../support/addresses';
 import { startLocalServer } from '../support/localServer';
-import { type Phone, startPhone, startSignedInPhone } from '../support/phones';
+import {
+  createClientWithToken,
+  type Phone,
+  startPhone,
+  startSignedInPhone,
+} from '../support/phones';
 import { signIn } from '../support/signIn';
 
 const getStatus = (phone: Phone) => phone.session.store.getState().status;
 
 async function expireSessionWithUnsentEdit() {
   const phone = await startSignedInPhone();
-  await phone.getApi().delete('/api/v1/auth/sessions/current', {});
+  phone.device.setOnline(false);
   phone.list.addItem({ name: 'Arroz' });
+  await createClientWithToken(phone).delete('/api/v1/auth/sessions/current', {});
+  phone.device.setOnline(true);
   await phone.syncNow();
   return phone;
 }
@@ -57,9 +63,7 @@ test("sign-out removes the user's data from the phone", async () => {
 
 test('a sign-out that missed the server revokes its session at the next start', async () => {
   const phone = await startSignedInPhone();
-  const { token } = JSON.parse(
-    phone.device.services.secureStorage.entries.get('credentials')!,
-  ).value;
+  const api = createClientWithToken(phone);
   await phone.stop();
   const failingServer = await startLocalServer((_request, reply) => reply.writeHead(502).end());
   const disconnected = await startPhone({ device: phone.device, apiUrl: failingServer.url });
@@ -68,7 +72,7 @@ test('a sign-out that missed the server revokes its session at the next start', 
 
   await startPhone({ device: phone.device });
 
-  const readSuggestions = () => createApiClient(API_URL, { token }).get('/api/v1/suggestions', {});
+  const readSuggestions = () => api.get('/api/v1/suggestions', {});
   await waitFor(async () =>
     expect(await readSuggestions().catch(classifyError)).toBe('session_expired'),
   );

@@ -1,4 +1,5 @@
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
+import { createApiClient } from '@/services/api/apiClient';
 
 import { API_URL, createEmailAddress, STUB_URL } from './addresses';
 import { createFakeDevice } from './fakeDevice';
@@ -24,3 +25,9 @@ export async function startSignedInPhone(email = createEmailAddress()) {
 }
 
 export type Phone = Awaited<ReturnType<typeof startPhone>>;
+
+/** A client with the phone's token, whose requests outlive the phone's session. */
+export function createClientWithToken({ device }: Phone) {
+  const { token } = JSON.parse(device.services.secureStorage.entries.get('credentials')!).value;
+  return createApiClient(API_URL, { token });
+}
