@@ -23,7 +23,7 @@ test('product sheet', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('product.addToCart') }).click();
   await page.getByLabel(t('fields.priceLabel.un')).fill('3,79');
   await capture('product-add-to-cart');
-  await page.getByRole('button', { name: t('product.confirmAdd') }).click();
+  await page.getByRole('button', { name: t('product.confirmAdd'), exact: true }).click();
   await capture('product-added');
 
   await page.getByRole('button', { name: t('common.undo') }).click();
