@@ -27,8 +27,10 @@ test('product sheet', async ({ page, t, capture }) => {
   await capture('product-added');
 
   await page.getByRole('button', { name: t('common.undo') }).click();
-  await page.getByText(t('product.openSource')).scrollIntoViewIfNeeded();
+  await page.getByText(t('nutrition.nutriment.fiber'), { exact: true }).scrollIntoViewIfNeeded();
   await capture('product-nutrition');
+  await page.getByText(t('product.openSource')).scrollIntoViewIfNeeded();
+  await capture('product-credit');
 });
 
 test('first product', async ({ page, t, capture }) => {
