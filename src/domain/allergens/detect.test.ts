@@ -172,6 +172,8 @@ describe('statements that run together', () => {
     'Iogurte com lactose zero açúcar',
     'Gorduras trans: 0\nLactose: 4,5 g',
     'Gorduras trans 0 Lactose 4,5 g',
+    'Sódio 12 mg 0% Lactose (g) 4,5',
+    'Iogurte, lactose zero gordura',
     'contains milk free from gluten',
   ])('do not hide the lactose in %j', (text) => {
     expect(detectIn({ names: [text] }).lactose.presence).toBe('yes');
@@ -179,6 +181,10 @@ describe('statements that run together', () => {
 
   it.each([
     'Leite Lactose Zero 1L',
+    'Leite 0% Lactose 1L',
+    'Leite 0% Lactose 1,5 L',
+    'Iogurte 0% gordura 0% lactose 170g',
+    'Iogurte Lactose Zero Morango',
     'Lactose: não contém\nGlúten: contém',
     'Glúten: sim. Lactose: não',
     'CONTÉM SOJA E GLÚTEN\nZERO LACTOSE',

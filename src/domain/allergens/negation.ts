@@ -52,7 +52,7 @@ function findNegation(tokens: Token[], index: number): Token | null {
   if (hasKind(previous, ...NEGATIONS)) {
     if (isFieldValue(tokens, index - 1)) return null;
     if (hasKind(previous, 'negatedStatement', 'without')) return previous;
-    const isTableRow = previous.kind === 'zeroAmount' && hasKind(tokens[index + 1], 'number');
+    const isTableRow = previous.kind === 'zeroAmount' && tokens[index]?.isBeforeAmount;
     return isSubstance(tokens[index]) && !isTableRow ? previous : null;
   }
 
@@ -74,5 +74,8 @@ export function hasNegationAfter(tokens: Token[], index: number): boolean {
   if (term?.isBeforeColon && hasKind(negation, ...NEGATIONS)) {
     return isStatementEnd(next) || isFieldName(tokens, index + 2);
   }
-  return hasKind(negation, 'zero') && (isStatementEnd(next) || hasKind(next, 'number'));
+  if (!hasKind(negation, 'zero') || hasKind(tokens[index - 1], 'with')) return false;
+  // A flavour can follow. Only lactose allows it, since dairy needs a confirmed claim anyway.
+  const isBeforeFlavour = hasKind(term, 'lactose') && hasKind(next, 'other', 'with');
+  return isStatementEnd(next) || hasKind(next, 'number') || isBeforeFlavour;
 }

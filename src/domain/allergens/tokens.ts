@@ -21,6 +21,8 @@ interface Word extends TextRange {
 export interface Token extends TextRange {
   kind: PhraseKind | 'number' | 'other';
   isBeforeColon: boolean;
+  /** Followed by an amount of a nutrition table, such as "4,5 g" or "(g)", not by "1L" or "170g". */
+  isBeforeAmount: boolean;
 }
 
 /** Hyphens, underscores, colons and line breaks only separate words, so they are not matched. */
@@ -29,6 +31,7 @@ const WORD_PATTERN = /\d+(?:[.,]\d+)?%?|[\p{L}\p{M}][\p{L}\p{M}\d]*|[.,;!&/()[\]
 const JOINED_SUBSTANCE = /(gluten|lactose)/;
 const FREE_PHRASE = /^free (from|of|range)$/;
 const LEADING_COLON = /^[_* ]*:/;
+const LEADING_AMOUNT = /^[_* ]*(\(m?g\)|\d{1,2}([.,]\d+)?(?![\d.,]| ?(l|ml|kg|un)))/i;
 const MIN_REPAIRED_WORD_LENGTH = 5;
 
 function splitJoinedWord(word: Word): Word[] {
@@ -94,8 +97,14 @@ export function tokenizeLabel(text: string): Token[] {
     );
     nextIndex = index + wordCount;
     const phraseEnd = words[nextIndex - 1]?.end ?? end;
-    const isBeforeColon = LEADING_COLON.test(text.slice(phraseEnd));
-    tokens.push({ kind, start, end: phraseEnd, isBeforeColon });
+    const followingText = text.slice(phraseEnd);
+    tokens.push({
+      kind,
+      start,
+      end: phraseEnd,
+      isBeforeColon: LEADING_COLON.test(followingText),
+      isBeforeAmount: LEADING_AMOUNT.test(followingText),
+    });
   });
   return tokens;
 }
