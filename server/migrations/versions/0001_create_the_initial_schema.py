@@ -319,6 +319,12 @@ def upgrade() -> None:
         sa.Column("receipt_key", sa.Text(), nullable=True),
         sa.Column("issuer_name", sa.Text(), nullable=True),
         sa.Column("issuer_city", sa.Text(), nullable=True),
+        sa.Column(
+            "kept_stock_updates",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "(source = 'receipt') = (receipt_key IS NOT NULL)",
             name=op.f("ck_purchases_receipt_has_key"),
