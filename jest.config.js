@@ -1,5 +1,8 @@
 const { availableParallelism } = require('node:os');
 
+// The zone that the expo-localization mock reports, so that the phone has one idea of today.
+process.env.TZ = 'America/Cuiaba';
+
 /**
  * Packages that ship ES modules, Flow or JSX, or that read Expo's build-time variables. Babel
  * dominates a first run, so a package that ships plain CommonJS stays off this list.

@@ -6,7 +6,7 @@ import type { Runtime } from '@/runtime/createRuntime';
 
 import { startLocalServer } from '../support/localServer';
 import { pressButton } from '../support/pressButton';
-import { renderSignedInApp, scanCode, setOnline } from '../support/renderApp';
+import { renderSignedInApp, scanCode, scanFrames, setOnline } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 
 const url = '/scanner?mode=list';
@@ -24,9 +24,8 @@ describe('adding', () => {
   test('adds each product once, however many events its scan fires', async () => {
     const { runtime } = await renderSignedInApp({ url });
 
-    for (const sample of ['rice', 'rice', 'milk', 'rice', 'milk'] as const) {
-      await scanCode(SAMPLE_BARCODES[sample]);
-    }
+    const { rice, milk } = SAMPLE_BARCODES;
+    await scanFrames([rice, rice, milk, rice, milk]);
 
     await waitFor(() => expect(runtime.list.getItems()).toHaveLength(2));
     expect(runtime.list.getItems()).toMatchObject([{ quantity: '1' }, { quantity: '1' }]);

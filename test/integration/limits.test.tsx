@@ -47,12 +47,10 @@ describe('a full list', () => {
   });
 
   test('refuses an Undo and keeps offering it', async () => {
-    const { runtime } = await renderSignedInApp({
-      prepare: ({ list }) => list.addItem({ name: 'Sal' }),
-    });
-    await pressButton(/^Sal/);
+    const { runtime } = await renderFullList();
+    await pressButton(/^Item 0/);
     await pressButton('Delete');
-    await act(() => runtime.list.addItems(buildItems(500)));
+    await act(() => runtime.list.addItem({ name: 'Sal' }));
 
     await pressButton('Undo');
 

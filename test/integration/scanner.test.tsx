@@ -4,7 +4,7 @@ import { openSettings } from 'expo-linking';
 
 import { setCameraPermission } from '../support/fakeCamera';
 import { pressButton } from '../support/pressButton';
-import { renderSignedInApp, scanCode } from '../support/renderApp';
+import { renderSignedInApp, scanCode, scanFrames } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 
 jest.mock('expo-haptics', () => ({
@@ -54,8 +54,7 @@ describe('camera', () => {
   test('gives one haptic for the several events of a scan', async () => {
     await renderSignedInApp({ url: '/scanner?mode=list' });
 
-    await scanCode(SAMPLE_BARCODES.rice);
-    await scanCode(SAMPLE_BARCODES.rice);
+    await scanFrames([SAMPLE_BARCODES.rice, SAMPLE_BARCODES.rice]);
 
     await screen.findByText('Arroz branco tipo 1 is on the list');
     expect(impactAsync).toHaveBeenCalledTimes(1);

@@ -17,6 +17,10 @@ async function renderHistory(phone: Phone) {
   return { result, unmount, getPurchases };
 }
 
+function readStoredQueries({ device, session }: Phone) {
+  return device.services.storage.entries.get(`user.${session.store.getState().user?.id}.queries`);
+}
+
 function buyRice(phone: Phone, storeName?: string) {
   phone.list.addItem({ name: 'Arroz', pricePaid: '6.90' });
   return finishPurchase(phone, storeName);
@@ -36,8 +40,9 @@ test('a confirmed purchase is in the cached History although that was not read a
   await (await renderHistory(phone)).unmount();
   await phone.stop();
   await phone.start();
-  buyRice(phone);
+  const { id } = buyRice(phone);
   await phone.syncNow();
+  await waitFor(() => expect(readStoredQueries(phone)).toContain(id));
   await phone.stop();
   const failingServer = await startLocalServer((_request, reply) => reply.writeHead(502).end());
 

@@ -77,6 +77,12 @@ export async function scanCode(data: string, type = 'ean13') {
   await fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { type, data });
 }
 
+/** Reports barcodes in consecutive camera frames, with no time between them on any machine. */
+export async function scanFrames(barcodes: string[]) {
+  const { onBarcodeScanned } = (await screen.findByTestId('camera')).props;
+  await act(() => barcodes.forEach((data) => onBarcodeScanned({ type: 'ean13', data })));
+}
+
 export async function setOnline(device: FakeDevice, isOnline: boolean) {
   await act(() => device.setOnline(isOnline));
 }
