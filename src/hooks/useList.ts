@@ -1,13 +1,13 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useRuntime } from '@/runtime/RuntimeProvider';
 import type { ListActions } from '@/stores/listActions';
 import {
-  createAislesSelector,
-  type ListAisle,
+  createSectionsSelector,
   type ListSection,
   type ListSummary,
+  type SectionItemIds,
   selectListItems,
   selectListSummary,
 } from '@/stores/listSelectors';
@@ -30,10 +30,9 @@ export function useListItemIds(section?: ListSection): string[] {
   return useUserData(useShallow((state) => selectListItems(state, section).map(({ id }) => id)));
 }
 
-/** The items still to buy, by category. Re-renders only when membership or order changes. */
-export function useListAisles(): ListAisle[] {
-  const [selectAisles] = useState(createAislesSelector);
-  return useUserData(selectAisles);
+/** The item ids of each section. Re-renders only when membership or order changes. */
+export function useListSections(isGroupedByAisle: boolean): SectionItemIds[] {
+  return useUserData(useMemo(() => createSectionsSelector(isGroupedByAisle), [isGroupedByAisle]));
 }
 
 export function useListItem(itemId: string): ListItem | undefined {

@@ -1,6 +1,6 @@
 import { buildActionContext, buildListItem } from '../../test/support/buildSyncData';
 import { createListActions } from './listActions';
-import { createAislesSelector } from './listSelectors';
+import { createSectionsSelector } from './listSelectors';
 
 function setUp() {
   const context = buildActionContext([
@@ -8,14 +8,15 @@ function setUp() {
     buildListItem({ id: 'tomato', category: 'produce' }),
     buildListItem({ id: 'milk', category: 'dairy', inCart: true }),
   ]);
-  const selectAisles = createAislesSelector();
+  const selectAisles = createSectionsSelector(true);
   return { list: createListActions(context), getAisles: () => selectAisles(context.getData()) };
 }
 
 test('the items still to buy are grouped in aisle order', () => {
   expect(setUp().getAisles()).toEqual([
-    { category: 'produce', itemIds: ['tomato'] },
-    { category: 'pantry', itemIds: ['rice'] },
+    { section: 'produce', itemIds: ['tomato'] },
+    { section: 'pantry', itemIds: ['rice'] },
+    { section: 'inCart', itemIds: ['milk'] },
   ]);
 });
 

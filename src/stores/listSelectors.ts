@@ -18,8 +18,11 @@ export interface ListSummary {
   unpricedCount: number;
 }
 
-export interface ListAisle {
-  category: Category;
+/** Grouping by aisle replaces 'toBuy' with one section per category. */
+export type SectionName = ListSection | Category;
+
+export interface SectionItemIds {
+  section: SectionName;
   itemIds: string[];
 }
 
@@ -55,20 +58,33 @@ export function selectListSummary({ listItems }: UserData): ListSummary {
   return summarizeItems(listItems);
 }
 
-function groupByAisle(items: ListItems): ListAisle[] {
-  const { toBuy } = groupItems(items);
-  return CATEGORIES.map((category) => ({
-    category,
-    itemIds: toBuy.filter((item) => item.category === category).map(({ id }) => id),
-  })).filter(({ itemIds }) => itemIds.length > 0);
+function buildSections(items: ListItems, isGroupedByAisle: boolean): SectionItemIds[] {
+  const { toBuy, inCart } = groupItems(items);
+  const buildSection = (section: SectionName, sectionItems: ListItem[]) => ({
+    section,
+    itemIds: sectionItems.map(({ id }) => id),
+  });
+  const toBuySections = isGroupedByAisle
+    ? CATEGORIES.map((category) =>
+        buildSection(
+          category,
+          toBuy.filter((item) => item.category === category),
+        ),
+      )
+    : [buildSection('toBuy', toBuy)];
+  return [...toBuySections, buildSection('inCart', inCart)].filter(
+    ({ itemIds }) => itemIds.length > 0,
+  );
 }
 
-/** Returns a selector whose result, and each aisle in it, keeps its identity while it is equal. */
-export function createAislesSelector(): (data: UserData) => ListAisle[] {
-  let aisles: ListAisle[] = [];
-  const getAisles = memoizeByIdentity((items: ListItems) => {
-    aisles = replaceEqualDeep(aisles, groupByAisle(items));
-    return aisles;
+/** Returns a selector whose result keeps its identity while it is equal. */
+export function createSectionsSelector(
+  isGroupedByAisle: boolean,
+): (data: UserData) => SectionItemIds[] {
+  let sections: SectionItemIds[] = [];
+  const getSections = memoizeByIdentity((items: ListItems) => {
+    sections = replaceEqualDeep(sections, buildSections(items, isGroupedByAisle));
+    return sections;
   });
-  return ({ listItems }) => getAisles(listItems);
+  return ({ listItems }) => getSections(listItems);
 }

@@ -19,7 +19,7 @@ export function ListContent() {
   const status = useListStatus();
   const syncNow = useSyncNow();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
-  const { maxRowCount, extendNearEnd } = useRowWindow();
+  const { rowWindow, extendNearEnd, countScroll } = useRowWindow();
   const [editedItem, setEditedItem] = useState<ListItem | null>(null);
 
   return (
@@ -28,6 +28,7 @@ export function ListContent() {
         testID="list-scroll"
         ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
         onScroll={extendNearEnd}
+        onScrollBeginDrag={countScroll}
       >
         {status === 'loading' && <SkeletonRows count={4} />}
         {status === 'error' && (
@@ -38,11 +39,7 @@ export function ListContent() {
           />
         )}
         {status === 'ready' && (
-          <ListSections
-            maxRowCount={maxRowCount}
-            scrollRef={scrollRef}
-            onEditItem={setEditedItem}
-          />
+          <ListSections rowWindow={rowWindow} scrollRef={scrollRef} onEditItem={setEditedItem} />
         )}
       </ScreenScrollView>
       {editedItem && <ItemEditorSheet item={editedItem} onClose={() => setEditedItem(null)} />}

@@ -12,14 +12,14 @@ import type { ListItem } from '@/types/api';
 import { EmptyList } from './EmptyList';
 import { buildListCells, getDropTarget, type ListCell } from './listCells';
 import { useCellRenderer } from './useCellRenderer';
-import { useHiddenItemIds } from './useHiddenItemIds';
+import { type RowWindow, useHiddenItemIds } from './useHiddenItemIds';
 import { useSectionItemIds } from './useSectionItemIds';
 
 /** Shorter than the default, since only the handle starts a drag, but enough to let a scroll win. */
 const DRAG_DELAY_MS = 100;
 
 type ListSectionsProps = {
-  maxRowCount: number;
+  rowWindow: RowWindow;
   scrollRef: SortableGridProps<ListCell>['scrollableRef'];
   onEditItem: (item: ListItem) => void;
 };
@@ -29,10 +29,10 @@ function startDrag() {
   triggerHaptic('reorder');
 }
 
-export function ListSections({ maxRowCount, scrollRef, onEditItem }: ListSectionsProps) {
+export function ListSections({ rowWindow, scrollRef, onEditItem }: ListSectionsProps) {
   const { moveItem, setInCart } = useListActions();
   const { sections, freeze, unfreeze } = useSectionItemIds();
-  const hiddenIds = useHiddenItemIds(sections, maxRowCount);
+  const hiddenIds = useHiddenItemIds(sections, rowWindow);
   const cells = useMemo(() => buildListCells(sections, hiddenIds), [sections, hiddenIds]);
   const renderCell = useCellRenderer({
     onEdit: onEditItem,

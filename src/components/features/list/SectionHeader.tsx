@@ -5,8 +5,7 @@ import Sortable from 'react-native-sortables';
 import { Section } from '@/components/ui/Section';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { createStyles } from '@/hooks/useTheme';
-
-import type { SectionName } from './listCells';
+import type { SectionName } from '@/stores/listSelectors';
 
 type SectionHeaderProps = { section: SectionName; isFirst: boolean };
 

@@ -1,9 +1,4 @@
-import type { ListSection } from '@/stores/listSelectors';
-import type { Category } from '@/types/api';
-
-/** Grouping by aisle replaces 'toBuy' with one section per category. */
-export type SectionName = ListSection | Category;
-export type SectionItemIds = { section: SectionName; itemIds: readonly string[] };
+import type { SectionItemIds, SectionName } from '@/stores/listSelectors';
 
 export type HeaderCell = { kind: 'header'; key: string; section: SectionName; isFirst: boolean };
 export type ItemCell = { kind: 'item'; key: string; isFirst: boolean; isLast: boolean };

@@ -1,33 +1,29 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 
 import { useHiddenItemIds } from './useHiddenItemIds';
 
-const buildSections = (toBuy, inCart = []) => [
-  { section: 'toBuy', itemIds: toBuy },
-  { section: 'inCart', itemIds: inCart },
-];
+const ITEM_IDS = Array.from({ length: 60 }, (_, index) => `item${index}`);
 
-function renderWindow(sections) {
-  return renderHook((props) => useHiddenItemIds(props, 2), { initialProps: sections });
+function buildProps({ tickedCount = 0, scrollCount = 0, itemIds = ITEM_IDS } = {}) {
+  const sections = [
+    { section: 'toBuy', itemIds: itemIds.slice(tickedCount) },
+    { section: 'inCart', itemIds: itemIds.slice(0, tickedCount) },
+  ];
+  return { sections, rowWindow: { maxRowCount: 30, scrollCount } };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+test.each([
+  ['stays hidden after a tick', { tickedCount: 1 }, true],
+  ['is mounted when the shopper scrolls after a tick', { tickedCount: 1, scrollCount: 1 }, false],
+  ['is mounted when ticks bring it onto the first screen', { tickedCount: 19 }, false],
+  ['is mounted after a deletion', { itemIds: ITEM_IDS.slice(1) }, false],
+])('the 31st row %s', async (_name, change, isHidden) => {
+  const { result, rerender } = await renderHook(
+    ({ sections, rowWindow }) => useHiddenItemIds(sections, rowWindow),
+    { initialProps: buildProps() },
+  );
 
-test('a tick mounts the next row only after a delay', async () => {
-  const { result, rerender } = await renderWindow(buildSections(['rice', 'beans', 'milk']));
+  await rerender(buildProps(change));
 
-  await rerender(buildSections(['beans', 'milk'], ['rice']));
-  expect([...result.current]).toEqual(['milk']);
-
-  await act(() => jest.advanceTimersByTime(1_000));
-  expect([...result.current]).toEqual(['rice']);
-});
-
-test('a deletion mounts the next row at once', async () => {
-  const { result, rerender } = await renderWindow(buildSections(['rice', 'beans', 'milk']));
-
-  await rerender(buildSections(['beans', 'milk']));
-
-  expect(result.current.size).toBe(0);
+  expect(result.current.has('item30')).toBe(isHidden);
 });

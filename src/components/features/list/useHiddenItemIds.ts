@@ -1,29 +1,30 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import type { SectionItemIds } from './listCells';
+import type { SectionItemIds } from '@/stores/listSelectors';
 
-/** Longer than a row's slide, and than the gap between the ticks of a quick series. */
-const REFILL_DELAY_MS = 1_000;
+/** One screen of rows. */
+const MIN_LEADING_ROW_COUNT = 12;
+
+export type RowWindow = { maxRowCount: number; scrollCount: number };
 
 /**
- * Returns the items past the first `maxRowCount`, whose rows are not mounted. A tick pulls one
- * of them into the window, off screen. Mounting it costs more than the tick, so that waits.
+ * Returns the items past the first `maxRowCount`, whose rows are not mounted. A ticked row stays
+ * mounted, and the rows that move up behind it are mounted only once they could be seen.
  */
-export function useHiddenItemIds(sections: SectionItemIds[], maxRowCount: number): Set<string> {
-  const overflowIds = useMemo(
-    () => sections.flatMap(({ itemIds }) => itemIds).slice(maxRowCount),
-    [sections, maxRowCount],
-  );
-  const [hiddenIds, setHiddenIds] = useState(() => new Set(overflowIds));
+export function useHiddenItemIds(
+  sections: SectionItemIds[],
+  { maxRowCount, scrollCount }: RowWindow,
+): Set<string> {
+  const itemIds = useMemo(() => sections.flatMap((section) => section.itemIds), [sections]);
+  const getHiddenRows = () => ({ ids: new Set(itemIds.slice(maxRowCount)), scrollCount });
+  const [hiddenRows, setHiddenRows] = useState(getHiddenRows);
 
-  // Scrolling, adding and deleting change the count, and apply at once.
-  if (hiddenIds.size !== overflowIds.length) setHiddenIds(new Set(overflowIds));
+  const hiddenCount = Math.max(0, itemIds.length - maxRowCount);
+  const isOutdated =
+    hiddenRows.scrollCount !== scrollCount ||
+    hiddenRows.ids.size !== hiddenCount ||
+    itemIds.slice(0, MIN_LEADING_ROW_COUNT).some((itemId) => hiddenRows.ids.has(itemId));
+  if (isOutdated) setHiddenRows(getHiddenRows());
 
-  useEffect(() => {
-    if (overflowIds.every((itemId) => hiddenIds.has(itemId))) return;
-    const timer = setTimeout(() => setHiddenIds(new Set(overflowIds)), REFILL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [overflowIds, hiddenIds]);
-
-  return hiddenIds;
+  return hiddenRows.ids;
 }

@@ -10,6 +10,7 @@ const ROW_BATCH_SIZE = 30;
  */
 export function useRowWindow() {
   const [maxRowCount, setMaxRowCount] = useState(ROW_BATCH_SIZE);
+  const [scrollCount, setScrollCount] = useState(0);
   const extendedContentHeight = useRef(0);
 
   function extendNearEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -21,5 +22,9 @@ export function useRowWindow() {
     setMaxRowCount((rowCount) => rowCount + ROW_BATCH_SIZE);
   }
 
-  return { maxRowCount, extendNearEnd };
+  return {
+    rowWindow: { maxRowCount, scrollCount },
+    extendNearEnd,
+    countScroll: () => setScrollCount((count) => count + 1),
+  };
 }
