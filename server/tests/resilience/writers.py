@@ -10,6 +10,7 @@ from threading import Event
 
 from sqlalchemy import select
 
+from benchmark.servers import BOOT_TIMEOUT_SECONDS
 from benchmark.shopper import sign_in_shopper
 from cesta_clara.purchases.models import Purchase
 from dev.seeds.operations import (
@@ -56,8 +57,12 @@ class Writer:
 
 
 def wait_for_progress(writers):
+    """The wait can include the boot of the workers that replace killed ones."""
     targets = [(writer, len(writer.acknowledged_ids) + 3) for writer in writers]
-    wait_until(lambda: all(len(writer.acknowledged_ids) >= count for writer, count in targets), 30)
+    wait_until(
+        lambda: all(len(writer.acknowledged_ids) >= count for writer, count in targets),
+        BOOT_TIMEOUT_SECONDS,
+    )
 
 
 @contextmanager
