@@ -20,10 +20,14 @@ test('history and its filters', async ({ page, t, capture }) => {
   await pressButton(t('history.filters.period'));
   await capture('history-period-filter');
   await pressButton(t('history.filters.chooseDates'));
-  const today = new Date();
-  const dayPrefix = `react-native-paper-dates-day-${today.getFullYear()}-${today.getMonth()}`;
+  // The page's time zone differs from the test runner's, and its future days are disabled.
+  const today = await page.evaluate(() => {
+    const now = new Date();
+    return { year: now.getFullYear(), month: now.getMonth(), day: now.getDate() };
+  });
+  const dayPrefix = `react-native-paper-dates-day-${today.year}-${today.month}`;
   await page.getByTestId(`${dayPrefix}-1`).click();
-  await page.getByTestId(`${dayPrefix}-${today.getDate()}`).click();
+  await page.getByTestId(`${dayPrefix}-${today.day}`).click();
   await capture('history-calendar');
   await pressButton(t('history.filters.apply'));
 
