@@ -8,7 +8,7 @@ test.each([
   ['1,23456 kg de tomate', 'tooPrecise'],
   ['99999 arroz', null],
   ['3 corações', null],
-  ['7891000100103', null],
+  ['7890000000017', null],
 ])('"%s" gives %s', (text, expectedError) => {
   expect(findQuantityLimitError(parseListEntry(text).name)).toBe(expectedError);
 });
