@@ -27,6 +27,13 @@ describe('score', () => {
     }
   });
 
+  test('shows the Nutri-Score and the NOVA group of the record', async () => {
+    await openProduct('glutenTag');
+
+    expect(await screen.findByText('Nutri-Score E')).toBeOnTheScreen();
+    expect(screen.getByText('NOVA 4')).toBeOnTheScreen();
+  });
+
   test('shows a dash and names the missing values when data is incomplete', async () => {
     await openProduct('incomplete');
 
