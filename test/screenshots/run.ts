@@ -10,7 +10,7 @@ if (!outputDirectory) {
 
 const { status } = spawnSync(
   'node_modules/.bin/playwright',
-  ['test', '.scenes.ts', ...playwrightArguments],
+  ['test', '--grep-invert', 'journey.ts', ...playwrightArguments],
   {
     stdio: 'inherit',
     env: { ...process.env, SCREENSHOT_DIRECTORY: path.resolve(outputDirectory) },
