@@ -1,7 +1,6 @@
+import { useRuntime } from '@/runtime/RuntimeProvider';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button, StyleSheet, Text, View } from 'react-native';
-
-import { useRuntime } from '@/runtime/RuntimeProvider';
 
 import { BILLING_BEHAVIORS, type BillingBehavior, type FakeBilling } from './FakeBilling';
 

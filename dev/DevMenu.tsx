@@ -1,9 +1,8 @@
+import { useSessionActions } from '@/hooks/useSession';
+import { classifyError } from '@/services/errors';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Button, Linking, Modal, Pressable, StyleSheet, Text, View } from 'react-native';
-
-import { useSessionActions } from '@/hooks/useSession';
-import { classifyError } from '@/services/errors';
 
 import { STUB_URL } from './addresses';
 import { BillingControls } from './BillingControls';

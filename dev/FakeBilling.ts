@@ -1,5 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
-
 import {
   type Billing,
   type BillingProduct,
@@ -8,6 +6,7 @@ import {
 } from '@/services/billing/billing';
 import { AppError } from '@/services/errors';
 import type { KeyValueStorage } from '@/services/storage/types';
+import { addMonths } from 'date-fns/addMonths';
 
 /** 'cancel', 'fail' and 'timeout' still list the products, so that a purchase can be tried. */
 export const BILLING_BEHAVIORS = [

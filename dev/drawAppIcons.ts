@@ -1,8 +1,8 @@
 /** Draws the app icons and splash images in assets/. Usage: npx tsx dev/drawAppIcons.ts */
-import { chromium } from '@playwright/test';
 
 import { type Colors, darkColors, lightColors } from '@/constants/colors';
 import { LOGO_PATH } from '@/constants/logo';
+import { chromium } from '@playwright/test';
 
 import { findChromium } from '../test/browser/findChromium';
 

@@ -1,13 +1,12 @@
 import '@expo/metro-runtime';
 
+import { createRuntime } from '@/runtime/createRuntime';
+import { deviceServices } from '@/runtime/deviceServices';
+import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-
-import { createRuntime } from '@/runtime/createRuntime';
-import { deviceServices } from '@/runtime/deviceServices';
-import { RuntimeProvider } from '@/runtime/RuntimeProvider';
 
 import { API_URL, OPEN_FOOD_FACTS_URL } from './addresses';
 import { browserFileSharing } from './browserFileSharing';

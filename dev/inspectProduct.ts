@@ -1,11 +1,11 @@
 /** Prints the app's reading of saved Open Food Facts replies, one JSON line for each file. */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { z } from 'zod';
 
 import { normalizeBarcode } from '@/domain/barcode';
 import { parseProductReply } from '@/domain/openFoodFacts/reply';
 import type { Product } from '@/domain/product';
+import { z } from 'zod';
 
 const codeSchema = z.object({ code: z.union([z.string(), z.number()]).transform(String) });
 

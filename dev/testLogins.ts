@@ -1,6 +1,5 @@
-import axios from 'axios';
-
 import type { SessionActions } from '@/stores/sessionStore';
+import axios from 'axios';
 
 import { STUB_URL } from './addresses';
 

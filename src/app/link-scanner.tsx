@@ -1,1 +1,1 @@
-export { LinkScanner as default } from '@/components/features/productLink/LinkScanner';
+export { LinkScanner as default } from '@/components/features/product-link/LinkScanner';

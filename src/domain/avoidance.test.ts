@@ -1,5 +1,5 @@
-import { buildProduct } from '../../test/support/buildProduct';
 import { getAvoidanceWarnings } from './avoidance';
+import { buildProduct } from '../../test/support/buildProduct';
 
 const AVOID_GLUTEN = { avoidGluten: true, avoidLactose: false };
 

@@ -1,5 +1,5 @@
-import vectors from '../../test/vectors.json';
 import { parseBarcode } from './barcode';
+import vectors from '../../test/vectors.json';
 
 describe('parseBarcode', () => {
   it.each(vectors.barcodes)('agrees with the server on $case', ({ text, expected }) => {

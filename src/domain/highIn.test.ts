@@ -1,5 +1,5 @@
-import { buildNutriments } from '../../test/support/buildProduct';
 import { getHighInFlags, getHighInNutrients } from './highIn';
+import { buildNutriments } from '../../test/support/buildProduct';
 
 describe.each([
   { isLiquid: false, field: 'addedSugars', threshold: 15, nutrient: 'addedSugar' },

@@ -1,4 +1,3 @@
-import vectors from '../../test/vectors.json';
 import {
   calculateLineTotal,
   calculateTotal,
@@ -7,6 +6,7 @@ import {
   parsePrice,
 } from './money';
 import type { Unit } from './quantity';
+import vectors from '../../test/vectors.json';
 
 describe('parsePrice', () => {
   it.each([

@@ -1,5 +1,5 @@
-import vectors from '../../test/vectors.json';
 import { isSameProduct, normalizeName, truncateItemName } from './names';
+import vectors from '../../test/vectors.json';
 
 describe('normalizeName', () => {
   it.each(vectors.names)('agrees with the server on $case', ({ name, expected }) => {

@@ -1,4 +1,3 @@
-import vectors from '../../test/vectors.json';
 import {
   convertQuantity,
   formatMeasure,
@@ -6,6 +5,7 @@ import {
   sumQuantities,
   type Unit,
 } from './quantity';
+import vectors from '../../test/vectors.json';
 
 describe('parseQuantity', () => {
   it.each([

@@ -1,6 +1,6 @@
-import { buildNutriments } from '../../test/support/buildProduct';
 import type { Nutriments } from './product';
 import { calculateScore, getScoreBand, getScoreTerms } from './score';
+import { buildNutriments } from '../../test/support/buildProduct';
 
 function buildSolid(overrides: Partial<Nutriments>) {
   return { nutriments: buildNutriments(overrides), isLiquid: false };

@@ -1,6 +1,6 @@
-import vectors from '../../test/vectors.json';
 import type { Unit } from './quantity';
 import { adjustStockQuantity, previewStockUpdates } from './stock';
+import vectors from '../../test/vectors.json';
 
 function castUnit<Item extends { unit: string }>(item: Item) {
   return { ...item, unit: item.unit as Unit };

@@ -1,8 +1,8 @@
 import { listPendingPurchases } from '@/services/sync/pendingPurchases';
 import type { ListItem } from '@/types/api';
 
-import { buildActionContext, buildListItem } from '../../test/support/buildSyncData';
 import { createCheckoutActions } from './checkoutActions';
+import { buildActionContext, buildListItem } from '../../test/support/buildSyncData';
 
 const store = { id: 'store', name: 'Mercado Buriti', city: null, cnpj: null };
 

@@ -1,7 +1,7 @@
 import type { ListItem } from '@/types/api';
 
-import { buildActionContext, buildListItem } from '../../test/support/buildSyncData';
 import { createListActions, MAX_LIST_ITEMS } from './listActions';
+import { buildActionContext, buildListItem } from '../../test/support/buildSyncData';
 
 function setUp(...items: Partial<ListItem>[]) {
   const context = buildActionContext(items.map((item) => buildListItem(item)));

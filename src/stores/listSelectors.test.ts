@@ -1,6 +1,6 @@
-import { buildActionContext, buildListItem } from '../../test/support/buildSyncData';
 import { createListActions } from './listActions';
 import { createSectionsSelector } from './listSelectors';
+import { buildActionContext, buildListItem } from '../../test/support/buildSyncData';
 
 function setUp() {
   const context = buildActionContext([

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../test/support/fakeDevice';
 import { createPreferences } from './preferencesStore';
+import { createMemoryStorage } from '../../test/support/fakeDevice';
 
 const waitForWrites = () => new Promise((resolve) => setTimeout(resolve));
 

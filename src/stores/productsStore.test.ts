@@ -1,8 +1,8 @@
 import type { ProductResult } from '@/services/products/types';
 
+import { createProducts } from './productsStore';
 import { buildProduct } from '../../test/support/buildProduct';
 import { createMemoryStorage } from '../../test/support/fakeDevice';
-import { createProducts } from './productsStore';
 
 const DAY_MS = 24 * 60 * 60_000;
 const product = buildProduct();

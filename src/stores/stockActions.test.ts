@@ -1,7 +1,7 @@
 import type { StockItem } from '@/types/api';
 
-import { buildActionContext, buildStockItem } from '../../test/support/buildSyncData';
 import { createStockActions, MAX_STOCK_ITEMS } from './stockActions';
+import { buildActionContext, buildStockItem } from '../../test/support/buildSyncData';
 
 function setUp(...items: Partial<StockItem>[]) {
   const context = buildActionContext(

@@ -1,5 +1,5 @@
-import { buildActionContext } from '../../test/support/buildSyncData';
 import { createStoreActions, MAX_STORES } from './storeActions';
+import { buildActionContext } from '../../test/support/buildSyncData';
 
 const store = { id: 'store', name: 'Mercado Buriti', city: 'Cuiabá', cnpj: null };
 

@@ -3,8 +3,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import type { Runtime } from '@/runtime/createRuntime';
 
 import { addItem } from '../support/listSteps';
-import { pressButton } from '../support/pressButton';
 import { startLocalServer } from '../support/localServer';
+import { pressButton } from '../support/pressButton';
 import { renderApp, renderSignedInApp, scanCode, setOnline } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 

@@ -1,6 +1,6 @@
-import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
 import { expect, test } from './fixtures';
 import { openSignedInApp } from './shopper';
+import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
 
 test.use({ locale: 'en-US', cameraCode: { format: 'qrcode', text: SAMPLE_RECEIPTS.valid } });
 

@@ -1,7 +1,7 @@
+import { expect, test } from './fixtures';
 import { createEmailAddress, STUB_URL } from '../support/addresses';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 import { readSignInCode } from '../support/signInCode';
-import { expect, test } from './fixtures';
 
 test.use({ locale: 'en-US', cameraCode: { format: 'ean13', text: SAMPLE_BARCODES.glutenTag } });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/pressButton';
 import { startSignedInPhone } from '../support/phones';
+import { pressButton } from '../support/pressButton';
 import { scanReceipt } from '../support/receiptSteps';
 import { renderSignedInApp, scanCode, setOnline } from '../support/renderApp';
 import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';

@@ -1,6 +1,6 @@
+import { fillSampleList } from './sampleList';
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
-import { fillSampleList } from './sampleList';
 
 test('checkout', async ({ page, context, t, capture }) => {
   await openSignedInApp(page, { prepare: fillSampleList });

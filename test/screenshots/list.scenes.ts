@@ -1,6 +1,6 @@
+import { fillExtremeList, fillSampleList } from './sampleList';
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
-import { fillExtremeList, fillSampleList } from './sampleList';
 
 test('list', async ({ page, t, capture }) => {
   await openSignedInApp(page, { prepare: fillSampleList });

@@ -1,8 +1,8 @@
+import { fillSampleList } from './sampleList';
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
 import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
 import { saveReceipt } from '../support/saveReceipt';
-import { fillSampleList } from './sampleList';
 
 test('linking a saved receipt', async ({ page, t, capture }) => {
   let purchaseId = '';

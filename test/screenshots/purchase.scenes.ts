@@ -1,6 +1,6 @@
+import { fillSampleList } from './sampleList';
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
-import { fillSampleList } from './sampleList';
 
 const UNKNOWN_PURCHASE_URL = '/purchase/3f0c1c52-8a54-4c0e-9d56-0d6a1b7e2c11';
 

@@ -1,6 +1,6 @@
+import { fillSampleList } from './sampleList';
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
-import { fillSampleList } from './sampleList';
 
 test('stores', async ({ page, t, capture }) => {
   await openSignedInApp(page, { url: '/stores', prepare: fillSampleList });

@@ -3,8 +3,8 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { startBackend } from '../support/backend';
 import { simulateSeed } from './simulateSeed';
+import { startBackend } from '../support/backend';
 
 const CONCURRENT_SEED_COUNT = 6;
 

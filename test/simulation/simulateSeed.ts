@@ -1,11 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createEmailAddress } from '../support/addresses';
-import { readSignInCode } from '../support/signInCode';
 import * as edits from './editSteps';
 import * as faults from './faultSteps';
 import { deliverBoth, startFaultyNetwork } from './faultyNetwork';
 import { acknowledgeEdits, createJournal } from './journal';
+import { readSignInCode } from '../support/signInCode';
 import { checkConvergence } from './oracle/convergence';
 import { checkEdits } from './oracle/edits';
 import { checkPurchases } from './oracle/purchases';
@@ -16,6 +15,7 @@ import { createRandom } from './random';
 import { SimulatedPhone } from './simulatedPhone';
 import type { Step, StepContext } from './stepContext';
 import { addStockedProduct, adjustStock, buyStockedProduct } from './stockSteps';
+import { createEmailAddress } from '../support/addresses';
 
 const STEP_COUNT = 50;
 const HOUR_MS = 3_600_000;

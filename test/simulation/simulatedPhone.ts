@@ -1,7 +1,7 @@
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 
-import { createFakeDevice } from '../support/fakeDevice';
 import type { FaultyNetwork, Transport } from './faultyNetwork';
+import { createFakeDevice } from '../support/fakeDevice';
 
 export type StorageContents = ReadonlyMap<string, string>;
 

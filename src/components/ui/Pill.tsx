@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
 import type { Tone } from '@/constants/colors';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { useTintStyles } from './toneStyles';
-import { Touchable } from './Touchable';
 
 const HIT_SLOP = { top: 13, bottom: 13, left: 8, right: 8 };
 

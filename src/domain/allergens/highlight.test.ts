@@ -1,5 +1,5 @@
-import { buildProduct } from '../../../test/support/buildProduct';
 import { splitIngredients } from './highlight';
+import { buildProduct } from '../../../test/support/buildProduct';
 
 describe('splitIngredients', () => {
   it('marks the words behind each warning', () => {

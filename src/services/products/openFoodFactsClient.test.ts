@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 
-import { startLocalServer } from '../../../test/support/localServer';
 import { createOpenFoodFactsClient } from './openFoodFactsClient';
+import { startLocalServer } from '../../../test/support/localServer';
 
 const BARCODE = '7890000000017';
 const USER_AGENT = 'CestaClara/1.0.0 (operator@example.com)';

@@ -1,6 +1,6 @@
+import { createProductCache } from './productCache';
 import { buildProduct } from '../../../test/support/buildProduct';
 import { createMemoryStorage } from '../../../test/support/fakeDevice';
-import { createProductCache } from './productCache';
 
 /** Fills a cache of capacity 2 with the products "1" and "2", in that order. */
 async function setUp(pinnedBarcode?: string) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createMemoryStorage } from '../../../test/support/fakeDevice';
 import { createStorageEntry } from './storageEntry';
+import { createMemoryStorage } from '../../../test/support/fakeDevice';
 
 function setUp() {
   const storage = createMemoryStorage();

@@ -1,5 +1,5 @@
-import { buildListItem } from '../../../test/support/buildSyncData';
 import { recordEdit } from './recentItems';
+import { buildListItem } from '../../../test/support/buildSyncData';
 
 const items = recordEdit([], { type: 'addListItem', item: buildListItem({ name: 'Aroz' }) }, 0);
 

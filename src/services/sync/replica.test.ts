@@ -1,5 +1,5 @@
-import { buildListItem, buildReplica, buildSnapshot } from '../../../test/support/buildSyncData';
 import type { Edit } from './types';
+import { buildListItem, buildReplica, buildSnapshot } from '../../../test/support/buildSyncData';
 
 const NOW = new Date('2027-01-10T12:00:00Z');
 const rice = buildListItem();

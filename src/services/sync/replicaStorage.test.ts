@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { loadReplica } from './replicaStorage';
 import { buildListItem, buildSnapshot } from '../../../test/support/buildSyncData';
 import { createMemoryStorage } from '../../../test/support/fakeDevice';
-import { loadReplica } from './replicaStorage';
 
 /** Stores a snapshot with one item, and two pending edits. */
 async function setUp() {

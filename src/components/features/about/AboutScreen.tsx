@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ScoreMethod } from '@/components/features/product/ScoreMethod';
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
+import { Banner } from '@/components/ui/feedback/Banner';
 import { HeroIcon } from '@/components/ui/HeroIcon';
 import { Icon } from '@/components/ui/Icon';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Card } from '@/components/ui/layout/Card';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
 import { Logo } from '@/components/ui/Logo';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 

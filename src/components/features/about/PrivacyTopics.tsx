@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 

@@ -3,11 +3,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
 import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
-import { CalloutCard } from '@/components/ui/CalloutCard';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { TitleHeader } from '@/components/ui/TitleHeader';
+import { CalloutCard } from '@/components/ui/feedback/CalloutCard';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { TitleHeader } from '@/components/ui/layout/TitleHeader';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useSession } from '@/hooks/useSession';
 
 import { AppSection } from './AppSection';

@@ -3,10 +3,10 @@ import Milk from 'lucide-react-native/icons/milk';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '@/components/ui/FieldError';
+import { FieldError } from '@/components/ui/fields/FieldError';
 import { Footnote } from '@/components/ui/Footnote';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
 import {
   useAvoidances,
   useHasPreferenceSaveFailed,

@@ -3,10 +3,10 @@ import Download from 'lucide-react-native/icons/download';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { Section } from '@/components/ui/layout/Section';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useExportData } from '@/hooks/useAccount';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 

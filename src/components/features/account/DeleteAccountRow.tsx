@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/rows/Row';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 

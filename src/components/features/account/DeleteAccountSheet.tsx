@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { TextField } from '@/components/ui/fields/TextField';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { normalizeName } from '@/domain/names';
 import { useDeleteAccount } from '@/hooks/useAccount';

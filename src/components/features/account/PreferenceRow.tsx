@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Row, type RowProps } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { ChoiceRow } from '@/components/ui/rows/ChoiceRow';
+import { Row, type RowProps } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { Text } from '@/components/ui/Text';
 
 type PreferenceRowProps<Value extends string> = Pick<RowProps, 'title' | 'icon' | 'iconTone'> & {

@@ -3,10 +3,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Row } from '@/components/ui/Row';
-import { useToast } from '@/components/ui/Toast';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { Row } from '@/components/ui/rows/Row';
+import { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSessionActions } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';

@@ -4,11 +4,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import { ProPill } from '@/components/features/paywall/ProPill';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { useToast } from '@/components/ui/Toast';
+import { Button } from '@/components/ui/controls/Button';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { Section } from '@/components/ui/layout/Section';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useIsPro, useProExpiresAt } from '@/hooks/useIsPro';
 import { useSubscriptionFlow } from '@/hooks/useSubscription';
 import { useDateFormat } from '@/i18n/useDateFormat';

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Row, type RowProps } from '@/components/ui/Row';
+import { Row, type RowProps } from '@/components/ui/rows/Row';
 
 type TaskRowProps = Omit<RowProps, 'chevron' | 'trailing' | 'disabled'> & { isBusy: boolean };
 

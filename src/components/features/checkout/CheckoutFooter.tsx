@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { TotalLine } from '@/components/features/purchase/TotalLine';
-import { Button } from '@/components/ui/Button';
-import { triggerHaptic } from '@/components/ui/haptics';
-import { useToast } from '@/components/ui/Toast';
+import { Button } from '@/components/ui/controls/Button';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListSummary } from '@/hooks/useList';

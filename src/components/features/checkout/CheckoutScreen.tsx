@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/features/sync/OfflineBanner';
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Button } from '@/components/ui/Button';
-import { CalloutCard } from '@/components/ui/CalloutCard';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { SignedOutState } from '@/components/ui/SignedOutState';
+import { Button } from '@/components/ui/controls/Button';
+import { CalloutCard } from '@/components/ui/feedback/CalloutCard';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { SignedOutState } from '@/components/ui/feedback/SignedOutState';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useListItemIds } from '@/hooks/useList';
 import { useSession } from '@/hooks/useSession';

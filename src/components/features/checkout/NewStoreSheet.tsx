@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StoreFields } from '@/components/features/stores/StoreFields';
 import { storeFormSchema } from '@/components/features/stores/storeForm';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStoreActions } from '@/hooks/useStores';
 

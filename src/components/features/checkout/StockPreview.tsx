@@ -3,7 +3,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import { useTranslation } from 'react-i18next';
 
 import { formatStockAmount } from '@/components/features/list/formatStockAmount';
-import { Banner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/feedback/Banner';
 import type { ProductIdentity } from '@/domain/names';
 import { formatQuantity, getUnitLabel, MAX_QUANTITY, type Measure } from '@/domain/quantity';
 import { previewStockUpdates } from '@/domain/stock';

@@ -4,10 +4,10 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { ChoiceRow } from '@/components/ui/rows/ChoiceRow';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import type { Store } from '@/types/api';
 
 import { NewStoreSheet } from './NewStoreSheet';

@@ -3,10 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { FadeIn } from '@/components/ui/FadeIn';
-import { Section } from '@/components/ui/Section';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
+import { Section } from '@/components/ui/layout/Section';
+import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { Comparison } from '@/types/api';

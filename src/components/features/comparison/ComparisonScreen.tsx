@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ProGate } from '@/components/features/paywall/ProGate';
 import { ProPill } from '@/components/features/paywall/ProPill';
-import { BackHeader } from '@/components/ui/BackHeader';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useComparison } from '@/hooks/useReports';
 

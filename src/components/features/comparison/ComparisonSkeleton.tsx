@@ -1,6 +1,6 @@
-import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { Skeleton } from '@/components/ui/feedback/Skeleton';
+import { SkeletonRows } from '@/components/ui/feedback/SkeletonRows';
+import { Card } from '@/components/ui/layout/Card';
 
 export function ComparisonSkeleton() {
   return (

@@ -3,8 +3,8 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 
 export function EmptyComparison({ reason }: { reason: 'emptyList' | 'noPurchases' }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StorePriceLine } from '@/components/features/prices/StorePriceLine';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { formatMeasure, getPricingUnit, getUnitLabel } from '@/domain/quantity';
 import { createStyles } from '@/hooks/useTheme';

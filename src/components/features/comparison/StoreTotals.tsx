@@ -2,10 +2,10 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
+import { Section } from '@/components/ui/layout/Section';
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { formatMoney } from '@/domain/money';
 import type { Comparison } from '@/types/api';
 

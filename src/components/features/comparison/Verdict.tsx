@@ -3,8 +3,8 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money';
 import type { Comparison } from '@/types/api';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { ChoiceRow } from '@/components/ui/rows/ChoiceRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { CATEGORIES } from '@/domain/categories';
 

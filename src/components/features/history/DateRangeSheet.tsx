@@ -2,9 +2,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { type DateRange, DateRangeCalendar } from '@/components/ui/DateRangeCalendar';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { type DateRange, DateRangeCalendar } from '@/components/ui/fields/DateRangeCalendar';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { Text } from '@/components/ui/Text';
 
 import { createPeriod } from './periodPresets';

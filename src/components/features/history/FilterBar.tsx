@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipStrip } from '@/components/ui/ChipStrip';
-import { FilterChip } from '@/components/ui/FilterChip';
+import { ChipStrip } from '@/components/ui/controls/ChipStrip';
+import { FilterChip } from '@/components/ui/controls/FilterChip';
 import type { HistoryFilters } from '@/hooks/useHistory';
 
 import { CategoryFilterSheet } from './CategoryFilterSheet';

@@ -2,8 +2,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { SkeletonRows } from '@/components/ui/feedback/SkeletonRows';
 import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { HistoryState } from '@/hooks/useHistory';

@@ -2,9 +2,9 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RowFrame } from '@/components/ui/RowFrame';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
+import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
+import { RowFrame } from '@/components/ui/rows/RowFrame';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useHistory } from '@/hooks/useHistory';

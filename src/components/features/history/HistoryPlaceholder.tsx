@@ -5,11 +5,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
+import { Skeleton } from '@/components/ui/feedback/Skeleton';
+import { SkeletonRows } from '@/components/ui/feedback/SkeletonRows';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { HistoryState } from '@/hooks/useHistory';
 

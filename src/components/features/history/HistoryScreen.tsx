@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ProScreenButton } from '@/components/features/paywall/ProScreenButton';
 import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
-import { SignedOutState } from '@/components/ui/SignedOutState';
-import { TitleHeader } from '@/components/ui/TitleHeader';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { SignedOutState } from '@/components/ui/feedback/SignedOutState';
+import { Screen } from '@/components/ui/layout/Screen';
+import { TitleHeader } from '@/components/ui/layout/TitleHeader';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useSession } from '@/hooks/useSession';
 

@@ -2,7 +2,7 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
 import { spacing } from '@/constants/theme';
 import { formatMoney } from '@/domain/money';
 import { useDateFormat } from '@/i18n/useDateFormat';

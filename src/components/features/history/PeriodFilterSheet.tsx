@@ -2,10 +2,10 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { ChoiceRow } from '@/components/ui/rows/ChoiceRow';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 
 import { DateRangeSheet } from './DateRangeSheet';
 import { listPeriodPresets } from './periodPresets';

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { CalloutCard } from '@/components/ui/CalloutCard';
+import { CalloutCard } from '@/components/ui/feedback/CalloutCard';
 import { useIsPro } from '@/hooks/useIsPro';
 
 export function ProBanner({ hiddenCount }: { hiddenCount: number }) {

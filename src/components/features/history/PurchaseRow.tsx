@@ -5,7 +5,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/rows/Row';
 import { formatMoney } from '@/domain/money';
 import type { HistoryPurchase } from '@/hooks/useHistory';
 import { useDateFormat } from '@/i18n/useDateFormat';

@@ -2,11 +2,11 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ChoiceRow } from '@/components/ui/rows/ChoiceRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useStores } from '@/hooks/useStores';
 
 import type { FilterSheetProps } from './useHistoryFilters';

@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
-import { priceFieldSchema } from '@/components/ui/fieldSchemas';
-import { PriceField } from '@/components/ui/PriceField';
-import { Sheet } from '@/components/ui/Sheet';
-import { formatPriceText } from '@/components/ui/usePriceInput';
+import { Button } from '@/components/ui/controls/Button';
+import { priceFieldSchema } from '@/components/ui/fields/fieldSchemas';
+import { PriceField } from '@/components/ui/fields/PriceField';
+import { formatPriceText } from '@/components/ui/fields/usePriceInput';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 
 import type { FilterSheetProps } from './useHistoryFilters';
 

@@ -2,8 +2,8 @@ import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipStrip } from '@/components/ui/ChipStrip';
+import { Chip } from '@/components/ui/controls/Chip';
+import { ChipStrip } from '@/components/ui/controls/ChipStrip';
 import type { ListEntry } from '@/domain/listEntry';
 import type { ProductIdentity } from '@/domain/names';
 import { formatMeasure } from '@/domain/quantity';

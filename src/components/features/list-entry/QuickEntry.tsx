@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EntryField } from '@/components/ui/EntryField';
+import { EntryField } from '@/components/ui/fields/EntryField';
 import { spacing } from '@/constants/theme';
 import { useIsStacked } from '@/hooks/useIsCompact';
 

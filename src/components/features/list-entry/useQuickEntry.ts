@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { triggerHaptic } from '@/components/ui/haptics';
-import { useToast } from '@/components/ui/Toast';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { findQuantityLimitError } from '@/domain/entryLimits';
 import type { ListEntry } from '@/domain/listEntry';
 import { formatEntry } from '@/domain/listText';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ProScreenButton } from '@/components/features/paywall/ProScreenButton';
 import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { TitleHeader } from '@/components/ui/TitleHeader';
+import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
+import { TitleHeader } from '@/components/ui/layout/TitleHeader';
 import { useListName, useListStatus, useListSummary } from '@/hooks/useList';
 
 import { ListMenu } from './ListMenu';

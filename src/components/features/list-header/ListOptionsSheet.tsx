@@ -4,11 +4,11 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { formatListAsText } from '@/domain/listText';
 import { useListItems, useListName } from '@/hooks/useList';
 import { useIsGroupedByAisle, usePreferenceActions } from '@/hooks/usePreferences';

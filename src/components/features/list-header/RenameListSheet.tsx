@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { cleanName } from '@/domain/names';
 import { useListActions, useListName } from '@/hooks/useList';
 

@@ -3,10 +3,10 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FadeIn } from '@/components/ui/FadeIn';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Card } from '@/components/ui/layout/Card';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money';
 import { useIsStacked } from '@/hooks/useIsCompact';

@@ -5,9 +5,9 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { Chip } from '@/components/ui/controls/Chip';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { applySuggestion, findSuggestions } from '@/domain/suggestions';
 import { useListActions } from '@/hooks/useList';

@@ -4,11 +4,11 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EditorSheet } from '@/components/ui/EditorSheet';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { QuantityField } from '@/components/ui/QuantityField';
-import { UnitField } from '@/components/ui/UnitField';
+import { Button } from '@/components/ui/controls/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { UnitField } from '@/components/ui/fields/UnitField';
+import { EditorSheet } from '@/components/ui/sheets/EditorSheet';
 import { useListActions } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 

@@ -1,8 +1,8 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PriceField } from '@/components/ui/PriceField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
+import { PriceField } from '@/components/ui/fields/PriceField';
 import { calculateLineTotal, formatMoney } from '@/domain/money';
 import { getPricingUnit, getUnitLabel } from '@/domain/quantity';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 
-import { useToast } from '@/components/ui/Toast';
-import { useInputProps } from '@/components/ui/useInputProps';
-import { formatPriceText, usePriceInput } from '@/components/ui/usePriceInput';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { useInputProps } from '@/components/ui/fields/useInputProps';
+import { formatPriceText, usePriceInput } from '@/components/ui/fields/usePriceInput';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { getPricingUnit } from '@/domain/quantity';
 import { useListActions } from '@/hooks/useList';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
+import { SkeletonRows } from '@/components/ui/feedback/SkeletonRows';
+import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
 import { useListStatus } from '@/hooks/useList';
 import { useSyncNow } from '@/hooks/useSyncStatus';
 import type { ListItem } from '@/types/api';

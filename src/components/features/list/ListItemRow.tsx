@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
-import { Checkbox } from '@/components/ui/Checkbox';
-import { triggerHaptic } from '@/components/ui/haptics';
-import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { Checkbox } from '@/components/ui/controls/Checkbox';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { SwipeToDelete } from '@/components/ui/rows/SwipeToDelete';
 import { useIsCompact, useIsStacked } from '@/hooks/useIsCompact';
 import { useListActions, useListItem } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';

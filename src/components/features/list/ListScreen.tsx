@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { QuickEntry } from '@/components/features/list-entry/QuickEntry';
 import { KeepAwakeWhileShopping } from '@/components/features/list-header/KeepAwakeWhileShopping';
 import { ListHeader } from '@/components/features/list-header/ListHeader';
-import { Screen } from '@/components/ui/Screen';
-import { SignedOutState } from '@/components/ui/SignedOutState';
-import { TitleHeader } from '@/components/ui/TitleHeader';
+import { SignedOutState } from '@/components/ui/feedback/SignedOutState';
+import { Screen } from '@/components/ui/layout/Screen';
+import { TitleHeader } from '@/components/ui/layout/TitleHeader';
 import { useSession } from '@/hooks/useSession';
 
 import { CartTotalBar } from './CartTotalBar';

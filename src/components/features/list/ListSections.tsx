@@ -5,7 +5,7 @@ import Sortable, {
   type SortableGridProps,
 } from 'react-native-sortables';
 
-import { triggerHaptic } from '@/components/ui/haptics';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { useListActions } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import { createStyles } from '@/hooks/useTheme';
 import type { SectionName } from '@/stores/listSelectors';

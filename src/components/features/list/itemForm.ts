@@ -6,8 +6,8 @@ import {
   measureFields,
   parseMeasureFields,
   priceFieldSchema,
-} from '@/components/ui/fieldSchemas';
-import { formatPriceText } from '@/components/ui/usePriceInput';
+} from '@/components/ui/fields/fieldSchemas';
+import { formatPriceText } from '@/components/ui/fields/usePriceInput';
 import { calculateUnitPrice, MAX_PRICE } from '@/domain/money';
 import { formatQuantity, getPricingUnit, getUnitLabel } from '@/domain/quantity';
 import { i18n } from '@/i18n';

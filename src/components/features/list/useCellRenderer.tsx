@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { RowFrame } from '@/components/ui/RowFrame';
+import { RowFrame } from '@/components/ui/rows/RowFrame';
 
 import type { ListCell } from './listCells';
 import { ListItemRow, type RowHandlers } from './ListItemRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeletionToast } from '@/components/ui/useDeletionToast';
+import { useDeletionToast } from '@/components/ui/feedback/useDeletionToast';
 import { useListActions } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 

@@ -7,7 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastProvider } from '@/components/ui/Toast';
+import { ToastProvider } from '@/components/ui/feedback/Toast';
 import { paperThemes } from '@/constants/paperTheme';
 import { themes } from '@/constants/theme';
 import { ThemeContext } from '@/hooks/useTheme';

@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState } from '@/components/ui/ErrorState';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { createStyles } from '@/hooks/useTheme';
 

@@ -2,9 +2,9 @@ import { useRouter } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Screen } from '@/components/ui/layout/Screen';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

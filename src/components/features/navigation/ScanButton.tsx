@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BrandGradient } from '@/components/ui/BrandGradient';
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/hooks/useTheme';
 
 export function ScanButton() {

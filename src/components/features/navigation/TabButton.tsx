@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/theme';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useHasAvoidanceLoadFailed } from '@/hooks/usePreferences';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useRejections } from '@/hooks/useSyncStatus';
 

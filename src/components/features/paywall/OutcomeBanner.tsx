@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/feedback/Banner';
 import type { Tone } from '@/constants/colors';
 import type { SubscriptionOutcome } from '@/hooks/useSubscription';
 

@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { HeroIcon } from '@/components/ui/HeroIcon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { Screen } from '@/components/ui/layout/Screen';
 import { spacing } from '@/constants/theme';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useBillingProducts, useSubscriptionFlow } from '@/hooks/useSubscription';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CheckCircle } from '@/components/ui/CheckCircle';
+import { CheckCircle } from '@/components/ui/controls/CheckCircle';
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 import type { BillingProduct } from '@/services/billing/billing';

@@ -3,8 +3,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { Skeleton } from '@/components/ui/feedback/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { useBillingProducts } from '@/hooks/useSubscription';

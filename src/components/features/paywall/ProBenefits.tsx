@@ -4,9 +4,9 @@ import History from 'lucide-react-native/icons/history';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
-import { FadeIn } from '@/components/ui/FadeIn';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 
 const BENEFITS = [
   { name: 'comparison', icon: Scale, tone: 'brand' },

@@ -1,6 +1,6 @@
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import type { IconComponent } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useRequirePro } from '@/hooks/useRequirePro';
 

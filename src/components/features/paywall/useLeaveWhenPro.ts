@@ -2,8 +2,8 @@ import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { triggerHaptic } from '@/components/ui/haptics';
-import { useToast } from '@/components/ui/Toast';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsPro } from '@/hooks/useIsPro';
 

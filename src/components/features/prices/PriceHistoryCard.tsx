@@ -4,11 +4,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
 import { ProPill } from '@/components/features/paywall/ProPill';
-import { Banner } from '@/components/ui/Banner';
-import { CalloutCard } from '@/components/ui/CalloutCard';
-import { Card } from '@/components/ui/Card';
-import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { CalloutCard } from '@/components/ui/feedback/CalloutCard';
+import { Skeleton } from '@/components/ui/feedback/Skeleton';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
 import { radii } from '@/constants/theme';
 import { usePriceHistory } from '@/hooks/useReports';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Divider } from '@/components/ui/Divider';
+import { Divider } from '@/components/ui/layout/Divider';
 import { Text } from '@/components/ui/Text';
 import { getUnitLabel } from '@/domain/quantity';
 import type { PriceHistory } from '@/types/api';

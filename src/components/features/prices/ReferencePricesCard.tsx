@@ -4,9 +4,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { Footnote } from '@/components/ui/Footnote';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { formatMoney } from '@/domain/money';
 import { useReferencePrices } from '@/hooks/useReports';
 import { useDateFormat } from '@/i18n/useDateFormat';

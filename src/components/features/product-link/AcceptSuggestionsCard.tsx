@@ -1,7 +1,7 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { CalloutCard } from '@/components/ui/CalloutCard';
+import { CalloutCard } from '@/components/ui/feedback/CalloutCard';
 
 export function AcceptSuggestionsCard({ count, onPress }: { count: number; onPress: () => void }) {
   const { t } = useTranslation();

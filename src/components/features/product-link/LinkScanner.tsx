@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type BarcodeScan, BarcodeScanner } from '@/components/features/scanner/BarcodeScanner';
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useProductLookup } from '@/hooks/useProduct';
 

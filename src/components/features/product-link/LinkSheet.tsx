@@ -4,12 +4,12 @@ import Link from 'lucide-react-native/icons/link';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
+import { Button } from '@/components/ui/controls/Button';
+import { FieldError } from '@/components/ui/fields/FieldError';
 import { Footnote } from '@/components/ui/Footnote';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { truncateItemName } from '@/domain/names';
 import type { Measure } from '@/domain/quantity';
 import { useCachedProduct } from '@/hooks/useProduct';

@@ -2,11 +2,11 @@ import Package from 'lucide-react-native/icons/package';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { UnitField } from '@/components/ui/fields/UnitField';
 import { Footnote } from '@/components/ui/Footnote';
-import { QuantityField } from '@/components/ui/QuantityField';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { UnitField } from '@/components/ui/UnitField';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
 import { applyPackSize } from '@/domain/packSize';
 import { formatMeasure, type Measure } from '@/domain/quantity';
 

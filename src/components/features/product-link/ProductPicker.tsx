@@ -7,12 +7,12 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextField } from '@/components/ui/fields/TextField';
 import { Footnote } from '@/components/ui/Footnote';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { TextField } from '@/components/ui/TextField';
+import { Section } from '@/components/ui/layout/Section';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { cleanName, MAX_ITEM_NAME_LENGTH, type ProductIdentity } from '@/domain/names';
 import { useListItems } from '@/hooks/useList';
 import { useStockItems } from '@/hooks/useStock';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useProductLinkActions } from '@/hooks/useProductLinks';
 import type { LinkedProduct } from '@/types/api';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { measureFields, parseMeasureFields } from '@/components/ui/fieldSchemas';
+import { measureFields, parseMeasureFields } from '@/components/ui/fields/fieldSchemas';
 import { formatQuantity, type Measure } from '@/domain/quantity';
 
 /** Outputs the pack size, or null while it is switched off. */

@@ -1,8 +1,8 @@
 import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { triggerHaptic } from '@/components/ui/haptics';
-import { useToast } from '@/components/ui/Toast';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useProductLinkActions } from '@/hooks/useProductLinks';
 import type { PurchaseItem } from '@/types/api';

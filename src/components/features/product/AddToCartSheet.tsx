@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
 import {
   itemNameFieldSchema,
   measureFields,
   parseMeasureFields,
   priceFieldSchema,
-} from '@/components/ui/fieldSchemas';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { PriceField } from '@/components/ui/PriceField';
-import { QuantityField } from '@/components/ui/QuantityField';
-import { Sheet } from '@/components/ui/Sheet';
-import { UnitField } from '@/components/ui/UnitField';
-import { ValueRow } from '@/components/ui/ValueRow';
+} from '@/components/ui/fields/fieldSchemas';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { PriceField } from '@/components/ui/fields/PriceField';
+import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { UnitField } from '@/components/ui/fields/UnitField';
+import { ValueRow } from '@/components/ui/rows/ValueRow';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { calculateLineTotal, formatMoney } from '@/domain/money';
 import { isSameProduct } from '@/domain/names';
 import { formatQuantity } from '@/domain/quantity';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { getAllergenStatus } from '@/domain/avoidance';

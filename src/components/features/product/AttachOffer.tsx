@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 

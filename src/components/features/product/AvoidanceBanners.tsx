@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/feedback/Banner';
 import { type AvoidanceWarning, getAvoidanceWarnings } from '@/domain/avoidance';
 import type { Product } from '@/domain/product';
 import { useAvoidances } from '@/hooks/usePreferences';

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { Button } from '@/components/ui/controls/Button';
+import { Chip } from '@/components/ui/controls/Chip';
+import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { ALLERGENS } from '@/domain/product';
 import {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
 import { Pill } from '@/components/ui/Pill';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { getHighInFlags, type HighInFlag } from '@/domain/highIn';
 import type { Product } from '@/domain/product';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
-import { Section } from '@/components/ui/Section';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
 import { Text } from '@/components/ui/Text';
 import { splitIngredients } from '@/domain/allergens/highlight';
 import type { Product } from '@/domain/product';

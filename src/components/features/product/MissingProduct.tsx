@@ -9,8 +9,8 @@ import { View } from 'react-native';
 
 import { StockBadge } from '@/components/features/list/StockBadge';
 import { ProductPrices } from '@/components/features/prices/ProductPrices';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 

@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
-import { itemNameFieldSchema } from '@/components/ui/fieldSchemas';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { itemNameFieldSchema } from '@/components/ui/fields/fieldSchemas';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { ErrorCode } from '@/services/errors';

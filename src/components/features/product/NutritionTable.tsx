@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { ValueRow } from '@/components/ui/rows/ValueRow';
 import { Text } from '@/components/ui/Text';
-import { ValueRow } from '@/components/ui/ValueRow';
 import type { Nutriments, Product } from '@/domain/product';
 import { useLanguage } from '@/i18n/useLanguage';
 

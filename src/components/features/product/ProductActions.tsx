@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { triggerHaptic } from '@/components/ui/haptics';
-import { useToast } from '@/components/ui/Toast';
+import { Button } from '@/components/ui/controls/Button';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useListActions } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useListItems } from '@/hooks/useList';
 
 import { AttachOffer } from './AttachOffer';

@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 import { useLanguage } from '@/i18n/useLanguage';

@@ -1,5 +1,5 @@
 import { ProductPrices } from '@/components/features/prices/ProductPrices';
-import { FadeIn } from '@/components/ui/FadeIn';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
 import type { Product } from '@/domain/product';
 
 import { AllergenCards } from './AllergenCards';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StockBadge } from '@/components/features/list/StockBadge';
-import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { Card } from '@/components/ui/layout/Card';
+import { Divider } from '@/components/ui/layout/Divider';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { capitalizeName } from '@/domain/names';

@@ -3,9 +3,9 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '@/components/ui/BackHeader';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 
 import type { ItemDraft } from './itemDraft';
 import { ProductActions } from './ProductActions';

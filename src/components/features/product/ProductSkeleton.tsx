@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { Skeleton } from '@/components/ui/feedback/Skeleton';
+import { SkeletonRows } from '@/components/ui/feedback/SkeletonRows';
+import { Card } from '@/components/ui/layout/Card';
+import { Divider } from '@/components/ui/layout/Divider';
 import { radii } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 

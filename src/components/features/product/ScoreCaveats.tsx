@@ -1,7 +1,7 @@
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/feedback/Banner';
 import { Text } from '@/components/ui/Text';
 import type { Product } from '@/domain/product';
 import { getMissingScoreNutriments } from '@/domain/score';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
-import { ValueRow } from '@/components/ui/ValueRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { ValueRow } from '@/components/ui/rows/ValueRow';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import type { Product } from '@/domain/product';
 import { getScoreTerms, type ScoreTerm } from '@/domain/score';
 import { useLanguage } from '@/i18n/useLanguage';

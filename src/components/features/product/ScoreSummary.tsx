@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Product } from '@/domain/product';
 import { getScoreBand } from '@/domain/score';
 import { useScaledBasis } from '@/hooks/useScaledBasis';

@@ -1,4 +1,4 @@
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';

@@ -3,11 +3,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { IconButton } from '@/components/ui/IconButton';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useToast } from '@/components/ui/Toast';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
+import { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
 import { formatMoney } from '@/domain/money';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePurchaseActions } from '@/hooks/usePurchase';

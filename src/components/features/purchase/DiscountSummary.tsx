@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ValueRow } from '@/components/ui/ValueRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { ValueRow } from '@/components/ui/rows/ValueRow';
 import { formatMoney, sumAmounts } from '@/domain/money';
 
 /** Explains why the printed lines add up to more than the total paid. */

@@ -2,11 +2,11 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AcceptSuggestionsCard } from '@/components/features/productLink/AcceptSuggestionsCard';
-import { useReceiptLinks } from '@/components/features/productLink/useReceiptLinks';
-import { FadeIn } from '@/components/ui/FadeIn';
+import { AcceptSuggestionsCard } from '@/components/features/product-link/AcceptSuggestionsCard';
+import { useReceiptLinks } from '@/components/features/product-link/useReceiptLinks';
 import { Footnote } from '@/components/ui/Footnote';
-import { Sheet } from '@/components/ui/Sheet';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import type { Purchase, PurchaseItem } from '@/types/api';
 
 import { DiscountSummary } from './DiscountSummary';

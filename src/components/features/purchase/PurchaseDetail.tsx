@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '@/components/ui/BackHeader';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePurchase } from '@/hooks/usePurchase';
 

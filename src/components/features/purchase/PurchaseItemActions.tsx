@@ -4,9 +4,9 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { applyPackSize } from '@/domain/packSize';
 import { formatMeasure } from '@/domain/quantity';
 import { useErrorMessage } from '@/hooks/useErrorMessage';

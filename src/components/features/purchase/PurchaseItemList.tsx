@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RowFrame } from '@/components/ui/RowFrame';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { RowFrame } from '@/components/ui/rows/RowFrame';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { PurchaseItem } from '@/types/api';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/rows/Row';
 import { formatMoney } from '@/domain/money';
 import { formatMeasure } from '@/domain/quantity';
 import { createStyles } from '@/hooks/useTheme';

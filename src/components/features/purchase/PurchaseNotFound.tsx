@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { useIsPro } from '@/hooks/useIsPro';
 
 /** The server answers alike for a deleted purchase and for one outside the free window. */

@@ -5,9 +5,9 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
+import { Card } from '@/components/ui/layout/Card';
+import { Divider } from '@/components/ui/layout/Divider';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money';

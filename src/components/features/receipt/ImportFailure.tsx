@@ -5,8 +5,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useReceiptImportActions } from '@/hooks/useReceiptImport';
 import type { ErrorCode } from '@/services/errors';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { Card } from '@/components/ui/Card';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { SkeletonRows } from '@/components/ui/feedback/SkeletonRows';
+import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 

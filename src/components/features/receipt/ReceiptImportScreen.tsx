@@ -2,9 +2,9 @@ import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useReceiptImport, useReceiptImportActions } from '@/hooks/useReceiptImport';
 

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { findReceiptCode } from '@/domain/receiptCode';
 
 const BARE_ACCESS_KEY = /^[0-9A-Z]{44}$/i;

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { CalloutCard } from '@/components/ui/CalloutCard';
-import { FadeIn } from '@/components/ui/FadeIn';
+import { CalloutCard } from '@/components/ui/feedback/CalloutCard';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { useSession } from '@/hooks/useSession';
 
 import { useStartReceiptImport } from './useStartReceiptImport';

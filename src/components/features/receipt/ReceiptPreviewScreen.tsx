@@ -2,15 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
-import { AcceptSuggestionsCard } from '@/components/features/productLink/AcceptSuggestionsCard';
-import { useReceiptLinks } from '@/components/features/productLink/useReceiptLinks';
+import { AcceptSuggestionsCard } from '@/components/features/product-link/AcceptSuggestionsCard';
+import { useReceiptLinks } from '@/components/features/product-link/useReceiptLinks';
 import { DiscountSummary } from '@/components/features/purchase/DiscountSummary';
 import { PurchaseItemList } from '@/components/features/purchase/PurchaseItemList';
 import { TotalLine } from '@/components/features/purchase/TotalLine';
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 import type { ReceiptPreview } from '@/types/api';
 
 import { ReceiptStoreCard } from './ReceiptStoreCard';

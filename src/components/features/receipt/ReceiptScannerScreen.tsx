@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { readQrText } from '@/components/features/scanner/readQrText';
 import { ScannerView } from '@/components/features/scanner/ScannerView';
-import { Banner } from '@/components/ui/Banner';
-import { triggerHaptic } from '@/components/ui/haptics';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { findReceiptCode } from '@/domain/receiptCode';
 import { useSession } from '@/hooks/useSession';
 

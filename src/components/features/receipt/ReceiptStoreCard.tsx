@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { spacing } from '@/constants/theme';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import type { ReceiptPreview } from '@/types/api';

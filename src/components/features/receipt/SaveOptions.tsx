@@ -2,9 +2,9 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import { Footnote } from '@/components/ui/Footnote';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Section } from '@/components/ui/layout/Section';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
 import { formatMoney } from '@/domain/money';
 import type { ReceiptPreview } from '@/types/api';
 

@@ -3,7 +3,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { triggerHaptic } from '@/components/ui/haptics';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { parseBarcode } from '@/domain/barcode';
 
 import { BarcodeEntrySheet } from './BarcodeEntrySheet';

@@ -2,8 +2,8 @@ import { openSettings } from 'expo-linking';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 
 import type { CameraAccess } from './useCameraAccess';
 

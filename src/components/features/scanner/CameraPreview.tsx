@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ToastOutlet } from '@/components/ui/feedback/ToastOutlet';
 import { Text } from '@/components/ui/Text';
-import { ToastOutlet } from '@/components/ui/ToastOutlet';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createStyles } from '@/hooks/useTheme';
 

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/feedback/Banner';
 import { getAvoidanceWarnings } from '@/domain/avoidance';
 import type { ProductIdentity } from '@/domain/names';
 import { useAvoidances } from '@/hooks/usePreferences';

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReceiptOffer } from '@/components/features/receipt/ReceiptOffer';
-import { triggerHaptic } from '@/components/ui/haptics';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { findReceiptCode } from '@/domain/receiptCode';
 
 import { type BarcodeScan, BarcodeScanner } from './BarcodeScanner';

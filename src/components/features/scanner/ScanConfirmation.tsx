@@ -4,12 +4,12 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { useAvoidanceWarnings } from '@/components/features/product/useAvoidanceWarnings';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FadeIn } from '@/components/ui/FadeIn';
-import { triggerHaptic } from '@/components/ui/haptics';
+import { Button } from '@/components/ui/controls/Button';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { Card } from '@/components/ui/layout/Card';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 

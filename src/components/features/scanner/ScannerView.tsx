@@ -2,11 +2,11 @@ import type { BarcodeType, ScanningResult } from 'expo-camera';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Button } from '@/components/ui/Button';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { Button } from '@/components/ui/controls/Button';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
 import type { IconComponent } from '@/components/ui/Icon';
-import { Screen } from '@/components/ui/Screen';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useTheme } from '@/hooks/useTheme';
 

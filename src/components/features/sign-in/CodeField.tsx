@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { FieldError } from '@/components/ui/FieldError';
+import { FieldError } from '@/components/ui/fields/FieldError';
 import { Text } from '@/components/ui/Text';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createStyles, useTheme } from '@/hooks/useTheme';

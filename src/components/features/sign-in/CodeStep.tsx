@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
 import { Text } from '@/components/ui/Text';
 
 import { CodeField } from './CodeField';

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { Footnote } from '@/components/ui/Footnote';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSessionActions } from '@/hooks/useSession';

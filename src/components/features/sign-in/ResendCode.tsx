@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { Text } from '@/components/ui/Text';
-import { useToast } from '@/components/ui/Toast';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSessionActions } from '@/hooks/useSession';

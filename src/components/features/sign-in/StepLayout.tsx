@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BackHeader } from '@/components/ui/BackHeader';
-import { FadeIn } from '@/components/ui/FadeIn';
-import { Screen } from '@/components/ui/Screen';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
+import { Screen } from '@/components/ui/layout/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { triggerHaptic } from '@/components/ui/haptics';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSessionActions } from '@/hooks/useSession';
 import { classifyError } from '@/services/errors';

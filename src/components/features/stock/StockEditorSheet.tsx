@@ -5,16 +5,16 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
-import { EditorSheet } from '@/components/ui/EditorSheet';
+import { Button } from '@/components/ui/controls/Button';
 import {
   itemNameFieldSchema,
   measureFields,
   parseMeasureFields,
-} from '@/components/ui/fieldSchemas';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { QuantityField } from '@/components/ui/QuantityField';
-import { UnitField } from '@/components/ui/UnitField';
+} from '@/components/ui/fields/fieldSchemas';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
+import { QuantityField } from '@/components/ui/fields/QuantityField';
+import { UnitField } from '@/components/ui/fields/UnitField';
+import { EditorSheet } from '@/components/ui/sheets/EditorSheet';
 import { formatQuantity } from '@/domain/quantity';
 import { useStockActions } from '@/hooks/useStock';
 import type { StockItem } from '@/types/api';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { useAvoidanceWarnings } from '@/components/features/product/useAvoidanceWarnings';
-import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { SwipeToDelete } from '@/components/ui/rows/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useScaledBasis } from '@/hooks/useScaledBasis';
 import { createStyles } from '@/hooks/useTheme';
 import type { StockItem } from '@/types/api';

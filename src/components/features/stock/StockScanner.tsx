@@ -5,7 +5,7 @@ import type { ItemDraft } from '@/components/features/product/itemDraft';
 import { ContinuousScanner } from '@/components/features/scanner/ContinuousScanner';
 import { ScanConfirmation } from '@/components/features/scanner/ScanConfirmation';
 import { useLastAddition } from '@/components/features/scanner/useLastAddition';
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useStockActions } from '@/hooks/useStock';
 

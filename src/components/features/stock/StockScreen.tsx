@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EntrySuggestions } from '@/components/features/list-entry/EntrySuggestions';
 import { SyncIndicator } from '@/components/features/sync/SyncIndicator';
-import { EntryField } from '@/components/ui/EntryField';
-import { Screen } from '@/components/ui/Screen';
-import { SignedOutState } from '@/components/ui/SignedOutState';
-import { TitleHeader } from '@/components/ui/TitleHeader';
+import { SignedOutState } from '@/components/ui/feedback/SignedOutState';
+import { EntryField } from '@/components/ui/fields/EntryField';
+import { Screen } from '@/components/ui/layout/Screen';
+import { TitleHeader } from '@/components/ui/layout/TitleHeader';
 import { parseQuantifiedEntry } from '@/domain/listEntry';
 import { useSession } from '@/hooks/useSession';
 import { useStockItems, useStockStatus } from '@/hooks/useStock';

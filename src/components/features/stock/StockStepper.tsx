@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { Text } from '@/components/ui/Text';
 import { formatMeasure } from '@/domain/quantity';
 import { createStyles } from '@/hooks/useTheme';

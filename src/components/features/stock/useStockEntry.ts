@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { itemNameFieldSchema } from '@/components/ui/fieldSchemas';
-import { triggerHaptic } from '@/components/ui/haptics';
-import { useToast } from '@/components/ui/Toast';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { itemNameFieldSchema } from '@/components/ui/fields/fieldSchemas';
 import { findQuantityLimitError } from '@/domain/entryLimits';
 import { parseListEntry } from '@/domain/listEntry';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { triggerHaptic } from '@/components/ui/haptics';
-import { useToast } from '@/components/ui/Toast';
-import { useDeletionToast } from '@/components/ui/useDeletionToast';
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { useDeletionToast } from '@/components/ui/feedback/useDeletionToast';
 import { formatMeasure, getPricingUnit, MAX_QUANTITY, QUANTITY_STEPS } from '@/domain/quantity';
 import { adjustStockQuantity } from '@/domain/stock';
 import { useErrorMessage } from '@/hooks/useErrorMessage';

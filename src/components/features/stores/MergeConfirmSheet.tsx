@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { ChoiceRow } from '@/components/ui/rows/ChoiceRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
 import type { Store } from '@/types/api';
 
 type MergeConfirmSheetProps = {

@@ -3,12 +3,12 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { useToast } from '@/components/ui/Toast';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStoreActions, useStores } from '@/hooks/useStores';
 import type { Store } from '@/types/api';

@@ -4,8 +4,8 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EditorSheet } from '@/components/ui/EditorSheet';
+import { Button } from '@/components/ui/controls/Button';
+import { EditorSheet } from '@/components/ui/sheets/EditorSheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStoreActions, useStores } from '@/hooks/useStores';
 import type { Store } from '@/types/api';

@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { FormTextField } from '@/components/ui/FormTextField';
+import { FormTextField } from '@/components/ui/fields/FormTextField';
 
 import type { storeFormSchema } from './storeForm';
 

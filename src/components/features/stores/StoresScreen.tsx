@@ -1,9 +1,9 @@
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Screen } from '@/components/ui/Screen';
-import { SignedOutState } from '@/components/ui/SignedOutState';
+import { SignedOutState } from '@/components/ui/feedback/SignedOutState';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useSession } from '@/hooks/useSession';
 
 import { StoreList } from './StoreList';

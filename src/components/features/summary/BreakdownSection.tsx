@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/colors';
 import { formatMoney } from '@/domain/money';
 import { createStyles } from '@/hooks/useTheme';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VictoryBar } from 'victory-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useChartTheme } from '@/components/ui/useChartTheme';
 import { formatMoney } from '@/domain/money';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';

@@ -2,8 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { Card } from '@/components/ui/layout/Card';
+import { Divider } from '@/components/ui/layout/Divider';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money';
 import { createStyles } from '@/hooks/useTheme';

@@ -4,8 +4,8 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
 import { getHistoryHref } from '@/components/features/history/getHistoryHref';
-import { FadeIn } from '@/components/ui/FadeIn';
 import { Footnote } from '@/components/ui/Footnote';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
 import type { HistoryFilters } from '@/hooks/useHistory';
 import type { Summary } from '@/types/api';

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ProGate } from '@/components/features/paywall/ProGate';
 import { ProPill } from '@/components/features/paywall/ProPill';
-import { BackHeader } from '@/components/ui/BackHeader';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { Button } from '@/components/ui/controls/Button';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
+import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Screen } from '@/components/ui/layout/Screen';
+import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSummary } from '@/hooks/useReports';
 

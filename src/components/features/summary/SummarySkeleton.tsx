@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { Skeleton } from '@/components/ui/feedback/Skeleton';
+import { SkeletonRows } from '@/components/ui/feedback/SkeletonRows';
+import { Card } from '@/components/ui/layout/Card';
 import { createStyles } from '@/hooks/useTheme';
 
 const BAR_HEIGHTS = [84, 96, 78, 104, 90, 112, 100, 106, 94, 116, 136, 56];

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/feedback/Banner';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 
 export function OfflineBanner({ message }: { message: string }) {

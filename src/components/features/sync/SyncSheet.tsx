@@ -2,9 +2,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSyncNow, useSyncStatus } from '@/hooks/useSyncStatus';
 

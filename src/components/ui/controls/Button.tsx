@@ -1,12 +1,12 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { BrandGradient } from '@/components/ui/BrandGradient';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { TextTone } from '@/constants/colors';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
-import { BrandGradient } from './BrandGradient';
-import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const LABEL_TONES = {

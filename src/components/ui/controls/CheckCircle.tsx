@@ -1,9 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Icon } from './Icon';
 
 /** The mark alone. `Checkbox` and `ChoiceRow` add the touch target and the accessible state. */
 export function CheckCircle({ checked }: { checked: boolean }) {

@@ -1,7 +1,7 @@
+import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 
-import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const HIT_SLOP = { top: 2, bottom: 2 };

@@ -2,11 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Chip } from './Chip';
-import { Icon } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 type FilterChipProps = {

@@ -1,9 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { Icon, type IconComponent } from '@/components/ui/Icon';
 import type { TextTone } from '@/constants/colors';
 import { createStyles } from '@/hooks/useTheme';
 
-import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
 
 type IconButtonProps = {

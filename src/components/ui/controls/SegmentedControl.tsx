@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 type SegmentedControlProps<Value extends string> = {

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useTintStyles } from '@/components/ui/toneStyles';
 import type { Tone } from '@/constants/colors';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
-import { useTintStyles } from './toneStyles';
-import { Touchable } from './Touchable';
 
 type BannerProps = {
   tone: Tone;

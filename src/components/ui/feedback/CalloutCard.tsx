@@ -1,11 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { Card } from '@/components/ui/layout/Card';
+import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Card } from './Card';
-import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
 
 type CalloutCardProps = {
   icon: IconComponent;

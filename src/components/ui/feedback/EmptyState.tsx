@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HeroIcon } from '@/components/ui/HeroIcon';
+import type { IconComponent } from '@/components/ui/Icon';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
+import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { createStyles } from '@/hooks/useTheme';
-
-import { FadeIn } from './FadeIn';
-import { HeroIcon } from './HeroIcon';
-import type { IconComponent } from './Icon';
-import { Text } from './Text';
 
 export type EmptyStateProps = {
   icon: IconComponent;

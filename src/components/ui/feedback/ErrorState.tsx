@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
+import { Button } from '@/components/ui/controls/Button';
+
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
 type ErrorStateProps = Partial<EmptyStateProps> & { onRetry: () => void; isRetrying?: boolean };

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { BrandGradient } from '@/components/ui/BrandGradient';
 import type { Tone } from '@/constants/colors';
 import { createStyles, useTheme } from '@/hooks/useTheme';
-
-import { BrandGradient } from './BrandGradient';
 
 type ProgressBarProps = {
   /** From 0 to 1. Values outside that range are clamped. */

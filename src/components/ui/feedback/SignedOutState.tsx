@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
+import { Button } from '@/components/ui/controls/Button';
+
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
 /** Tells a visitor what an account adds to this screen, and opens sign-in. */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { radii } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
-import { RowGroup } from './RowGroup';
 import { Skeleton } from './Skeleton';
 
 /** The loading state of a `RowGroup`. */

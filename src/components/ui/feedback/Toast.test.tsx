@@ -2,7 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import '@/i18n';
 
-import { Button } from './Button';
+import { Button } from '@/components/ui/controls/Button';
+
 import { type ToastOptions, ToastProvider, useToast } from './Toast';
 import { ToastOutlet } from './ToastOutlet';
 

@@ -3,13 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/controls/Button';
+import { Icon } from '@/components/ui/Icon';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
+import { Text } from '@/components/ui/Text';
+import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { createStyles } from '@/hooks/useTheme';
 
-import { Button } from './Button';
-import { FadeIn } from './FadeIn';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { ThemeProvider } from './ThemeProvider';
 import { CurrentToastContext, type ToastOptions, useToast } from './Toast';
 
 /** Draws the current toast. The focused `Screen` places one above its bottom bars. */

@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { StyleSheet } from 'react-native';
 
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
 
-import { Icon, type IconComponent } from './Icon';
-import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 type EntryFieldProps = Omit<TextFieldProps, 'leading' | 'trailing'> & {

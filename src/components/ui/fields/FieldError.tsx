@@ -2,10 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 export function FieldError({ message }: { message: string }) {
   useEffect(() => {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 
 import { FieldError } from './FieldError';
-import { Text } from './Text';
 
 export type FieldFrameProps = {
   label?: string;

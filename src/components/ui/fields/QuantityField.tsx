@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/controls/IconButton';
 import {
   formatQuantity,
   MAX_QUANTITY,
@@ -18,7 +19,6 @@ import {
 } from '@/domain/quantity';
 import { createStyles } from '@/hooks/useTheme';
 
-import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 type QuantityFieldProps<Values extends FieldValues, Output> = Pick<

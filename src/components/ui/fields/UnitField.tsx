@@ -6,9 +6,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { getUnitLabel, type Unit, UNITS } from '@/domain/quantity';
-
-import { SegmentedControl } from './SegmentedControl';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: getUnitLabel(unit) }));
 

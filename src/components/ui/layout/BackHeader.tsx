@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createStyles } from '@/hooks/useTheme';
-
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 type BackHeaderProps = { title?: string; trailing?: ReactNode; onBack?: () => void };
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { useTintStyles } from '@/components/ui/toneStyles';
 import type { Tone } from '@/constants/colors';
 import { createStyles, useTheme } from '@/hooks/useTheme';
-
-import { useTintStyles } from './toneStyles';
-import { Touchable } from './Touchable';
 
 type CardProps = {
   children: ReactNode;

@@ -4,13 +4,13 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastOutlet } from '@/components/ui/feedback/ToastOutlet';
 import { spacing } from '@/constants/theme';
 import { FloatingBarsHeightContext, useBottomClearance } from '@/hooks/useBottomClearance';
 import { createStyles } from '@/hooks/useTheme';
 
 import { BottomFade } from './BottomFade';
 import { ScreenScrollView, type ScreenScrollViewProps } from './ScreenScrollView';
-import { ToastOutlet } from './ToastOutlet';
 
 type ScreenProps = Pick<ScreenScrollViewProps, 'refreshControl' | 'onScroll'> & {
   children: ReactNode;

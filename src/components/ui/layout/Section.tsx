@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
 
 type SectionProps = {
   title: string;

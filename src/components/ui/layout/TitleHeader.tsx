@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Text } from './Text';
 
 /** A longer title, such as a list's own name, gets two smaller lines beside the buttons. */
 const MAX_LARGE_TITLE_LENGTH = 12;

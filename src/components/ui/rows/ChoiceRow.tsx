@@ -1,4 +1,5 @@
-import { CheckCircle } from './CheckCircle';
+import { CheckCircle } from '@/components/ui/controls/CheckCircle';
+
 import { Row, type RowProps } from './Row';
 
 type ChoiceRowProps = Omit<RowProps, 'role' | 'trailing' | 'chevron'> & {

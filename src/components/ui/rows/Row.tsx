@@ -2,14 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
 import type { TextTone, Tone } from '@/constants/colors';
 import { useIsCompact, useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Icon, type IconComponent } from './Icon';
-import { IconTile } from './IconTile';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export type RowProps = AccessibilityProps & {
   title: string;

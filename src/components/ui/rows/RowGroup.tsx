@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 
-import { Card } from './Card';
-import { Divider } from './Divider';
+import { Card } from '@/components/ui/layout/Card';
+import { Divider } from '@/components/ui/layout/Divider';
 
 /** A card of rows with a divider between each pair. */
 export function RowGroup({ children }: { children: ReactNode }) {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 /** Long enough that a sideways slip while scrolling deletes nothing. */
 const DELETE_DISTANCE = 110;

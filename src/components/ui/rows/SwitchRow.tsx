@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { createStyles } from '@/hooks/useTheme';
 
-import { triggerHaptic } from './haptics';
 import { Row, type RowProps } from './Row';
 
 const THUMB_TRAVEL = 20;

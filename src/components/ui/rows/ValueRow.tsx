@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
 import type { TextTone } from '@/constants/colors';
 import { createStyles } from '@/hooks/useTheme';
-
-import { Text } from './Text';
 
 type ValueRowProps = { label: string; value: string; valueTone?: TextTone };
 

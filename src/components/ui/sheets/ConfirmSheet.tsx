@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
-import { Button } from './Button';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 type ConfirmSheetProps = {
   visible: boolean;

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-
-import { Button } from './Button';
-import { Text } from './Text';
 
 type DiscardPromptProps = { onDiscard: () => void; onKeepEditing: () => void };
 

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { createStyles } from '@/hooks/useTheme';
 
-import { Button } from './Button';
-import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
 
 type EditorSheetProps = {

@@ -1,6 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
-import { Button } from './Button';
+import { Button } from '@/components/ui/controls/Button';
+
 import { Sheet } from './Sheet';
 
 const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));

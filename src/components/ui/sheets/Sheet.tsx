@@ -5,14 +5,14 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { FadeIn } from '@/components/ui/layout/FadeIn';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
 import { DiscardPrompt } from './DiscardPrompt';
-import { FadeIn } from './FadeIn';
-import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
-import { Text } from './Text';
 
 type SheetProps = {
   visible: boolean;

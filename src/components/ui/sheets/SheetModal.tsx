@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 
-import { CanFocusContext } from './useAutoFocus';
+import { CanFocusContext } from '@/components/ui/fields/useAutoFocus';
 
 /** iOS drops a modal that is presented while the previous one is still being dismissed. */
 const REPLACEMENT_DELAY_MS = 100;
