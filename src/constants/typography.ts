@@ -26,4 +26,4 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Limits for the system's text size: titles start large, and fixed-height bars cannot grow. */
-export const MAX_FONT_SCALE = { text: 2, title: 1.5, bar: 1.2 } as const;
+export const MAX_FONT_SCALE = { text: 2, title: 1.5, icon: 1.5, bar: 1.2 } as const;

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 /** A quiet line under a card or a form. */
@@ -10,7 +11,7 @@ export function Footnote({ icon, text }: { icon: IconComponent; text: string }) 
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        <Icon icon={icon} tone="muted" size={14} />
+        <InlineIcon icon={icon} tone="muted" size={14} />
       </View>
       <Text variant="caption" tone="muted" style={styles.text}>
         {text}

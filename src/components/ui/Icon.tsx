@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 export type IconComponent = ComponentType<LucideProps>;
 
-type IconProps = { icon: IconComponent; tone?: TextTone; size?: number };
+export type IconProps = { icon: IconComponent; tone?: TextTone; size?: number };
 
 export function Icon({ icon: Glyph, tone = 'text', size = 20 }: IconProps) {
   const { colors } = useTheme();

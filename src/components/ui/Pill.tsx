@@ -4,7 +4,8 @@ import { Touchable } from '@/components/ui/controls/Touchable';
 import type { Tone } from '@/constants/colors';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { useTintStyles } from './toneStyles';
 
@@ -37,7 +38,7 @@ export function Pill({
   const style = [styles.pill, isInverse ? styles.inverse : tints[tone], solidStyle];
   const content = (
     <>
-      {icon && <Icon icon={icon} tone={labelTone} size={13} />}
+      {icon && <InlineIcon icon={icon} tone={labelTone} size={13} />}
       <Text variant="pill" tone={labelTone} style={styles.label}>
         {label}
       </Text>

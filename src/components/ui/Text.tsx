@@ -25,7 +25,7 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const toneStyle = { color: colors[tone] };
-  const isLarge = variant === 'display' || variant === 'title';
+  const isLarge = variant === 'display' || variant === 'title' || variant === 'subtitle';
   return (
     <PaperText
       maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.text}

@@ -2,7 +2,8 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { BrandGradient } from '@/components/ui/BrandGradient';
-import { Icon, type IconComponent } from '@/components/ui/Icon';
+import type { IconComponent } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Text } from '@/components/ui/Text';
 import type { TextTone } from '@/constants/colors';
 import { createStyles, useTheme } from '@/hooks/useTheme';
@@ -63,7 +64,7 @@ export function Button({
         {loading ? (
           <ActivityIndicator aria-hidden color={colors[tone]} size={iconSize} />
         ) : (
-          icon && <Icon icon={icon} tone={tone} size={iconSize} />
+          icon && <InlineIcon icon={icon} tone={tone} size={iconSize} />
         )}
         <Text variant={isSmall ? 'chip' : 'button'} tone={tone} align="center" style={styles.label}>
           {label}

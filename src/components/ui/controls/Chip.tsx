@@ -1,4 +1,5 @@
-import { Icon, type IconComponent } from '@/components/ui/Icon';
+import type { IconComponent } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/hooks/useTheme';
 
@@ -33,11 +34,11 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected]}
     >
-      {icon && <Icon icon={icon} tone={tone} size={15} />}
+      {icon && <InlineIcon icon={icon} tone={tone} size={15} />}
       <Text variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={15} />}
+      {trailingIcon && <InlineIcon icon={trailingIcon} tone={tone} size={15} />}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Touchable } from './Touchable';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isStacked = useIsStacked();
   return (
     <View
       accessibilityRole="radiogroup"
@@ -33,7 +35,11 @@ export function SegmentedControl<Value extends string>({
             accessibilityRole="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isStacked ? styles.labelWidth : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text variant="chip" tone={isSelected ? 'brand' : 'secondary'} align="center">
               {option.label}
@@ -48,6 +54,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radii.field,
     borderWidth: 1,
@@ -55,7 +62,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.card,
   },
   segment: {
-    flex: 1,
     minHeight: 44,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
@@ -63,5 +69,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderWidth: 1,
     borderColor: colors.transparent,
   },
+  equalWidth: { flex: 1 },
+  // Segments wrap whole, where equal widths would break a label.
+  labelWidth: { flexGrow: 1, paddingHorizontal: spacing.md },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
 }));

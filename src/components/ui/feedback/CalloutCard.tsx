@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 type CalloutCardProps = {
@@ -16,9 +17,10 @@ type CalloutCardProps = {
 /** A highlighted invitation to another screen. */
 export function CalloutCard({ icon, title, message, onPress }: CalloutCardProps) {
   const styles = useStyles();
+  const isStacked = useIsStacked();
   return (
     <Card tone="brand" onPress={onPress} style={styles.card}>
-      <Icon icon={icon} tone="brand" size={26} />
+      {!isStacked && <Icon icon={icon} tone="brand" size={26} />}
       <View style={styles.body}>
         <Text variant="rowTitle" tone="brand">
           {title}

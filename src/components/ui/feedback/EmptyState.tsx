@@ -6,6 +6,7 @@ import type { IconComponent } from '@/components/ui/Icon';
 import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 export type EmptyStateProps = {
@@ -20,9 +21,10 @@ export type EmptyStateProps = {
 /** Fills the free space of a screen with a centred message. */
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
-    <FadeIn style={styles.container}>
-      <HeroIcon icon={icon} tone={tone} />
+    <FadeIn style={[styles.container, isCompact && styles.compact]}>
+      <HeroIcon icon={icon} tone={tone} size={isCompact ? 'small' : 'regular'} />
       <View style={styles.texts}>
         <Text accessibilityRole="header" variant="heading" align="center">
           {title}
@@ -48,6 +50,7 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compact: { gap: spacing.md, paddingVertical: spacing.sm },
   texts: { gap: spacing.xs },
   actions: { gap: spacing.sm, paddingTop: spacing.xs },
 }));

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Text } from '@/components/ui/Text';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 import { CurrentToastContext, type ToastOptions, useToast } from './Toast';
@@ -27,6 +28,7 @@ function ToastCard({ message, tone = 'good', onUndo, action }: ToastOptions) {
   const { t } = useTranslation();
   const styles = useStyles();
   const showToast = useToast();
+  const isStacked = useIsStacked();
   const button = onUndo ? { label: t('common.undo'), onPress: onUndo } : action;
 
   function runAction() {
@@ -41,7 +43,7 @@ function ToastCard({ message, tone = 'good', onUndo, action }: ToastOptions) {
         variant="chip"
         suppressHighlighting
         onPress={() => showToast(null)}
-        style={styles.message}
+        style={[styles.message, isStacked && styles.fullWidthMessage]}
       >
         {message}
       </Text>
@@ -53,13 +55,17 @@ function ToastCard({ message, tone = 'good', onUndo, action }: ToastOptions) {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     minHeight: sizes.button,
-    gap: 10,
+    columnGap: 10,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderRadius: radii.field,
     backgroundColor: colors.border,
   },
   message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
+  // Leaves room for the icon only, so the button wraps to a line of its own.
+  fullWidthMessage: { minWidth: '85%' },
 }));

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
@@ -13,7 +13,7 @@ export function FieldError({ message }: { message: string }) {
 
   return (
     <View style={styles.row}>
-      <Icon icon={CircleAlert} tone="error" size={16} />
+      <InlineIcon icon={CircleAlert} tone="error" size={16} />
       <Text accessibilityRole="alert" variant="caption" tone="error" style={styles.message}>
         {message}
       </Text>

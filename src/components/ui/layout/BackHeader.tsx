@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createStyles } from '@/hooks/useTheme';
 
@@ -24,7 +25,12 @@ export function BackHeader({ title, trailing, onBack }: BackHeaderProps) {
       />
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text accessibilityRole="header" variant="heading" numberOfLines={1}>
+          <Text
+            accessibilityRole="header"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+          >
             {title}
           </Text>
         )}

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconComponent } from '@/components/ui/Icon';
+import type { IconComponent } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { createStyles } from '@/hooks/useTheme';
 
 type SectionProps = {
   title: string;
-  icon?: IconComponent; /** The icon's tone. */
+  icon?: IconComponent;
+  /** The icon's tone. */
   tone?: Tone;
   trailing?: ReactNode;
   children?: ReactNode;
@@ -19,7 +21,7 @@ export function Section({ title, icon, tone = 'neutral', trailing, children }: S
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        {icon && <Icon icon={icon} tone={tone} size={15} />}
+        {icon && <InlineIcon icon={icon} tone={tone} size={15} />}
         <Text accessibilityRole="header" variant="label" tone="muted" style={styles.title}>
           {title}
         </Text>
