@@ -31,6 +31,15 @@ describe('gluten', () => {
     'leite sem lactose, glúten, sal',
     'proteína presente no trigo',
     'Pode conter soja e contém cevada',
+    'FARINHADETRIGO enriquecida',
+    'farinha de trigoenriquecida com ferro',
+    'frango, pão ralado, sal',
+    'camarão, farinha panko',
+    'Triticum aestivum',
+    'farina di frumento',
+    'Este produto não é isento de glúten',
+    'Não é livre de glúten',
+    'not gluten free',
   ])('is present in %j', (text) => {
     expect(detectIn({ ingredients: [text] }).gluten).toEqual({ presence: 'yes', note: null });
   });
@@ -59,6 +68,7 @@ describe('gluten', () => {
     'maltodextrina e maltitol',
     'sêmola de milho',
     'glutamato monossódico',
+    'feno-grego (Trigonella)',
     'sem trigo',
   ])('is unknown in %j', (text) => {
     expect(detectIn({ ingredients: [text] }).gluten).toEqual({ presence: 'unknown', note: null });
@@ -68,12 +78,13 @@ describe('gluten', () => {
     expect(detectIn({ [field]: ['Trigo'] }).gluten.presence).toBe('yes');
   });
 
-  it.each([{ traces: ['gluten'] }, { ingredients: ['Milho. PODE CONTER SOJA, TRIGO E AVEIA.'] }])(
-    'is a trace in %j',
-    (texts) => {
-      expect(detectIn(texts).gluten).toEqual({ presence: 'yes', note: 'traces' });
-    },
-  );
+  it.each([
+    { traces: ['gluten'] },
+    { ingredients: ['Milho. PODE CONTER SOJA, TRIGO E AVEIA.'] },
+    { ingredients: ['Não podemos garantir que seja sem glúten'] },
+  ])('is a trace in %j', (texts) => {
+    expect(detectIn(texts).gluten).toEqual({ presence: 'yes', note: 'traces' });
+  });
 
   it('reads a negation in a trace tag as a claim', () => {
     expect(detectIn({ traces: ['nao-contem-gluten'] }).gluten.presence).toBe('no');
@@ -98,6 +109,15 @@ describe('lactose', () => {
     'almond milk chocolate',
     'baixo teor de lactose',
     'beurre',
+    'CONTÉM DERIVADOS DO LEITE DE SOJA E DE OVO',
+    'CONTÉM DERIVADOS DE LEITEE SOJA',
+    'LEITEEM PÓ',
+    'açúcar, permeado de soro',
+    'frango, catupiry',
+    'massa, mussarella',
+    'iorgute natural',
+    'Não é zero lactose',
+    'NÃO CONTÉM GLÚTEN, LACTOSE 4,5 g',
   ])('is present in %j', (text) => {
     expect(detectIn({ ingredients: [text] }).lactose).toEqual({ presence: 'yes', note: null });
   });
@@ -111,6 +131,7 @@ describe('lactose', () => {
     'feijão manteiga',
     'ácido lático, galactose',
     'no-milk',
+    'soro fisiológico',
   ])('is unknown in %j', (text) => {
     expect(detectIn({ ingredients: [text] }).lactose).toEqual({ presence: 'unknown', note: null });
   });

@@ -43,7 +43,8 @@ function isFieldValue(tokens: Token[], index: number): boolean {
  *
  * "Leite sem lactose e aveia" has oats, so "e" carries a negation only to gluten and lactose
  * themselves. A comma does so only after a statement such as "não contém". "No" is also Portuguese
- * for "in the", and a zero before an amount belongs to the previous row of a nutrition table.
+ * for "in the". A term with an amount is a row of a nutrition table, which neither a zero nor a
+ * comma before it negates.
  */
 function findNegation(tokens: Token[], index: number): Token | null {
   const previous = tokens[index - 1];
@@ -60,7 +61,8 @@ function findNegation(tokens: Token[], index: number): Token | null {
     previous.kind === 'or' || (isSubstance(tokens[index]) && hasKind(previous, 'and', 'comma'));
   if (!continuesList || !isSubject(tokens[index - 2]?.kind)) return null;
   const negation = findNegation(tokens, index - 2);
-  return previous.kind === 'comma' && negation?.kind !== 'negatedStatement' ? null : negation;
+  if (previous.kind !== 'comma') return negation;
+  return negation?.kind === 'negatedStatement' && !tokens[index]?.isBeforeAmount ? negation : null;
 }
 
 export function hasNegationBefore(tokens: Token[], index: number): boolean {

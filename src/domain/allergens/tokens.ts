@@ -27,8 +27,8 @@ export interface Token extends TextRange {
 
 /** Hyphens, underscores, colons and line breaks only separate words, so they are not matched. */
 const WORD_PATTERN = /\d+(?:[.,]\d+)?%?|[\p{L}\p{M}][\p{L}\p{M}\d]*|[.,;!&/()[\]]/gu;
-/** Text read by OCR loses spaces, as in "CONTÉMGLÚTEN". */
-const JOINED_SUBSTANCE = /(gluten|lactose)/;
+/** Text read by OCR loses spaces, as in "CONTÉMGLÚTEN" or "FARINHADETRIGO". */
+const JOINED_TERM = /(gluten|lactose|trigo|cevada|centeio|aveia|leite|queijo)/;
 const FREE_PHRASE = /^free (from|of|range)$/;
 const LEADING_COLON = /^[_* ]*:/;
 const LEADING_AMOUNT = /^[_* ]*(\(m?g\)|\d{1,2}([.,]\d+)?(?![\d.,]| ?(l|ml|kg|un)))/i;
@@ -37,7 +37,7 @@ const MIN_REPAIRED_WORD_LENGTH = 5;
 function splitJoinedWord(word: Word): Word[] {
   if (KNOWN_WORDS.has(word.text)) return [word];
   return word.text
-    .split(JOINED_SUBSTANCE)
+    .split(JOINED_TERM)
     .filter(Boolean)
     .map((text) => ({ ...word, text }));
 }
