@@ -44,7 +44,7 @@ export async function openUserScope(
 
   const [{ replica, saveReplica }, stopPersistingQueries, unloadRecentItems] = await Promise.all([
     loadReplica(storage, options.generateId),
-    persistQueries(queryClient, storage, options.appVersion),
+    persistQueries(queryClient, storage),
     persistRecentItems(options.recentItems, storage),
   ]);
   const engine = startSyncEngine({

@@ -8,6 +8,8 @@ import {
 import type { KeyValueStorage } from '@/services/storage/types';
 
 const STORAGE_KEY = 'queries';
+/** Changing it discards the stored results. Do so only when the screens cannot read their shapes. */
+const FORMAT_VERSION = '1.0.0';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60_000;
 const STALE_TIME_MS = 60_000;
 
@@ -26,13 +28,11 @@ export function createQueryClient(): QueryClient {
 export async function persistQueries(
   queryClient: QueryClient,
   storage: KeyValueStorage,
-  appVersion: string,
 ): Promise<() => void> {
   const options = {
     queryClient,
     persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, throttleTime: 0 }),
-    // Another version of the app may expect other shapes.
-    buster: appVersion,
+    buster: FORMAT_VERSION,
   };
   // An unreadable cache is discarded, and its queries are fetched again.
   await Promise.allSettled([persistQueryClientRestore({ ...options, maxAge: MAX_CACHE_AGE_MS })]);
