@@ -13,6 +13,7 @@ from cesta_clara.receipts.printed_values import (
     find_barcode,
     parse_number,
     parse_optional_number,
+    parse_quantity,
     parse_unit,
 )
 
@@ -34,7 +35,7 @@ def read_item(row: Tag) -> ParsedItem:
     store_code = remove_label(read_span("RCod")).removesuffix(")").strip()
     line_total = round_to_cents(parse_number(read_span("valor")))
     unit_price = parse_optional_number(remove_label(read_span("RvlUnit")))
-    quantity = parse_optional_number(remove_label(read_span("Rqtd")))
+    quantity = parse_quantity(remove_label(read_span("Rqtd")), unit_price, line_total)
     if not quantity:
         quantity = line_total / unit_price if line_total and unit_price else Decimal(1)
 

@@ -11,8 +11,11 @@ from cesta_clara.common.units import Unit
 PORTAL_TIME_ZONE = ZoneInfo("America/Cuiaba")
 IN_STORE_PREFIXES = ("2", "02", "04")
 BRAZILIAN_PREFIXES = ("789", "790")
+# A line total can include a discount. The two readings of "1.205" differ by a factor of 1000.
+MAX_TOTAL_RATIO = 2
 
 _NUMBER = re.compile(r"([0-9]{1,9}|[1-9][0-9]{0,2}(\.[0-9]{3}){1,2}|(?=,))(,[0-9]{1,10})?")
+_DOT_DECIMAL = re.compile(r"[0-9]{0,9}\.[0-9]{1,10}")
 _ISSUE_TIME = re.compile(
     r"Emiss\S+o ?: ?(\d\d)/(\d\d)/(20\d\d) (\d\d:\d\d:\d\d)(?: ?([+-]\d\d:\d\d))?", re.ASCII
 )
@@ -28,6 +31,19 @@ def parse_number(text: str) -> Decimal:
 def parse_optional_number(text: str) -> Decimal | None:
     """The portal prints NaN, or nothing, for a value that the store left out."""
     return None if text in {"", "NaN"} else parse_number(text)
+
+
+def parse_quantity(text: str, unit_price: Decimal | None, line_total: Decimal) -> Decimal | None:
+    """Also read a decimal dot. "1.205" is 1.205 or 1205, whichever gives `line_total`."""
+    if not _DOT_DECIMAL.fullmatch(text):
+        return parse_optional_number(text)
+    if not _NUMBER.fullmatch(text):
+        return Decimal(text)
+    for quantity in (Decimal(text), parse_number(text)):
+        total = quantity * (unit_price or 0)
+        if line_total / MAX_TOTAL_RATIO < total < line_total * MAX_TOTAL_RATIO:
+            return quantity
+    raise ValueError(f"quantity {text} is ambiguous, and unit_price and line_total fit no reading")
 
 
 def parse_unit(text: str, quantity: Decimal) -> Unit:

@@ -56,6 +56,7 @@ def test_row_gives_its_printed_values():
         ("208871", "", "store_code", "QJO.MUSS.AURORA FAT"),
         ("</strong>0,354", "</strong>0,35395", "quantity", Decimal("0.354")),
         ("</strong>0,354", "</strong>,354", "quantity", Decimal("0.354")),
+        ("</strong>0,354", "</strong>0.354", "quantity", Decimal("0.354")),
         ("</strong>0,354", "</strong>0", "quantity", Decimal("0.3539")),
         ("&nbsp;46,9", "", "unit_price", Decimal("46.89")),
         ("&nbsp;46,9", "NaN", "unit_price", Decimal("46.89")),

@@ -6,6 +6,7 @@ from cesta_clara.receipts.printed_values import (
     find_barcode,
     find_issue_time,
     parse_number,
+    parse_quantity,
     parse_unit,
 )
 
@@ -28,6 +29,26 @@ def test_number_has_a_decimal_comma(text, expected):
 def test_other_number_format_is_refused(text):
     with pytest.raises(ValueError, match="decimal comma"):
         parse_number(text)
+
+
+@pytest.mark.parametrize(
+    ("text", "unit_price", "line_total", "expected"),
+    [
+        ("0.278", "46.9", "13.04", "0.278"),
+        ("2.0000", "3.5", "7", "2"),
+        ("1.205", "7.99", "9.63", "1.205"),
+        ("1.205", "7.99", "8.67", "1.205"),
+        ("1.205", "0.04", "48.20", "1205"),
+    ],
+)
+def test_quantity_with_a_dot_agrees_with_the_line_total(text, unit_price, line_total, expected):
+    assert parse_quantity(text, Decimal(unit_price), Decimal(line_total)) == Decimal(expected)
+
+
+@pytest.mark.parametrize("unit_price", [None, Decimal("0.5")])
+def test_ambiguous_quantity_is_refused_when_no_reading_gives_the_line_total(unit_price):
+    with pytest.raises(ValueError, match="ambiguous"):
+        parse_quantity("1.205", unit_price, Decimal("9.63"))
 
 
 @pytest.mark.parametrize(
