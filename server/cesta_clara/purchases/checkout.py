@@ -16,6 +16,7 @@ from cesta_clara.purchases.items import NewPurchaseItem
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
 from cesta_clara.purchases.recording import NewPurchase, record_purchase
 from cesta_clara.purchases.schemas import CheckoutItem, CheckoutOperation
+from cesta_clara.stock.purchases import add_to_stock
 from cesta_clara.stores.service import resolve_store_id
 from cesta_clara.sync.operations import OperationContext
 
@@ -66,7 +67,7 @@ def _buy_items(context: OperationContext, operation: CheckoutOperation) -> None:
         source=PurchaseSource.MANUAL,
         total=sum((item.line_total or Decimal(0) for item in items), Decimal(0)),
     )
-    record_purchase(purchase, items, context.edited_at)
+    record_purchase(purchase, items, add_to_stock(user_id, items, context.edited_at))
     mark_items_purchased(user_id, [item.id for item in items], context.edited_at)
 
 

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, case, select
@@ -7,6 +8,7 @@ from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.json_queries import build_json_object, select_json_array
 from cesta_clara.database import execute
 from cesta_clara.product_links.receipt_lines import PrintedLine, build_receipt_lines
+from cesta_clara.product_links.schemas import LinkedProduct
 from cesta_clara.product_links.service import read_links
 from cesta_clara.purchases import schemas
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
@@ -63,13 +65,20 @@ def read_purchase(user: CurrentUser, purchase_id: UUID) -> schemas.Purchase:
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"no purchase has id {purchase_id}")
     if row.source == PurchaseSource.RECEIPT:
-        lines = [
-            PrintedLine(item["description"], item["store_code"], item["source_barcode"])
-            for item in row.items
-        ]
-        link_by_code = read_links(user.id, row.store["cnpj"], {line.store_code for line in lines})
-        for item, line in zip(
-            row.items, build_receipt_lines(user, lines, link_by_code), strict=True
-        ):
-            item["receipt_line"] = line
+        _add_receipt_lines(user, row.store["cnpj"], row.items)
     return schemas.Purchase.model_validate(row)
+
+
+def _add_receipt_lines(user: CurrentUser, cnpj: str, items: list[dict[str, Any]]) -> None:
+    lines = [
+        PrintedLine(item["description"], item["store_code"], item["source_barcode"])
+        for item in items
+    ]
+    link_by_code = read_links(user.id, cnpj, {line.store_code for line in lines})
+    for item, line in zip(items, build_receipt_lines(user, lines, link_by_code), strict=True):
+        # A replaced manual purchase named this line. A link extends that to other receipts.
+        if line.link is None and line.suggestion is None and item["name"] != line.description:
+            line.suggestion = LinkedProduct(
+                name=item["name"], barcode=item["barcode"], pack_size=None
+            )
+        item["receipt_line"] = line

@@ -1,10 +1,10 @@
-"""Writes a purchase and adds it to stock, whichever way it was entered."""
+"""Writes a purchase, whichever way it was entered."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import insert
 
@@ -13,7 +13,6 @@ from cesta_clara.purchases.allocation import allocate_total
 from cesta_clara.purchases.items import NewPurchaseItem, build_product_columns
 from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
 from cesta_clara.reference_prices.scheduling import schedule_purchase_refresh
-from cesta_clara.stock.purchases import add_to_stock
 from cesta_clara.stock.schemas import StockUpdate
 
 _INSERT_PURCHASE = insert(Purchase)
@@ -23,7 +22,7 @@ _INSERT_ITEM = insert(PurchaseItem)
 @dataclass(frozen=True, kw_only=True)
 class NewPurchase:
     user_id: UUID
-    id: UUID = field(default_factory=uuid4)
+    id: UUID
     store_id: UUID
     purchased_at: datetime
     source: PurchaseSource
@@ -32,14 +31,16 @@ class NewPurchase:
     receipt_key: str | None = None
     issuer_name: str | None = None
     issuer_city: str | None = None
+    kept_stock_updates: list[dict[str, str]] = field(default_factory=list)
 
 
 def record_purchase(
-    purchase: NewPurchase, items: Sequence[NewPurchaseItem], edited_at: datetime
-) -> list[StockUpdate | None]:
-    """Return what each item did to stock. The caller locks the user and records the change."""
+    purchase: NewPurchase,
+    items: Sequence[NewPurchaseItem],
+    stock_updates: Sequence[StockUpdate | None],
+) -> None:
+    """`stock_updates` has one entry per item. The caller locks the user and records the change."""
     execute(_INSERT_PURCHASE, {**vars(purchase), "item_count": len(items)})
-    stock_updates = add_to_stock(purchase.user_id, items, edited_at)
     net_totals = allocate_total(purchase.total, [item.line_total or Decimal(0) for item in items])
     rows = [
         {
@@ -53,7 +54,6 @@ def record_purchase(
     ]
     execute(_INSERT_ITEM, rows)
     schedule_purchase_refresh(purchase.user_id, purchase.id)
-    return stock_updates
 
 
 def _build_item_columns(item: NewPurchaseItem, update: StockUpdate | None) -> dict[str, object]:

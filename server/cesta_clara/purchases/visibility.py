@@ -26,3 +26,7 @@ def get_visible_since(pro_expires_at: datetime | None) -> datetime:
     if is_pro(pro_expires_at):
         return EARLIEST_INSTANT
     return get_current_time() - FREE_HISTORY_WINDOW
+
+
+def is_outside_window(purchased_at: datetime, pro_expires_at: datetime | None) -> bool:
+    return purchased_at < get_visible_since(pro_expires_at)

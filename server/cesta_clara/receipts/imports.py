@@ -9,7 +9,7 @@ from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.common.clock import get_current_time
 from cesta_clara.database import execute
 from cesta_clara.purchases.models import Purchase
-from cesta_clara.purchases.visibility import get_visible_since
+from cesta_clara.purchases.visibility import is_outside_window
 from cesta_clara.receipts.models import ReceiptImport
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
 from cesta_clara.users.models import User
@@ -47,11 +47,11 @@ def require_new_receipt(user_id: UUID, access_key: str) -> None:
         .where(Purchase.user_id == user_id, Purchase.receipt_key == access_key)
     ).first()
     if purchase:
-        is_visible = purchase.purchased_at >= get_visible_since(purchase.pro_expires_at)
+        is_hidden = is_outside_window(purchase.purchased_at, purchase.pro_expires_at)
         raise ApiError(
             ErrorCode.RECEIPT_ALREADY_IMPORTED,
             "a purchase already has this access key",
-            purchase_id=purchase.id if is_visible else None,
+            purchase_id=None if is_hidden else purchase.id,
         )
 
 

@@ -1,5 +1,6 @@
 """Shows what saving a receipt would do, with the links and the stock as they are now."""
 
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
@@ -14,15 +15,21 @@ from cesta_clara.lists.queries import SELECT_LIST_ITEMS
 from cesta_clara.product_links.linked_items import build_linked_items, replace_shared_codes
 from cesta_clara.product_links.receipt_lines import PrintedLine, build_receipt_lines, match_products
 from cesta_clara.product_links.service import read_links
+from cesta_clara.purchases.items import NewPurchaseItem
 from cesta_clara.purchases.models import Purchase, PurchaseSource
 from cesta_clara.purchases.visibility import (
     IS_VISIBLE_PURCHASE,
     build_visibility_parameters,
-    get_visible_since,
+    is_outside_window,
 )
+from cesta_clara.receipts.manual_items import match_manual_items
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
-from cesta_clara.receipts.replacement import match_manual_items
-from cesta_clara.receipts.schemas import ReceiptPreview, ReceiptStore, ReplaceablePurchase
+from cesta_clara.receipts.schemas import (
+    MatchedListItem,
+    ReceiptPreview,
+    ReceiptStore,
+    ReplaceablePurchase,
+)
 from cesta_clara.receipts.stores import find_issuer_store
 from cesta_clara.stock.purchases import plan_stock_updates
 from cesta_clara.stores.models import Store
@@ -51,7 +58,6 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
     lines = [PrintedLine(line.description, line.store_code, line.barcode) for line in receipt.items]
     link_by_code = read_links(user.id, receipt.cnpj, {line.store_code for line in lines})
     items = build_linked_items(receipt, link_by_code)
-    stock_updates = plan_stock_updates(user.id, items).updates
     receipt_lines = build_receipt_lines(user, lines, link_by_code)
     manual_purchases = _read_manual_purchases(user, receipt.issued_at, time_zone)
     manual_products = match_manual_items(user.id, [each.id for each in manual_purchases], items)
@@ -59,18 +65,9 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
         if line.link is None and line.suggestion is None:
             line.suggestion = product
 
-    bought_products = ProductSet(items)
-    list_items = execute(SELECT_LIST_ITEMS, {"user": user.id}).all()
-    listed_products = ProductSet(list_items)
-    # A line linked to "Ovos" in stock also settles "ovo" on the list.
-    lines_linked_elsewhere = [
-        line
-        for line, item in zip(lines, items, strict=True)
-        if line.store_code in link_by_code and item not in listed_products
-    ]
-    resembling_ids = {
-        item.id for item in match_products(lines_linked_elsewhere, list_items).values()
-    }
+    is_hidden = is_outside_window(receipt.issued_at, user.pro_expires_at)
+    stock_updates = [None] * len(items) if is_hidden else plan_stock_updates(user.id, items).updates
+    list_items = [] if is_hidden else _match_list_items(user, lines, items, link_by_code)
     return ReceiptPreview.model_validate(
         {
             "store": _describe_store(user, receipt),
@@ -83,13 +80,33 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
                     items, stock_updates, receipt_lines, strict=True
                 )
             ],
-            "matched_list_items": [
-                item for item in list_items if item in bought_products or item.id in resembling_ids
-            ],
+            "matched_list_items": list_items,
             "replaceable_purchases": manual_purchases,
-            "is_outside_window": receipt.issued_at < get_visible_since(user.pro_expires_at),
+            "is_outside_window": is_hidden,
         }
     )
+
+
+def _match_list_items(
+    user: CurrentUser,
+    lines: Sequence[PrintedLine],
+    items: Sequence[NewPurchaseItem],
+    linked_codes: Collection[str],
+) -> list[MatchedListItem]:
+    list_items = execute(SELECT_LIST_ITEMS, {"user": user.id}).all()
+    bought_products, listed_products = ProductSet(items), ProductSet(list_items)
+    # A line linked to "Ovos" in stock also matches "ovo" on the list.
+    lines_linked_elsewhere = [
+        line
+        for line, item in zip(lines, items, strict=True)
+        if line.store_code in linked_codes and item not in listed_products
+    ]
+    similar_ids = {item.id for item in match_products(lines_linked_elsewhere, list_items).values()}
+    return [
+        MatchedListItem(id=item.id, name=item.name)
+        for item in list_items
+        if item in bought_products or item.id in similar_ids
+    ]
 
 
 def _describe_store(user: CurrentUser, receipt: ParsedReceipt) -> ReceiptStore:

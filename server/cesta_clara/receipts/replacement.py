@@ -1,7 +1,7 @@
 """Replaces a manual purchase with its receipt, so that the trip counts once."""
 
-from collections import Counter, defaultdict
-from collections.abc import Collection, Sequence
+from collections import defaultdict
+from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
@@ -11,11 +11,12 @@ from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.clock import get_current_time
 from cesta_clara.common.units import Unit, convert_quantity
 from cesta_clara.database import execute
-from cesta_clara.product_links.schemas import LinkedProduct
 from cesta_clara.purchases.deletion import delete_purchase, read_stock_updates
 from cesta_clara.purchases.items import NewPurchaseItem
-from cesta_clara.purchases.models import Purchase, PurchaseItem, PurchaseSource
+from cesta_clara.purchases.models import Purchase, PurchaseSource
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
+from cesta_clara.receipts.manual_items import match_manual_items
+from cesta_clara.reference_prices.scheduling import schedule_price_move
 from cesta_clara.stock.purchases import subtract_from_stock
 from cesta_clara.stock.schemas import StockUpdate
 
@@ -26,22 +27,41 @@ _SELECT_MANUAL_PURCHASE = select(Purchase.id).where(
 )
 
 
-def replace_manual_purchase(
-    user: CurrentUser, purchase_id: UUID, receipt_updates: Sequence[StockUpdate | None]
+def find_replaceable_id(user: CurrentUser, purchase_id: UUID | None) -> UUID | None:
+    """Return `purchase_id` if it is a manual purchase that `user` can see."""
+    if purchase_id is None:
+        return None
+    parameters = {**build_visibility_parameters(user), "purchase": purchase_id}
+    return execute(_SELECT_MANUAL_PURCHASE, parameters).scalar()
+
+
+def copy_manual_products(
+    user_id: UUID, purchase_id: UUID, items: Sequence[NewPurchaseItem]
+) -> None:
+    """Give `items` the names and scanned barcodes whose prices the receipt confirms.
+
+    This keeps those prices in the product's history. It creates no link, and overrides none.
+    """
+    for item, product in zip(items, match_manual_items(user_id, [purchase_id], items), strict=True):
+        if product is None:
+            continue
+        if item.name == item.description:
+            item.name = product.name
+        item.barcode = item.barcode or product.barcode
+        item.source_barcode = item.source_barcode or product.barcode
+
+
+def subtract_repeated_stock(
+    user_id: UUID, purchase_id: UUID, receipt_updates: Sequence[StockUpdate | None]
 ) -> list[StockUpdate]:
     """Take back only the stock that the receipt added again, and return the updates that stay.
 
     A receipt can add less than the checkout did: a line is unlinked, or a tray of eggs is 1 un.
     """
-    parameters = {**build_visibility_parameters(user), "purchase": purchase_id}
-    if execute(_SELECT_MANUAL_PURCHASE, parameters).first() is None:
-        return []
-
+    manual_quantities = _sum_additions(read_stock_updates(user_id, purchase_id))
     receipt_quantities = _sum_additions(receipt_updates)
     repeated_updates, kept_updates = [], []
-    for (item_id, unit), quantity in _sum_additions(
-        read_stock_updates(user.id, purchase_id)
-    ).items():
+    for (item_id, unit), quantity in manual_quantities.items():
         added_again = sum(
             convert_quantity(added, added_unit, unit) or Decimal(0)
             for (added_id, added_unit), added in receipt_quantities.items()
@@ -53,29 +73,14 @@ def replace_manual_purchase(
         )
         if kept := quantity - repeated:
             kept_updates.append(StockUpdate(stock_item_id=item_id, added_quantity=kept, unit=unit))
-    subtract_from_stock(user.id, repeated_updates, get_current_time())
-    delete_purchase(user.id, purchase_id)
+    subtract_from_stock(user_id, repeated_updates, get_current_time())
     return kept_updates
 
 
-def match_manual_items(
-    user_id: UUID, purchase_ids: Collection[UUID], items: Sequence[NewPurchaseItem]
-) -> list[LinkedProduct | None]:
-    """Match lines to manual items by quantity and total, where each side has only one."""
-    rows = execute(
-        select(PurchaseItem).where(
-            PurchaseItem.user_id == user_id, PurchaseItem.purchase_id.in_(purchase_ids)
-        )
-    ).all()
-    manual_keys = [(row.quantity, row.unit, row.line_total) for row in rows]
-    line_keys = [(item.quantity, item.unit, item.line_total) for item in items]
-    manual_counts, line_counts = Counter(manual_keys), Counter(line_keys)
-    product_by_key = {
-        key: LinkedProduct(name=row.name, barcode=row.barcode, pack_size=None)
-        for key, row in zip(manual_keys, rows, strict=True)
-        if manual_counts[key] == line_counts[key] == 1
-    }
-    return [product_by_key.get(key) for key in line_keys]
+def delete_replaced_purchase(user_id: UUID, purchase_id: UUID, cnpj: str) -> None:
+    select_store_id = select(Purchase.store_id).filter_by(user_id=user_id, id=purchase_id)
+    schedule_price_move(user_id, execute(select_store_id).scalar_one(), cnpj)
+    delete_purchase(user_id, purchase_id)
 
 
 def _sum_additions(updates: Sequence[StockUpdate | None]) -> dict[tuple[UUID, Unit], Decimal]:

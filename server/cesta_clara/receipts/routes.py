@@ -60,6 +60,6 @@ def cancel_receipt_import(import_id: UUID) -> str:
 @blueprint.output(schemas.SavedReceipt, status_code=201)
 def save_receipt_import(import_id: UUID, body: schemas.SaveReceiptRequest) -> schemas.SavedReceipt:
     """Save a ready import as a purchase. Repeating the request changes nothing."""
-    save_import(get_current_user(), import_id, body)
+    saved_receipt = save_import(get_current_user(), import_id, body)
     commit_transaction()
-    return schemas.SavedReceipt(purchase_id=import_id)
+    return saved_receipt

@@ -1,8 +1,9 @@
 """Saves the server's own copy of a receipt as a purchase."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.auth.sessions import CurrentUser
@@ -13,44 +14,78 @@ from cesta_clara.product_links.linked_items import build_linked_items, replace_s
 from cesta_clara.product_links.service import read_links, save_links
 from cesta_clara.purchases.models import Purchase, PurchaseSource
 from cesta_clara.purchases.recording import NewPurchase, record_purchase
+from cesta_clara.purchases.visibility import is_outside_window
 from cesta_clara.receipts.imports import delete_import, read_result, require_new_receipt
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
-from cesta_clara.receipts.replacement import replace_manual_purchase
-from cesta_clara.receipts.schemas import SaveReceiptRequest
+from cesta_clara.receipts.replacement import (
+    copy_manual_products,
+    delete_replaced_purchase,
+    find_replaceable_id,
+    subtract_repeated_stock,
+)
+from cesta_clara.receipts.schemas import SavedReceipt, SaveReceiptRequest
 from cesta_clara.receipts.stores import save_issuer_store
-from cesta_clara.stock.schemas import StockUpdate
+from cesta_clara.stock.purchases import add_to_stock
 from cesta_clara.users.changes import Section, lock_user, record_change
 
 
-def save_import(user: CurrentUser, import_id: UUID, request: SaveReceiptRequest) -> None:
+def save_import(user: CurrentUser, import_id: UUID, request: SaveReceiptRequest) -> SavedReceipt:
     """The purchase takes `import_id` as its id, so that a repeated request finds it."""
     lock_user(user.id)
-    if execute(select(Purchase.id).filter_by(user_id=user.id, id=import_id)).first():
-        return
+    select_time = select(Purchase.purchased_at).filter_by(user_id=user.id, id=import_id)
+    purchased_at: datetime | None = execute(select_time).scalar()
+    if purchased_at is None:
+        purchased_at = _save_ready_import(user, import_id, request).issued_at
+    return SavedReceipt(
+        purchase_id=import_id,
+        is_outside_window=is_outside_window(purchased_at, user.pro_expires_at),
+    )
+
+
+def _save_ready_import(
+    user: CurrentUser, import_id: UUID, request: SaveReceiptRequest
+) -> ParsedReceipt:
     receipt = read_result(user.id, import_id)
     if not isinstance(receipt, ParsedReceipt):
         raise ApiError(ErrorCode.INVALID_REQUEST, f"import {import_id} is not ready")
 
     save_links(user.id, receipt.cnpj, request.links)
-    stock_updates = record_receipt(user.id, import_id, receipt)
-    if request.replace_purchase_id:
-        kept_updates = replace_manual_purchase(user, request.replace_purchase_id, stock_updates)
-        execute(
-            update(Purchase)
-            .filter_by(user_id=user.id, id=import_id)
-            .values(kept_stock_updates=[kept.model_dump(mode="json") for kept in kept_updates])
-        )
+    record_receipt(
+        user.id,
+        import_id,
+        receipt,
+        # A hidden purchase cannot be deleted, so its stock could not be taken back.
+        updates_stock=not is_outside_window(receipt.issued_at, user.pro_expires_at),
+        replaced_id=find_replaceable_id(user, request.replace_purchase_id),
+    )
     mark_items_purchased(user.id, request.remove_list_item_ids, get_current_time())
     delete_import(user.id, import_id)
     record_change(user.id, set(Section))
+    return receipt
 
 
 def record_receipt(
-    user_id: UUID, purchase_id: UUID, receipt: ParsedReceipt
-) -> list[StockUpdate | None]:
+    user_id: UUID,
+    purchase_id: UUID,
+    receipt: ParsedReceipt,
+    *,
+    updates_stock: bool = True,
+    replaced_id: UUID | None = None,
+) -> None:
     require_new_receipt(user_id, receipt.access_key)
     receipt = replace_shared_codes(receipt)
     link_by_code = read_links(user_id, receipt.cnpj, {line.store_code for line in receipt.items})
+    items = build_linked_items(receipt, link_by_code)
+    # Before a replaced purchase names any line, so that stock changes as the preview showed.
+    stock_updates = (
+        add_to_stock(user_id, items, get_current_time()) if updates_stock else [None] * len(items)
+    )
+    kept_stock_updates = []
+    if replaced_id:
+        kept_stock_updates = subtract_repeated_stock(user_id, replaced_id, stock_updates)
+        copy_manual_products(user_id, replaced_id, items)
+        delete_replaced_purchase(user_id, replaced_id, receipt.cnpj)
+
     purchase = NewPurchase(
         user_id=user_id,
         id=purchase_id,
@@ -62,5 +97,6 @@ def record_receipt(
         receipt_key=receipt.access_key,
         issuer_name=receipt.display_name,
         issuer_city=receipt.display_city,
+        kept_stock_updates=[update.model_dump(mode="json") for update in kept_stock_updates],
     )
-    return record_purchase(purchase, build_linked_items(receipt, link_by_code), get_current_time())
+    record_purchase(purchase, items, stock_updates)

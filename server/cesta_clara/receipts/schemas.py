@@ -56,7 +56,9 @@ class ReceiptPreview(ResponseSchema):
     replaceable_purchases: list[ReplaceablePurchase] = Field(
         description="Manual purchases of the same day, newest first."
     )
-    is_outside_window: bool = Field(description="Once saved, it is hidden until the user has Pro.")
+    is_outside_window: bool = Field(
+        description="Once saved, it is hidden until the user has Pro, and adds nothing to stock."
+    )
 
 
 class ReceiptImport(ResponseSchema):
@@ -73,3 +75,4 @@ class SaveReceiptRequest(RequestSchema):
 
 class SavedReceipt(ResponseSchema):
     purchase_id: UUID
+    is_outside_window: bool = Field(description="It cannot be read until the user has Pro.")

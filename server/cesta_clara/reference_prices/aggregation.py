@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from typing import NamedTuple
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 
 from cesta_clara.common.clock import get_current_time
@@ -30,8 +30,9 @@ _INSERT_PRICE = insert(ReferencePrice)
 _UPSERT_PRICE = _INSERT_PRICE.on_conflict_do_update(
     index_elements=[ReferencePrice.barcode, ReferencePrice.store_key],
     set_={
-        name: _INSERT_PRICE.excluded[name]
-        for name in ("store_name", "store_city", "median_price", "sample_count", "updated_at")
+        column.name: _INSERT_PRICE.excluded[column.name]
+        for column in ReferencePrice.__table__.columns
+        if not column.primary_key
     },
 )
 
@@ -53,8 +54,7 @@ def list_shared_store_keys() -> list[str]:
 
 def refresh_reference_prices(store_key: str, barcodes: Collection[str] = ()) -> None:
     """Refresh `barcodes`, or all of the store's. A row that lacks samples is left as it is."""
-    # Otherwise a slow task could overwrite a newer result with the samples that it read earlier.
-    execute(select(func.pg_advisory_xact_lock(func.hashtextextended(store_key, 0))))
+    _lock_store_key(store_key)
     label = find_public_label(store_key)
     if label is None:
         return
@@ -67,12 +67,30 @@ def refresh_reference_prices(store_key: str, barcodes: Collection[str] = ()) -> 
             "median_price": round_to_cents(statistics.median(sample.price for sample in samples)),
             "sample_count": len(samples),
             "updated_at": max(sample.month_start for sample in samples),
+            "successor_cnpj": None,
         }
         for barcode, samples in _read_samples(store_key, barcodes).items()
         if len(samples) >= MIN_SAMPLE_COUNT
     ]
     if rows:
         execute(_UPSERT_PRICE, rows)
+
+
+def set_successor(name_key: str, cnpj: str, barcodes: Collection[str]) -> None:
+    """Let the rows of `cnpj` stand for those of `name_key` that no longer have enough samples."""
+    _lock_store_key(name_key)
+    execute(
+        update(ReferencePrice)
+        .where(ReferencePrice.store_key == name_key, ReferencePrice.barcode.in_(barcodes))
+        .values(successor_cnpj=cnpj)
+    )
+    # Clears the successor where enough samples remain, so one user cannot hide a current price.
+    refresh_reference_prices(name_key, barcodes)
+
+
+def _lock_store_key(store_key: str) -> None:
+    # Otherwise a slow task could overwrite a newer result with the samples that it read earlier.
+    execute(select(func.pg_advisory_xact_lock(func.hashtextextended(store_key, 0))))
 
 
 def _read_samples(store_key: str, barcodes: Collection[str]) -> dict[str, list[Sample]]:

@@ -25,3 +25,5 @@ class ReferencePrice(Base):
     sample_count: Mapped[int]
     # The start of the newest sample's month. The instant would point to one purchase.
     updated_at: Mapped[datetime]
+    # Set on a typed store's row when a shopper's samples moved to this CNPJ and too few are left.
+    successor_cnpj: Mapped[str | None]

@@ -36,6 +36,7 @@ def render_receipt_page(sample: SampleReceipt, access_key: str) -> bytes:
         round_to_cents(parse_number(line.quantity) * parse_number(line.unit_price))
         for line in lines
     ]
+    issued_at = get_recent_time() - timedelta(days=sample.age_days)
     page = _templates.get_template("receipt.html").render(
         notice=sample.notice,
         issuer=issuer,
@@ -43,7 +44,7 @@ def render_receipt_page(sample: SampleReceipt, access_key: str) -> bytes:
         rows=list(zip(lines, line_totals, strict=True)),
         subtotal=sum(line_totals),
         discount=parse_number(sample.discount or "0"),
-        issued_at=get_recent_time().strftime("%d/%m/%Y %H:%M:%S"),
+        issued_at=issued_at.strftime("%d/%m/%Y %H:%M:%S"),
         access_key=" ".join(re.findall("....", access_key)),
         consumer_cpf=CONSUMER_CPF,
     )

@@ -42,6 +42,7 @@ class SampleReceipt(RequestSchema):
     store: str = "ipe"
     lines: tuple[Line, ...] = ()
     generated_line_count: int = 0
+    age_days: int = 0
     discount: str | None = None
     notice: str = ""
     status: int = 200

@@ -9,6 +9,7 @@ from tests.support.receipts import (
     build_line,
     build_link,
     build_receipt,
+    create_ready_import,
     import_receipt,
     put_links,
     read_preview,
@@ -42,6 +43,16 @@ def test_second_receipt_from_the_store_is_already_linked(phone):
     link = read_preview(phone, build_receipt())["items"][0]["receiptLine"]["link"]
 
     assert link == {"name": "Arroz", "barcode": None, "packSize": FIVE_KILOGRAMS}
+
+
+def test_link_made_in_a_cancelled_preview_is_there_on_the_next_scan(phone):
+    receipt = build_receipt()
+    import_id = create_ready_import(phone, receipt)
+    put_links(phone, build_link(name="Arroz"))
+
+    phone.delete(f"/receipt-imports/{import_id}")
+
+    assert read_preview(phone, receipt)["items"][0]["name"] == "Arroz"
 
 
 def test_link_does_not_apply_to_another_cnpj(phone):

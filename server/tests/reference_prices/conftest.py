@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.phone import sign_in_phone
+from tests.support.reference_prices import BARCODE
 
 
 @pytest.fixture
@@ -29,3 +30,21 @@ def run_tasks(app, task_queue):
             app.extensions["celery"].tasks[name](*arguments)
 
     return run_queued_tasks
+
+
+@pytest.fixture
+def read_prices(client, run_tasks):
+    """Reads as a visitor, once the queued tasks have run."""
+
+    def read_field(field="medianPrice"):
+        run_tasks()
+        response = client.get("/api/v1/reference-prices", query_string={"barcode": BARCODE})
+        return [price[field] for price in response.json["prices"]]
+
+    return read_field
+
+
+@pytest.fixture
+def run_nightly_task(app):
+    celery = app.extensions["celery"]
+    return celery.tasks[celery.conf.beat_schedule["refresh-reference-prices"]["task"]]

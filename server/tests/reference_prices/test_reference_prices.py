@@ -7,26 +7,13 @@ from cesta_clara.reference_prices.models import ReferencePrice
 from cesta_clara.users.models import User
 from tests.support.phone import sign_in_phone
 from tests.support.receipts import build_line, build_link, build_receipt, import_receipt
-
-BARCODE = "7890000010078"
-PRICES = ("4.00", "5.00", "9.00")
-
-
-def buy_product(phone, price, *, age=timedelta(0), store=None, **fields):
-    return phone.buy_items({"barcode": BARCODE, "pricePaid": price, **fields}, age=age, store=store)
-
-
-def buy_on_each_phone(phones, **options):
-    return [
-        buy_product(phone, price, **options) for phone, price in zip(phones, PRICES, strict=True)
-    ]
-
-
-def import_on_each_phone(phones):
-    return [
-        import_receipt(phone, build_receipt(build_line(barcode=BARCODE, unit_price=price)))
-        for phone, price in zip(phones, PRICES, strict=True)
-    ]
+from tests.support.reference_prices import (
+    BARCODE,
+    PRICES,
+    buy_on_each_phone,
+    buy_product,
+    import_on_each_phone,
+)
 
 
 def delete_purchase(phone, purchase_id):
@@ -36,24 +23,6 @@ def delete_purchase(phone, purchase_id):
 def rename_only_store(phone, name):
     [store] = phone.read_snapshot()["stores"]
     phone.apply({"type": "renameStore", "storeId": store["id"], "name": name, "city": "Cuiabá"})
-
-
-@pytest.fixture
-def read_prices(client, run_tasks):
-    """Reads as a visitor, once the queued tasks have run."""
-
-    def read_field(field="medianPrice"):
-        run_tasks()
-        response = client.get("/api/v1/reference-prices", query_string={"barcode": BARCODE})
-        return [price[field] for price in response.json["prices"]]
-
-    return read_field
-
-
-@pytest.fixture
-def run_nightly_task(app):
-    celery = app.extensions["celery"]
-    return celery.tasks[celery.conf.beat_schedule["refresh-reference-prices"]["task"]]
 
 
 def test_three_users_give_their_median(phones, read_prices):

@@ -1,0 +1,80 @@
+"""A receipt over 90 days old becomes a purchase that a free user cannot open or delete."""
+
+from datetime import timedelta
+
+import pytest
+
+from cesta_clara.common.clock import get_current_time
+from tests.support.history import grant_pro, read_history_totals
+from tests.support.receipts import (
+    build_line,
+    build_receipt,
+    create_ready_import,
+    import_receipt,
+    post_save,
+    read_preview,
+)
+
+BARCODE = "7890000010078"
+
+
+@pytest.fixture
+def receipt():
+    issued_at = get_current_time() - timedelta(days=120)
+    return build_receipt(build_line(barcode=BARCODE), issued_at=issued_at)
+
+
+def test_preview_says_that_it_will_be_hidden(phone, receipt):
+    assert read_preview(phone, receipt)["isOutsideWindow"]
+
+
+def test_preview_shows_no_stock_update(phone, receipt):
+    phone.add_stock_item(barcode=BARCODE)
+
+    assert read_preview(phone, receipt)["items"][0]["stockUpdate"] is None
+
+
+def test_preview_offers_to_remove_nothing_from_the_list(phone, receipt):
+    phone.add_item(barcode=BARCODE)
+
+    assert read_preview(phone, receipt)["matchedListItems"] == []
+
+
+def test_save_and_its_retry_say_that_it_is_hidden(phone, receipt):
+    import_id = create_ready_import(phone, receipt)
+
+    assert [post_save(phone, import_id).json["isOutsideWindow"] for _ in range(2)] == [True, True]
+
+
+def test_stock_of_a_free_user_does_not_change(phone, receipt):
+    phone.add_stock_item(barcode=BARCODE, quantity="1")
+
+    import_receipt(phone, receipt)
+
+    assert phone.read_stock_quantities() == ["1"]
+
+
+def test_stock_of_a_pro_user_is_updated(phone, receipt):
+    grant_pro(phone, timedelta(days=1))
+    phone.add_stock_item(barcode=BARCODE, quantity="1")
+
+    import_receipt(phone, receipt)
+
+    assert phone.read_stock_quantities() == ["2"]
+
+
+def test_purchase_appears_on_upgrade(phone, receipt):
+    import_receipt(phone, receipt)
+
+    grant_pro(phone, timedelta(days=1))
+
+    assert read_history_totals(phone) == ["25.00"]
+
+
+def test_second_import_does_not_name_the_hidden_purchase(phone, receipt):
+    first_id, second_id = (create_ready_import(phone, receipt) for _ in range(2))
+    post_save(phone, first_id)
+
+    error = post_save(phone, second_id).json
+
+    assert (error["code"], error["purchaseId"]) == ("receipt_already_imported", None)
