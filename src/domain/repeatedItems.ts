@@ -1,11 +1,12 @@
 import { normalizeName, type ProductIdentity } from './names';
 import { applyPackSize } from './packSize';
+import { getPurchaseItemName } from './purchaseItemName';
 import { sumQuantities, type Measure } from './quantity';
 
 type RepeatedItem = ProductIdentity & Measure;
 
 interface BoughtItem extends RepeatedItem {
-  receiptLine: { link: { packSize: Measure | null } | null } | null;
+  receiptLine: { description: string; link: { packSize: Measure | null } | null } | null;
 }
 
 /** A tray linked as 30 un is 30 eggs on the list, as it is in stock. */
@@ -19,7 +20,8 @@ export function getRepeatedItems(items: readonly BoughtItem[]): RepeatedItem[] {
   const repeatedItems: RepeatedItem[] = [];
   const itemsByKey = new Map<string, RepeatedItem>();
   for (const item of items) {
-    const { name, barcode, unit } = item;
+    const { barcode, unit } = item;
+    const name = getPurchaseItemName(item);
     const addition = { name, barcode, unit, quantity: getListQuantity(item) };
     const key = `${unit} ${barcode ?? normalizeName(name)}`;
     const target = itemsByKey.get(key);

@@ -9,7 +9,7 @@ import {
 } from '@/services/errors';
 import { type RemoteImport, startRemoteImport } from '@/services/receipts/receiptApi';
 import { waitForPreview } from '@/services/receipts/waitForPreview';
-import type { ReceiptPreview, ReceiptSaveOptions } from '@/types/api';
+import type { ReceiptPreview, ReceiptSaveOptions, SavedReceipt } from '@/types/api';
 
 import type { ServerContext } from './serverContext';
 
@@ -93,15 +93,15 @@ export function createReceiptImport(server: ServerContext) {
     },
 
     /** After a success `isSaving` stays set, so that the screen holds still until it closes. */
-    async save(options: ReceiptSaveOptions): Promise<ActionResult<{ purchaseId: string }>> {
+    async save(options: ReceiptSaveOptions): Promise<ActionResult<SavedReceipt>> {
       const attempt = currentAttempt;
       if (!attempt?.remote) return { ok: false, code: 'receipt_import_expired' };
       updateReadyState(attempt, { isSaving: true });
       try {
         await server.connectToApi();
-        const purchaseId = await attempt.remote.save(options);
+        const savedReceipt = await attempt.remote.save(options);
         await server.syncNow();
-        return { ok: true, purchaseId };
+        return { ok: true, ...savedReceipt };
       } catch (error) {
         const code = classifyError(error);
         if (FINAL_CODES.includes(code)) publishFailure(attempt, error);

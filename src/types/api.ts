@@ -35,6 +35,7 @@ export type Category = Schemas['Category'];
 export type ReceiptImportReply = Schemas['ReceiptImport'];
 export type ReceiptPreview = Schemas['ReceiptPreview'];
 export type ReceiptSaveOptions = Schemas['SaveReceiptRequest'];
+export type SavedReceipt = Schemas['SavedReceipt'];
 export type ReceiptLine = Schemas['ReceiptLine'];
 export type LinkedProduct = Schemas['LinkedProduct'];
 export type ProductLinkInput = Schemas['NewProductLink'];

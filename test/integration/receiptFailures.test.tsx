@@ -41,3 +41,12 @@ test('"already imported" leads to the purchase', async () => {
 
   expect(await screen.findByText('Repeat on list')).toBeOnTheScreen();
 });
+
+test('"already imported" says why a purchase over 90 days old is not in History', async () => {
+  const phone = await startSignedInPhone();
+  await saveReceipt(phone, SAMPLE_RECEIPTS.old);
+
+  await scanReceipt(SAMPLE_RECEIPTS.old, { email: phone.email });
+
+  expect(await screen.findByText(/shows in History only with Pro/)).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import type { Runtime } from '@/runtime/createRuntime';
 import { createEmailAddress, STUB_URL } from '../support/addresses';
 import { replaceText } from '../support/listSteps';
 import { pressButton } from '../support/pressButton';
+import { scanReceipt } from '../support/receiptSteps';
 import { renderApp, renderSignedInApp, scanCode } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
@@ -19,9 +20,8 @@ async function pasteLink(text: string) {
   await pressButton('Find the receipt');
 }
 
-async function openPreview(options: Parameters<typeof renderSignedInApp>[0] = {}) {
-  const app = await renderSignedInApp({ url, ...options });
-  await scanCode(SAMPLE_RECEIPTS.valid, 'qr');
+async function openPreview(options: Parameters<typeof scanReceipt>[1] = {}) {
+  const app = await scanReceipt(SAMPLE_RECEIPTS.valid, options);
   await screen.findByText('Review receipt');
   return app;
 }
@@ -127,6 +127,15 @@ describe('saving', () => {
 
     expect(await screen.findByText('R$ 156,42')).toBeOnTheScreen();
     expect(screen.queryByText('R$ 10,00')).not.toBeOnTheScreen();
+  });
+
+  test('a receipt over 90 days old leads a free user to History, which counts it', async () => {
+    await scanReceipt(SAMPLE_RECEIPTS.old);
+    await screen.findByText('This receipt is over 90 days old');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^1 older purchase is saved/)).toBeOnTheScreen();
   });
 
   test('an accepted suggestion adds the line to stock', async () => {

@@ -66,6 +66,22 @@ test('discounted receipt, imported twice', async ({ page, t, capture }) => {
   await capture('receipt-already-imported');
 });
 
+test('receipt over 90 days old', async ({ page, t, capture }) => {
+  await openSignedInApp(page, { url });
+  await pasteLink(page, t, SAMPLE_RECEIPTS.old);
+  await expect(page.getByText(t('receipt.outsideWindow.title'))).toBeVisible();
+  await capture('receipt-preview-old');
+
+  await page.getByRole('button', { name: t('common.save') }).click();
+  await expect(page.getByText(t('history.proMessage', { count: 1 }))).toBeVisible();
+  await capture('receipt-saved-old');
+
+  await page.goto(url);
+  await pasteLink(page, t, SAMPLE_RECEIPTS.old);
+  await expect(page.getByText(t('receipt.outsideWindow.alreadyImported'))).toBeVisible();
+  await capture('receipt-already-imported-old');
+});
+
 test('receipt with the most lines', async ({ page, t, capture }) => {
   await openSignedInApp(page, { url });
   await pasteLink(page, t, SAMPLE_RECEIPTS.large);

@@ -4,7 +4,7 @@ function buildQrCode(accessKey: string, environment = 1) {
   return `${PORTAL_URL}?p=${accessKey}|2|${environment}|1|${'A'.repeat(40)}`;
 }
 
-/** The QR code of each receipt in server/dev/stubs/receipts.json. The stub dates them today. */
+/** The QR code of each receipt in server/dev/stubs/receipts.json. All but `old` are of today. */
 export const SAMPLE_RECEIPTS = {
   valid: buildQrCode('51270100111222000100650000000000011123456786'),
   second: buildQrCode('51270100111222000100650010000000011123456782'),
@@ -18,4 +18,5 @@ export const SAMPLE_RECEIPTS = {
   slow: buildQrCode('51270100111222000100650090000000011123456783'),
   otherState: buildQrCode('35270100111222000100650100000000011123456788'),
   testEnvironment: buildQrCode('51270100111222000100650110000000011123456788', 2),
+  old: buildQrCode('51270100111222000100650120000000011123456784'),
 };

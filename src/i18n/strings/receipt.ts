@@ -38,7 +38,11 @@ export const receipt = defineStrings({
       'Você já registrou uma compra neste dia. Se for a mesma, substitua para não contar duas vezes.',
     outsideWindow: {
       title: 'Nota com mais de 90 dias',
-      message: 'Ela fica guardada, mas só aparece no histórico com o Pro.',
+      message:
+        'Ela fica guardada, mas só aparece no histórico com o Pro. Seu estoque e sua lista não mudam.',
+      saved: 'Nota guardada. Ela aparece com o Pro.',
+      alreadyImported:
+        'Ela está guardada, mas tem mais de 90 dias e só aparece no histórico com o Pro.',
     },
     saved: 'Nota importada',
   },
@@ -79,7 +83,10 @@ export const receipt = defineStrings({
       'You already recorded a purchase on this day. If it is the same trip, replace it so that it counts once.',
     outsideWindow: {
       title: 'This receipt is over 90 days old',
-      message: 'It is stored, but it shows in History only with Pro.',
+      message:
+        'It will be kept, but shows in History only with Pro. Your stock and list will not change.',
+      saved: 'Receipt kept. It shows with Pro.',
+      alreadyImported: 'It is kept, but it is over 90 days old and shows in History only with Pro.',
     },
     saved: 'Receipt imported',
   },

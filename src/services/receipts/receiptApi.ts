@@ -1,11 +1,11 @@
 import type { ApiClient } from '@/services/api/apiClient';
-import type { ReceiptImportReply, ReceiptSaveOptions } from '@/types/api';
+import type { ReceiptImportReply, ReceiptSaveOptions, SavedReceipt } from '@/types/api';
 
 /** One import on the server. */
 export interface RemoteImport {
   read(): Promise<ReceiptImportReply>;
-  /** Resolves to the purchase's id. A retry after a lost reply returns the same one. */
-  save(options: ReceiptSaveOptions): Promise<string>;
+  /** A retry after a lost reply returns the same purchase. */
+  save(options: ReceiptSaveOptions): Promise<SavedReceipt>;
   /** Never rejects, because an import that is left behind expires by itself. */
   discard(): void;
 }
@@ -20,10 +20,7 @@ export async function startRemoteImport(
 
   return {
     read: () => api.get('/api/v1/receipt-imports/{import_id}', { path, query: { timeZone } }),
-    async save(body) {
-      const reply = await api.post('/api/v1/receipt-imports/{import_id}/purchase', { path, body });
-      return reply.purchaseId;
-    },
+    save: (body) => api.post('/api/v1/receipt-imports/{import_id}/purchase', { path, body }),
     discard: () =>
       void Promise.allSettled([api.delete('/api/v1/receipt-imports/{import_id}', { path })]),
   };

@@ -8,6 +8,7 @@ import { useToast } from '@/components/ui/feedback/Toast';
 import { Row } from '@/components/ui/rows/Row';
 import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { applyPackSize } from '@/domain/packSize';
+import { getPurchaseItemName } from '@/domain/purchaseItemName';
 import { formatMeasure } from '@/domain/quantity';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStockActions, useStockFor } from '@/hooks/useStock';
@@ -27,7 +28,8 @@ export function PurchaseItemActions({
   const getErrorMessage = useErrorMessage();
   const { addItem } = useStockActions();
   const stockItem = useStockFor(item);
-  const { name, barcode, receiptLine } = item;
+  const { barcode, receiptLine } = item;
+  const name = getPurchaseItemName(item);
   const measure = applyPackSize(item, receiptLine?.link?.packSize ?? null);
 
   function trackInStock() {

@@ -15,7 +15,7 @@ import { IMPORT_FAILURES, isImportFailure, OTHER_FAILURE } from './importFailure
 
 interface ImportFailureProps {
   code: ErrorCode;
-  /** The purchase that already holds this receipt. */
+  /** The purchase that already holds this receipt, unless it is hidden without Pro. */
   purchaseId: string | null;
 }
 
@@ -24,11 +24,14 @@ export function ImportFailure({ code, purchaseId }: ImportFailureProps) {
   const router = useRouter();
   const getErrorMessage = useErrorMessage();
   const { retry } = useReceiptImportActions();
+  const isPurchaseHidden = code === 'receipt_already_imported' && purchaseId === null;
   const { canRetry, ...state } = isImportFailure(code)
     ? {
         ...IMPORT_FAILURES[code],
         title: code === 'offline' ? t('common.offlineTitle') : getErrorMessage(code),
-        message: t(`receiptAdvice.${code}`),
+        message: t(
+          isPurchaseHidden ? 'receipt.outsideWindow.alreadyImported' : `receiptAdvice.${code}`,
+        ),
       }
     : { ...OTHER_FAILURE, title: t('receipt.failed'), message: getErrorMessage(code) };
 

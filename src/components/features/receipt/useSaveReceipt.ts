@@ -7,7 +7,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useReceiptImportActions } from '@/hooks/useReceiptImport';
 import type { ReceiptSaveOptions } from '@/types/api';
 
-/** Returns a function that saves the previewed receipt and opens its purchase. */
+/** Returns a function that saves the preview and opens its purchase, or History if it is hidden. */
 export function useSaveReceipt(): (options: ReceiptSaveOptions) => Promise<void> {
   const { t } = useTranslation();
   const router = useRouter();
@@ -27,7 +27,13 @@ export function useSaveReceipt(): (options: ReceiptSaveOptions) => Promise<void>
     const result = await save(options);
     triggerHaptic(result.ok ? 'success' : 'error');
     if (!result.ok) return showToast({ tone: 'error', message: getErrorMessage(result.code) });
-    showToast({ tone: 'good', message: t('receipt.saved') });
-    if (navigation.isFocused()) openPurchase(result.purchaseId);
+    const { purchaseId, isOutsideWindow } = result;
+    showToast({
+      tone: 'good',
+      message: t(isOutsideWindow ? 'receipt.outsideWindow.saved' : 'receipt.saved'),
+    });
+    if (!navigation.isFocused()) return;
+    if (isOutsideWindow) router.dismissTo('/history');
+    else openPurchase(purchaseId);
   };
 }
