@@ -6,6 +6,7 @@ import type { IconComponent } from '@/components/ui/Icon';
 import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Text } from '@/components/ui/Text';
 import type { TextTone } from '@/constants/colors';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
 import { Touchable } from './Touchable';
@@ -44,6 +45,8 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  // With large text the label needs the whole width.
+  const hasIcon = !useIsStacked() && icon !== undefined;
   const tone = disabled ? 'muted' : LABEL_TONES[variant];
   const isSmall = size === 'small';
   const hasBorder = !disabled && (variant === 'secondary' || variant === 'tonal');
@@ -64,7 +67,7 @@ export function Button({
         {loading ? (
           <ActivityIndicator aria-hidden color={colors[tone]} size={iconSize} />
         ) : (
-          icon && <InlineIcon icon={icon} tone={tone} size={iconSize} />
+          hasIcon && <InlineIcon icon={icon} tone={tone} size={iconSize} />
         )}
         <Text variant={isSmall ? 'chip' : 'button'} tone={tone} align="center" style={styles.label}>
           {label}

@@ -19,7 +19,7 @@ import { formatPriceText, usePriceInput } from './usePriceInput';
 
 type PriceFieldProps<Values extends FieldValues, Output> = Pick<
   TextInputProps,
-  'autoFocus' | 'onSubmitEditing'
+  'autoFocus' | 'onSubmitEditing' | 'placeholder'
 > & {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -39,6 +39,7 @@ export function PriceField<Values extends FieldValues, Output>({
   hint,
   style,
   autoFocus,
+  placeholder = formatMoney('0'),
   ...props
 }: PriceFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -82,7 +83,7 @@ export function PriceField<Values extends FieldValues, Output>({
         // MaskInput types its ref as the TextInput component, but forwards the instance.
         ref={inputRef as Ref<never>}
         accessibilityLabel={fieldLabel}
-        placeholder={formatMoney('0')}
+        placeholder={placeholder}
         onFocus={() => setIsFocused(true)}
         onBlur={endEditing}
       />
