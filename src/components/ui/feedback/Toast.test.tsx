@@ -12,13 +12,17 @@ function ToastTrigger({ toast }: { toast: ToastOptions }) {
   return <Button label="Show" onPress={() => showToast(toast)} />;
 }
 
-async function renderToast(toast: ToastOptions) {
-  await render(
+function ToastApp({ toast, screenName }: { toast: ToastOptions; screenName: string }) {
+  return (
     <ToastProvider>
       <ToastTrigger toast={toast} />
-      <ToastOutlet />
-    </ToastProvider>,
+      <ToastOutlet key={screenName} />
+    </ToastProvider>
   );
+}
+
+async function renderToast(toast: ToastOptions) {
+  await render(<ToastApp toast={toast} screenName="list" />);
   await fireEvent.press(screen.getByText('Show'));
 }
 
@@ -50,6 +54,24 @@ test('a toast with Undo stays longer', async () => {
   await act(() => jest.advanceTimersByTime(5_000));
 
   expect(screen.getByText('Undo')).toBeOnTheScreen();
+});
+
+test('a plain toast stays when another screen opens', async () => {
+  const toast = { message: 'Saved' };
+  await renderToast(toast);
+
+  await screen.rerender(<ToastApp toast={toast} screenName="checkout" />);
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('a toast with Undo ends when another screen opens', async () => {
+  const toast = { message: 'Rice deleted', onUndo: jest.fn() };
+  await renderToast(toast);
+
+  await screen.rerender(<ToastApp toast={toast} screenName="checkout" />);
+
+  expect(screen.queryByText('Rice deleted')).toBeNull();
 });
 
 test('a tap on the message dismisses the toast', async () => {

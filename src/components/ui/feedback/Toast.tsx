@@ -14,9 +14,10 @@ export type ToastOptions = {
 /** Shows a toast in place of the current one. `null` dismisses it. */
 type ShowToast = (toast: ToastOptions | null) => void;
 
-// Two contexts, so that showing a toast does not re-render the components that can show one.
+// Separate contexts, so that showing a toast does not re-render the components that can show one.
 const ShowToastContext = createContext<ShowToast | null>(null);
-export const CurrentToastContext = createContext<ToastOptions | null>(null);
+const CurrentToastContext = createContext<ToastOptions | null>(null);
+const DismissToastContext = createContext<(toast: ToastOptions) => void>(() => {});
 
 /** Holds the current toast above the navigator, so that it outlives the screen that showed it. */
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -25,6 +26,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const showToast = useCallback<ShowToast>((nextToast) => {
     setToast(nextToast);
     if (nextToast) AccessibilityInfo.announceForAccessibility(nextToast.message);
+  }, []);
+
+  const dismissToast = useCallback((dismissedToast: ToastOptions) => {
+    setToast((currentToast) => (currentToast === dismissedToast ? null : currentToast));
   }, []);
 
   useEffect(() => {
@@ -39,9 +44,21 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ShowToastContext value={showToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <DismissToastContext value={dismissToast}>
+        <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      </DismissToastContext>
     </ShowToastContext>
   );
+}
+
+/** Returns the toast to draw. One with Undo ends when its screen is left, as its subject is there. */
+export function useCurrentToast(): ToastOptions | null {
+  const toast = useContext(CurrentToastContext);
+  const dismissToast = useContext(DismissToastContext);
+  useEffect(() => {
+    if (toast?.onUndo) return () => dismissToast(toast);
+  }, [dismissToast, toast]);
+  return toast;
 }
 
 export function useToast(): ShowToast {

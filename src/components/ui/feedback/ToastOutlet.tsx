@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -11,11 +10,11 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
-import { CurrentToastContext, type ToastOptions, useToast } from './Toast';
+import { type ToastOptions, useCurrentToast, useToast } from './Toast';
 
 /** Draws the current toast. The focused `Screen` places one above its bottom bars. */
 export function ToastOutlet() {
-  const toast = useContext(CurrentToastContext);
+  const toast = useCurrentToast();
   if (!toast) return null;
   return (
     <ThemeProvider scheme="dark">
@@ -56,6 +55,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
     minHeight: sizes.button,
