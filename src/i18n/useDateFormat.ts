@@ -10,6 +10,8 @@ const DATE_FORMATS = {
     patterns: {
       day: 'd MMM',
       dayWithYear: 'd MMM yyyy',
+      fullDay: 'PPPP',
+      weekDayInitial: 'EEEEE',
       month: 'MMMM',
       shortMonthWithYear: 'MMM yyyy',
       monthWithYear: "MMMM 'de' yyyy",
@@ -21,6 +23,8 @@ const DATE_FORMATS = {
     patterns: {
       day: 'MMM d',
       dayWithYear: 'MMM d, yyyy',
+      fullDay: 'EEEE, MMMM d, yyyy',
+      weekDayInitial: 'EEEEE',
       month: 'MMMM',
       shortMonthWithYear: 'MMM yyyy',
       monthWithYear: 'MMMM yyyy',

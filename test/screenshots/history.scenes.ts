@@ -20,14 +20,10 @@ test('history and its filters', async ({ page, t, capture }) => {
   await pressButton(t('history.filters.period'));
   await capture('history-period-filter');
   await pressButton(t('history.filters.chooseDates'));
-  // The page's time zone differs from the test runner's, and its future days are disabled.
-  const today = await page.evaluate(() => {
-    const now = new Date();
-    return { year: now.getFullYear(), month: now.getMonth(), day: now.getDate() };
-  });
-  const dayPrefix = `react-native-paper-dates-day-${today.year}-${today.month}`;
-  await page.getByTestId(`${dayPrefix}-1`).click();
-  await page.getByTestId(`${dayPrefix}-${today.day}`).click();
+  await capture('history-calendar-empty');
+  await pressButton(t('fields.previousMonth'));
+  await page.getByText('6', { exact: true }).click();
+  await page.getByText('23', { exact: true }).click();
   await capture('history-calendar');
   await pressButton(t('history.filters.apply'));
 
@@ -102,10 +98,10 @@ test('a Pro history loads more pages as it scrolls', async ({ page, t, capture }
   const { email } = await seedAccount({ preset: 'pro' });
   await openSignedInApp(page, { email, url: '/history' });
   await expect(page.getByText(t('history.fullWindow'))).toBeVisible();
-  await page.getByRole('button', { name: /R\$/ }).first().hover();
 
   const nextPage = page.waitForResponse(/cursor=/);
-  await page.mouse.wheel(0, 2500);
+  await page.getByRole('button', { name: /R\$/ }).first().hover();
+  await page.mouse.wheel(0, 6000);
   await nextPage;
   await capture('history-pro');
 });

@@ -13,6 +13,10 @@ export const fields = defineStrings({
     priceLabel: { un: 'Preço por unidade', kg: 'Preço por kg', l: 'Preço por litro' },
     pricePlaceholder: { un: 'Preço', kg: 'Preço/kg', l: 'Preço/L' },
     priceOf: 'Preço de {{name}}',
+    previousMonth: 'Mês anterior',
+    nextMonth: 'Próximo mês',
+    previousYear: 'Ano anterior',
+    nextYear: 'Próximo ano',
     nameError: {
       empty: 'Digite o nome do item.',
       tooLong: 'O nome pode ter até 120 caracteres.',
@@ -44,6 +48,10 @@ export const fields = defineStrings({
     priceLabel: { un: 'Price per unit', kg: 'Price per kg', l: 'Price per litre' },
     pricePlaceholder: { un: 'Price', kg: 'Price/kg', l: 'Price/L' },
     priceOf: 'Price of {{name}}',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
     nameError: {
       empty: 'Type the name of the item.',
       tooLong: 'A name can have up to 120 characters.',

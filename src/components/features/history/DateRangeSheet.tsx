@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/controls/Button';
-import { type DateRange, DateRangeCalendar } from '@/components/ui/fields/DateRangeCalendar';
+import type { DateRange } from '@/components/ui/fields/calendarDates';
+import { DateRangeCalendar } from '@/components/ui/fields/DateRangeCalendar';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { Text } from '@/components/ui/Text';
 
@@ -13,26 +14,23 @@ import type { FilterSheetProps } from './useHistoryFilters';
 
 export function DateRangeSheet({ filters, onApply, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
-  const [range, setRange] = useState<DateRange>({
-    startDate: filters.from ? parseISO(filters.from) : undefined,
-    endDate: filters.to ? parseISO(filters.to) : undefined,
-  });
+  const { from, to } = filters;
+  const [range, setRange] = useState<DateRange | null>(
+    from && to ? { startDate: parseISO(from), endDate: parseISO(to) } : null,
+  );
   // One tapped day is a period of that day alone.
-  const period = range.startDate
-    ? createPeriod(range.startDate, range.endDate ?? range.startDate)
-    : {};
+  const period = range ? createPeriod(range.startDate, range.endDate ?? range.startDate) : {};
   const periodLabel = useFilterLabels(period).period;
 
   return (
     <Sheet
       visible
-      scroll={false}
       title={t('history.filters.chooseDates')}
       onClose={onClose}
       footer={
         <Button
           label={t('history.filters.apply')}
-          disabled={!range.startDate}
+          disabled={range === null}
           onPress={() => onApply(period)}
         />
       }
@@ -45,7 +43,7 @@ export function DateRangeSheet({ filters, onApply, onClose }: FilterSheetProps) 
       >
         {periodLabel ?? t('history.filters.chooseDatesHint')}
       </Text>
-      <DateRangeCalendar {...range} onChange={setRange} />
+      <DateRangeCalendar range={range} onChange={setRange} />
     </Sheet>
   );
 }

@@ -1,31 +1,74 @@
-import { View } from 'react-native';
-import { Calendar } from 'react-native-paper-dates';
+import { isFuture } from 'date-fns/isFuture';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles } from '@/hooks/useTheme';
-import { useLanguage } from '@/i18n/useLanguage';
+import { Card } from '@/components/ui/layout/Card';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { MAX_FONT_SCALE } from '@/constants/typography';
+import { useDateFormat } from '@/i18n/useDateFormat';
 
-export type DateRange = { startDate: Date | undefined; endDate: Date | undefined };
+import {
+  type DateRange,
+  getRangePosition,
+  listMonthWeeks,
+  listWeekDays,
+  selectDay,
+} from './calendarDates';
+import { CalendarDay, DAY_HEIGHT } from './CalendarDay';
+import { CalendarHeader } from './CalendarHeader';
 
-type DateRangeCalendarProps = DateRange & { onChange: (range: DateRange) => void };
+type DateRangeCalendarProps = { range: DateRange | null; onChange: (range: DateRange) => void };
 
-/** Scrolls through months by itself, so it must not sit in a scroll view. Future days are disabled. */
-export function DateRangeCalendar(props: DateRangeCalendarProps) {
-  const language = useLanguage();
-  const styles = useStyles();
-  const today = new Date();
+/** Shows one month at a time. Future days are disabled. */
+export function DateRangeCalendar({ range, onChange }: DateRangeCalendarProps) {
+  const formatDate = useDateFormat();
+  const [month, setMonth] = useState(range?.startDate ?? new Date());
+
+  function renderDay(day: Date) {
+    if (!isSameMonth(day, month)) return <View key={day.getTime()} style={styles.fill} />;
+    return (
+      <CalendarDay
+        key={day.getTime()}
+        day={day}
+        position={getRangePosition(range, day)}
+        disabled={isFuture(day)}
+        onPress={() => onChange(selectDay(range, day))}
+      />
+    );
+  }
+
   return (
-    <View style={styles.calendar}>
-      <Calendar {...props} mode="range" locale={language} validRange={{ endDate: today }} />
-    </View>
+    <Card variant="flush" style={styles.card}>
+      <CalendarHeader month={month} onChange={setMonth} />
+      <View aria-hidden style={[styles.line, styles.weekDays]}>
+        {listWeekDays(month).map((day) => (
+          <Text
+            key={day.getDay()}
+            variant="label"
+            tone="muted"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+            style={styles.fill}
+          >
+            {formatDate(day, 'weekDayInitial')}
+          </Text>
+        ))}
+      </View>
+      {listMonthWeeks(month).map((days, index) => (
+        <View key={index} style={[styles.line, styles.week]}>
+          {days.map(renderDay)}
+        </View>
+      ))}
+    </Card>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
-  // Runs to the screen's edges: seven day circles need all of a 320-point width.
-  calendar: {
-    height: 420,
-    flexShrink: 1,
-    marginHorizontal: -spacing.lg,
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({
+  card: { padding: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  weekDays: { paddingVertical: spacing.xs },
+  week: { height: DAY_HEIGHT },
+  fill: { flex: 1 },
+});
