@@ -10,6 +10,8 @@ import type { Purchase } from '@/types/api';
 import { useIsPurchaseLocked } from './useIsPro';
 import { usePendingPurchaseChanges, useStoreResolver } from './usePendingChanges';
 
+export type { RepeatResult } from '@/stores/purchaseActions';
+
 export type PurchaseState =
   | { status: 'loading' }
   | { status: 'error'; code: ErrorCode; retry(): void }

@@ -21,7 +21,6 @@ export type PublicReportState<Data> =
       data: Data;
       /** Set when a refresh failed, which makes `data` the cached copy. */
       errorCode: ErrorCode | null;
-      isRefreshing: boolean;
       refresh(): Promise<void>;
     };
 
@@ -34,8 +33,7 @@ function getReportState<Data>(query: UseQueryResult<Data>): PublicReportState<Da
     await query.refetch();
   }
 
-  if (data !== undefined)
-    return { status: 'ready', data, errorCode, isRefreshing: isFetching, refresh };
+  if (data !== undefined) return { status: 'ready', data, errorCode, refresh };
   if (errorCode === null || isFetching) return { status: 'loading' };
   return { status: 'error', code: errorCode, retry: () => void refresh() };
 }

@@ -95,6 +95,30 @@ test('a purchase finished offline shows as pending', async () => {
   expect(await screen.findByText('Waiting to be sent')).toBeOnTheScreen();
 });
 
+test('a long cart mounts only its first rows', async () => {
+  const items = Array.from({ length: 100 }, (_, index) => ({
+    ...PRICED_ITEM,
+    name: `Item ${index}`,
+  }));
+
+  await openCheckout(items);
+
+  expect(await screen.findByText('100 items')).toBeOnTheScreen();
+  expect(screen.getAllByText('3 un × R$ 2,00').length).toBeLessThan(30);
+});
+
+test('a long stock update is cut short, with a count of the rest', async () => {
+  const items = Array.from({ length: 10 }, (_, index) => ({
+    ...PRICED_ITEM,
+    name: `Item ${index}`,
+  }));
+  const { runtime } = await openCheckout(items);
+
+  await act(() => items.forEach(({ name }) => runtime.stock.addItem({ name })));
+
+  expect(await screen.findByText(/Item 7: from 1 to 4\sand 2 more items$/)).toBeOnTheScreen();
+});
+
 test.each([
   ['un', 'Leite: from 1 to 4'],
   ['l', 'Leite: bought in un, but stocked in L'],

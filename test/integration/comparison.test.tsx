@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderSignedInApp } from '../support/renderApp';
+import { pullToRefresh } from '../support/pullToRefresh';
+import { renderSignedInApp, setOnline } from '../support/renderApp';
 import { seedProPrices } from '../support/seedProPrices';
 
 async function openComparison(prices, { names = ['Arroz', 'Café'], daysAgoByStore = {} } = {}) {
   const { email } = await seedProPrices(prices, daysAgoByStore);
-  await renderSignedInApp({
+  return renderSignedInApp({
     email,
     url: '/comparison',
     prepare: ({ list }) => list.addItems(names.map((name) => ({ name }))),
@@ -42,6 +43,17 @@ test('a price over 90 days old is marked', async () => {
   );
 
   expect(await screen.findByText('old')).toBeOnTheScreen();
+});
+
+test('pulling down offline keeps the comparison and says that it is the saved one', async () => {
+  const { device } = await openComparison({ Ipê: { Arroz: '20.00' }, Buriti: { Arroz: '25.00' } });
+  await screen.findByText('Cheapest for this list');
+  await setOnline(device, false);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Showing the last saved comparison')).toBeOnTheScreen();
+  expect(screen.getByText('Cheapest for this list')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { pressButton } from '../support/pressButton';
+import { pullToRefresh } from '../support/pullToRefresh';
 import { renderSignedInApp } from '../support/renderApp';
 import { seedAccount } from '../support/seedAccount';
 
@@ -13,7 +14,7 @@ async function openHistory(query = '') {
       { daysAgo: 60, storeName: 'Padaria', items: [{ name: 'Bolo', pricePaid: '35.00' }] },
     ],
   });
-  await renderSignedInApp({ email, url: `/history${query}` });
+  return renderSignedInApp({ email, url: `/history${query}` });
 }
 
 async function expectStores(expectedNames: string[]) {
@@ -50,6 +51,39 @@ test('a period preset applies in one tap', async () => {
   await fireEvent.press(screen.getByText('Last 7 days'));
 
   await expectStores(['Feira']);
+});
+
+test('a custom date range includes its first and last day', async () => {
+  const { email } = await seedAccount({
+    proExpiresAt: addDays(new Date(), 1),
+    purchases: [
+      { purchasedAt: '2024-02-27T23:30:00-04:00', storeName: 'Feira' },
+      { purchasedAt: '2024-02-28T00:30:00-04:00', storeName: 'Atacado' },
+      { purchasedAt: '2024-03-02T23:30:00-04:00', storeName: 'Padaria' },
+      { purchasedAt: '2024-03-03T00:30:00-04:00', storeName: 'Empório' },
+    ],
+  });
+  await renderSignedInApp({ email, url: '/history?from=2024-02-01&to=2024-02-10' });
+
+  await pressButton(/^Period/);
+  await pressButton('Choose dates');
+  await pressButton(/February 28,/);
+  await pressButton('Next month');
+  await pressButton(/March 2,/);
+  await pressButton('Apply');
+
+  await expectStores(['Padaria', 'Atacado']);
+});
+
+test('pulling down shows a purchase that no live update announced', async () => {
+  const { email, device } = await openHistory();
+  await expectStores(['Feira', 'Atacado', 'Padaria']);
+  await act(() => device.background());
+  await seedAccount({ email, purchases: [{ daysAgo: 0, storeName: 'Empório' }] });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Empório')).toBeOnTheScreen();
 });
 
 test('the amount filter includes both limits', async () => {

@@ -1,6 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
+import { createFakeDevice } from '../support/fakeDevice';
 import { pressButton } from '../support/pressButton';
+import { pullToRefresh } from '../support/pullToRefresh';
 import { renderSignedInApp } from '../support/renderApp';
 import { seedAccount, type SeedPurchase } from '../support/seedAccount';
 
@@ -20,7 +23,7 @@ const PURCHASES: SeedPurchase[] = [
 async function openSummary(purchases = PURCHASES) {
   const { email } = await seedAccount({
     purchases,
-    proExpiresAt: new Date(Date.now() + 86_400_000),
+    proExpiresAt: addDays(new Date(), 1),
   });
   return renderSignedInApp({ url: '/summary', email });
 }
@@ -61,6 +64,30 @@ test("a store's bar opens History for the summary's period", async () => {
   expect(await screen.findByText(/ · R\$ 65,00$/)).toBeOnTheScreen();
   expect(screen.queryByText('R$ 59,00')).not.toBeOnTheScreen();
 });
+
+test('pulling down counts a purchase that no live update announced', async () => {
+  const { email, device } = await openSummary();
+  await screen.findByText('R$ 100,00');
+  await act(() => device.background());
+  await seedAccount({ email, purchases: [{ daysAgo: 0 }] });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('R$ 110,00')).toBeOnTheScreen();
+});
+
+test.each(['/summary', '/comparison'])(
+  '%s locks when Pro has expired on the server but not by the phone clock',
+  async (url) => {
+    const { email } = await seedAccount({ proExpiresAt: addDays(new Date(), -1) });
+    const device = createFakeDevice();
+    device.services.getTimeMs = () => addDays(new Date(), -2).getTime();
+
+    await renderSignedInApp({ url, email, device });
+
+    expect(await screen.findByText('Your subscription has ended')).toBeOnTheScreen();
+  },
+);
 
 test('a shopper with no purchases is told how to start', async () => {
   await openSummary([]);

@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
 import { seedAccount } from '../support/seedAccount';
@@ -29,8 +31,30 @@ test('one store', async ({ page, t, capture }) => {
 
   await page.route('**/api/v1/comparison*', (route) => route.abort());
   await page.reload();
-  await expect(page.getByText(t('comparison.notRefreshed'))).toBeVisible();
+  await expect(page.getByText(t('comparison.staleTitle'))).toBeVisible();
   await capture('comparison-offline');
+});
+
+test('prices in another unit', async ({ page, t, capture }) => {
+  const { email } = await seedAccount({
+    proExpiresAt: addDays(new Date(), 30),
+    purchases: [
+      { daysAgo: 3, storeName: 'Mercado Ipê', items: [{ name: 'Abacaxi', pricePaid: '8.90' }] },
+      { daysAgo: 9, storeName: 'Atacado Buriti', items: [{ name: 'Abacaxi', pricePaid: '7.49' }] },
+      {
+        daysAgo: 5,
+        storeName: 'Feira do Porto',
+        items: [{ name: 'Abacaxi', unit: 'kg', pricePaid: '5.99' }],
+      },
+    ],
+  });
+  await openSignedInApp(page, {
+    email,
+    url: '/comparison',
+    prepare: ({ list }) => list.addItem({ name: 'Abacaxi' }),
+  });
+  await page.getByText(t('comparison.otherUnit', { unit: 'un' })).scrollIntoViewIfNeeded();
+  await capture('comparison-other-unit');
 });
 
 test('loading, error and no purchases', async ({ page, t, capture }) => {

@@ -12,6 +12,9 @@ test('summary', async ({ page, t, capture }) => {
   await expect(page.getByText(t('summary.period'))).toBeVisible();
   await capture('summary');
 
+  await page.getByRole('button').filter({ hasText: '%' }).nth(5).scrollIntoViewIfNeeded();
+  await capture('summary-categories');
+
   await page.getByRole('button').filter({ hasText: '%' }).last().scrollIntoViewIfNeeded();
   await capture('summary-stores');
 

@@ -11,7 +11,6 @@ export const checkout = defineStrings({
     finish: 'Concluir',
     finished: 'Compra concluída',
     storeRequired: 'Escolha a loja para concluir.',
-    priceRequired: 'Informe o preço de pelo menos um item.',
     unpricedCount_one: '{{count}} item sem preço',
     unpricedCount_other: '{{count}} itens sem preço',
     unpricedSection: 'Falta o preço',
@@ -29,11 +28,7 @@ export const checkout = defineStrings({
     unitMismatch: '{{name}}: comprado em {{unit}}, mas o estoque está em {{stockUnit}}',
     newStore: {
       title: 'Nova loja',
-      name: 'Nome da loja',
-      city: 'Cidade (opcional)',
       save: 'Salvar loja',
-      nameEmpty: 'Digite o nome da loja.',
-      tooLong: 'Use até 60 caracteres.',
     },
   },
   en: {
@@ -46,7 +41,6 @@ export const checkout = defineStrings({
     finish: 'Finish',
     finished: 'Purchase finished',
     storeRequired: 'Choose the store to finish.',
-    priceRequired: 'Enter the price of at least one item.',
     unpricedCount_one: '{{count}} item has no price',
     unpricedCount_other: '{{count}} items have no price',
     unpricedSection: 'Missing a price',
@@ -64,11 +58,7 @@ export const checkout = defineStrings({
     unitMismatch: '{{name}}: bought in {{unit}}, but stocked in {{stockUnit}}',
     newStore: {
       title: 'New store',
-      name: 'Store name',
-      city: 'City (optional)',
       save: 'Save store',
-      nameEmpty: 'Type the name of the store.',
-      tooLong: 'Use up to 60 characters.',
     },
   },
 });

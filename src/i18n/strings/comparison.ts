@@ -29,8 +29,7 @@ export const comparison = defineStrings({
     unknownSizeHint:
       'Parece outra embalagem e ficou fora dos totais. Informe o tamanho ao vincular a linha da nota.',
     otherUnit: 'Fora dos totais: a lista pede em {{unit}}.',
-    cachedMessage: 'Mostrando a última comparação salva.',
-    notRefreshed: 'Não foi possível atualizar',
+    staleTitle: 'Mostrando a última comparação salva',
     errorTitle: 'Não foi possível comparar',
     emptyListTitle: 'Nada para comparar ainda',
     emptyListMessage: 'Monte a lista e veja em qual das suas lojas ela sai mais barata.',
@@ -80,8 +79,7 @@ export const comparison = defineStrings({
     unknownSizeHint:
       'It looks like another pack, so it is left out of the totals. Give its size when you link the receipt line.',
     otherUnit: 'Left out of the totals: the list asks for {{unit}}.',
-    cachedMessage: 'Showing the last saved comparison.',
-    notRefreshed: 'Could not refresh',
+    staleTitle: 'Showing the last saved comparison',
     errorTitle: 'The stores could not be compared',
     emptyListTitle: 'Nothing to compare yet',
     emptyListMessage: 'Build your list to see which of your stores is cheapest for it.',

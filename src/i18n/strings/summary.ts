@@ -16,7 +16,6 @@ export const summary = defineStrings({
     emptyTitle: 'Nenhuma compra nos últimos 12 meses',
     emptyMessage:
       'Finalize uma compra ou importe uma nota para ver seus gastos por mês, categoria e loja.',
-    importReceipt: 'Importar nota fiscal',
     errorTitle: 'O resumo não carregou',
     staleTitle: 'Mostrando o último resumo salvo',
   },
@@ -35,7 +34,6 @@ export const summary = defineStrings({
     emptyTitle: 'No purchases in the last 12 months',
     emptyMessage:
       'Finish a purchase or import a receipt to see your spending by month, category and store.',
-    importReceipt: 'Import receipt',
     errorTitle: 'The summary did not load',
     staleTitle: 'Showing the last saved summary',
   },

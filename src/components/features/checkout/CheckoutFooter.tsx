@@ -19,7 +19,7 @@ export function CheckoutFooter({ storeId, onFinished }: CheckoutFooterProps) {
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const finishPurchase = useCheckout();
-  const { total, cartCount, unpricedCount } = useListSummary();
+  const { total, unpricedCount } = useListSummary();
 
   function showRefusal(message: string) {
     triggerHaptic('warning');
@@ -28,7 +28,6 @@ export function CheckoutFooter({ storeId, onFinished }: CheckoutFooterProps) {
 
   function submitCheckout() {
     if (storeId === undefined) return showRefusal(t('checkout.storeRequired'));
-    if (unpricedCount === cartCount) return showRefusal(t('checkout.priceRequired'));
     const result = finishPurchase(storeId);
     if (!result.ok) return showRefusal(getErrorMessage(result.code));
     triggerHaptic('success');

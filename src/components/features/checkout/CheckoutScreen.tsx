@@ -12,12 +12,13 @@ import { SignedOutState } from '@/components/ui/feedback/SignedOutState';
 import { BackHeader } from '@/components/ui/layout/BackHeader';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useListItemIds } from '@/hooks/useList';
+import { useListSummary } from '@/hooks/useList';
 import { useSession } from '@/hooks/useSession';
 import { useStores } from '@/hooks/useStores';
 
 import { CheckoutFooter } from './CheckoutFooter';
-import { CheckoutItems } from './CheckoutItems';
+import { CheckoutList } from './CheckoutList';
+import { ImportReceiptButton } from './ImportReceiptButton';
 import { StorePicker } from './StorePicker';
 
 export function CheckoutScreen() {
@@ -26,11 +27,10 @@ export function CheckoutScreen() {
   const goBack = useGoBack();
   const { status } = useSession();
   const stores = useStores();
-  const isCartEmpty = useListItemIds('inCart').length === 0;
+  const isCartEmpty = useListSummary().cartCount === 0;
   const [storeId, setStoreId] = useState(stores.length === 1 ? stores[0]?.id : undefined);
   const [purchaseId, setPurchaseId] = useState<string | null>(null);
   const header = <BackHeader title={t('checkout.title')} />;
-  const importReceipt = () => router.push('/receipt/scan');
 
   if (purchaseId !== null) return <Redirect href={`/purchase/${purchaseId}`} />;
   if (status !== 'signedIn') {
@@ -52,7 +52,7 @@ export function CheckoutScreen() {
           title={t('checkout.emptyTitle')}
           message={t('checkout.emptyMessage')}
         >
-          <Button icon={QrCode} label={t('checkout.importReceipt')} onPress={importReceipt} />
+          <ImportReceiptButton />
           <Button variant="secondary" label={t('checkout.backToList')} onPress={goBack} />
         </EmptyState>
       </Screen>
@@ -60,18 +60,24 @@ export function CheckoutScreen() {
   }
   return (
     <Screen
+      scroll={false}
       header={header}
       footer={<CheckoutFooter storeId={storeId} onFinished={setPurchaseId} />}
     >
-      <OfflineBanner message={t('checkout.offlineMessage')} />
-      <CalloutCard
-        icon={QrCode}
-        title={t('checkout.importReceipt')}
-        message={t('checkout.importReceiptMessage')}
-        onPress={importReceipt}
+      <CheckoutList
+        header={
+          <>
+            <OfflineBanner message={t('checkout.offlineMessage')} />
+            <CalloutCard
+              icon={QrCode}
+              title={t('checkout.importReceipt')}
+              message={t('checkout.importReceiptMessage')}
+              onPress={() => router.navigate('/receipt/scan')}
+            />
+            <StorePicker stores={stores} selectedStoreId={storeId} onSelect={setStoreId} />
+          </>
+        }
       />
-      <StorePicker stores={stores} selectedStoreId={storeId} onSelect={setStoreId} />
-      <CheckoutItems />
     </Screen>
   );
 }

@@ -9,6 +9,8 @@ import { formatQuantity, getUnitLabel, MAX_QUANTITY, type Measure } from '@/doma
 import { previewStockUpdates } from '@/domain/stock';
 import { useStockItems } from '@/hooks/useStock';
 
+const MAX_LINE_COUNT = 8;
+
 /** Says what buying `items` adds to stock, and which of them cannot be added. */
 export function StockPreview({ items }: { items: (ProductIdentity & Measure)[] }) {
   const { t } = useTranslation();
@@ -28,6 +30,12 @@ export function StockPreview({ items }: { items: (ProductIdentity & Measure)[] }
     }),
   );
 
+  function joinLines(lines: string[]): string {
+    if (lines.length <= MAX_LINE_COUNT) return lines.join('\n');
+    const remainder = t('purchase.moreItems', { count: lines.length - MAX_LINE_COUNT });
+    return [...lines.slice(0, MAX_LINE_COUNT), remainder].join('\n');
+  }
+
   return (
     <>
       {updateLines.length > 0 && (
@@ -35,7 +43,7 @@ export function StockPreview({ items }: { items: (ProductIdentity & Measure)[] }
           tone="accent"
           icon={Package}
           title={t('checkout.stockTitle')}
-          message={updateLines.join('\n')}
+          message={joinLines(updateLines)}
         />
       )}
       {mismatchLines.length > 0 && (
@@ -43,7 +51,7 @@ export function StockPreview({ items }: { items: (ProductIdentity & Measure)[] }
           tone="warning"
           icon={PackageX}
           title={t('checkout.unitMismatchTitle')}
-          message={mismatchLines.join('\n')}
+          message={joinLines(mismatchLines)}
         />
       )}
     </>

@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/feedback/Banner';
+import { RefreshErrorBanner } from '@/components/features/history/RefreshErrorBanner';
 import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Section } from '@/components/ui/layout/Section';
 import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import type { ErrorCode } from '@/services/errors';
 import type { Comparison } from '@/types/api';
 
 import { ItemPricesCard } from './ItemPricesCard';
@@ -17,12 +17,12 @@ import { Verdict } from './Verdict';
 
 type ComparisonListProps = {
   comparison: Comparison;
-  /** The last refresh failed, so this is the saved copy. */
-  isOutdated: boolean;
+  /** Set when the last refresh failed, which makes `comparison` the cached copy. */
+  errorCode: ErrorCode | null;
   onRefresh: () => Promise<void>;
 };
 
-export function ComparisonList({ comparison, isOutdated, onRefresh }: ComparisonListProps) {
+export function ComparisonList({ comparison, errorCode, onRefresh }: ComparisonListProps) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(onRefresh);
   const contentStyle = { paddingHorizontal: spacing.lg, paddingBottom: useBottomClearance() };
@@ -34,15 +34,11 @@ export function ComparisonList({ comparison, isOutdated, onRefresh }: Comparison
       renderItem={({ item }) => <ItemPricesCard item={item} stores={comparison.stores} />}
       ListHeaderComponent={
         <FadeIn style={styles.header}>
-          {isOutdated && (
-            <Banner
-              tone="warning"
-              icon={CloudOff}
-              title={t('comparison.notRefreshed')}
-              message={t('comparison.cachedMessage')}
-              action={{ label: t('common.retry'), onPress: onRefresh }}
-            />
-          )}
+          <RefreshErrorBanner
+            title={t('comparison.staleTitle')}
+            errorCode={errorCode}
+            onRetry={onRefresh}
+          />
           <Verdict comparison={comparison} />
           <StoreTotals comparison={comparison} />
           <Section title={t('comparison.itemByItem')} />

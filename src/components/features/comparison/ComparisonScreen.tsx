@@ -1,30 +1,29 @@
 import { useTranslation } from 'react-i18next';
 
-import { ProGate } from '@/components/features/paywall/ProGate';
+import { LoadErrorState } from '@/components/features/history/LoadErrorState';
+import { ProLockedScreen } from '@/components/features/paywall/ProLockedScreen';
 import { ProPill } from '@/components/features/paywall/ProPill';
-import { ErrorState } from '@/components/ui/feedback/ErrorState';
 import { BackHeader } from '@/components/ui/layout/BackHeader';
 import { Screen } from '@/components/ui/layout/Screen';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useComparison } from '@/hooks/useReports';
 
 import { ComparisonList } from './ComparisonList';
 import { ComparisonSkeleton } from './ComparisonSkeleton';
 import { EmptyComparison } from './EmptyComparison';
 
-function ComparisonReport() {
+export function ComparisonScreen() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const report = useComparison();
   const header = <BackHeader title={t('comparison.title')} trailing={<ProPill />} />;
 
+  if (report.status === 'locked') return <ProLockedScreen title={t('comparison.title')} />;
   if (report.status !== 'ready') {
     return (
       <Screen header={header}>
         {report.status === 'error' ? (
-          <ErrorState
+          <LoadErrorState
             title={t('comparison.errorTitle')}
-            message={getErrorMessage(report.code)}
+            errorCode={report.code}
             onRetry={report.retry}
           />
         ) : (
@@ -44,16 +43,7 @@ function ComparisonReport() {
   }
   return (
     <Screen header={header} scroll={false}>
-      <ComparisonList comparison={comparison} isOutdated={errorCode !== null} onRefresh={refresh} />
+      <ComparisonList comparison={comparison} errorCode={errorCode} onRefresh={refresh} />
     </Screen>
-  );
-}
-
-export function ComparisonScreen() {
-  const { t } = useTranslation();
-  return (
-    <ProGate title={t('comparison.title')}>
-      <ComparisonReport />
-    </ProGate>
   );
 }

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
+import { ImportReceiptButton } from '@/components/features/checkout/ImportReceiptButton';
 import { Button } from '@/components/ui/controls/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 
@@ -15,13 +15,7 @@ export function EmptyComparison({ reason }: { reason: 'emptyList' | 'noPurchases
       title={t(`comparison.${reason}Title`)}
       message={t(`comparison.${reason}Message`)}
     >
-      {reason === 'noPurchases' && (
-        <Button
-          icon={QrCode}
-          label={t('checkout.importReceipt')}
-          onPress={() => router.push('/receipt/scan')}
-        />
-      )}
+      {reason === 'noPurchases' && <ImportReceiptButton />}
       <Button
         variant="secondary"
         label={t('checkout.backToList')}

@@ -1,7 +1,9 @@
+import Info from 'lucide-react-native/icons/info';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StorePriceLine } from '@/components/features/prices/StorePriceLine';
+import { Footnote } from '@/components/ui/Footnote';
 import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { formatMeasure, getPricingUnit, getUnitLabel } from '@/domain/quantity';
@@ -66,19 +68,19 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
       {item.otherUnitPrices.map((price) => (
         <StorePriceLine
           key={price.storeId}
-          storeName={`${price.storeName} (${describeBasis(price)})`}
+          storeName={price.storeName}
+          note={describeBasis(price)}
           price={{ ...price, amount: price.unitPrice }}
         />
       ))}
       {getUnpricedLabels().map((label, index) => (
         <StorePriceLine key={index} storeName={label} price={null} />
       ))}
-      {item.otherUnitPrices.length > 0 && (
-        <Text variant="caption" tone="muted">
-          {item.otherUnitPrices.some((price) => price.isSizeUnknown)
-            ? t('comparison.unknownSizeHint')
-            : t('comparison.otherUnit', { unit: getUnitLabel(item.unit) })}
-        </Text>
+      {item.otherUnitPrices.some(({ isSizeUnknown }) => !isSizeUnknown) && (
+        <Footnote icon={Info} text={t('comparison.otherUnit', { unit: getUnitLabel(item.unit) })} />
+      )}
+      {item.otherUnitPrices.some(({ isSizeUnknown }) => isSizeUnknown) && (
+        <Footnote icon={Info} text={t('comparison.unknownSizeHint')} />
       )}
     </Card>
   );

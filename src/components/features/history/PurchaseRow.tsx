@@ -8,12 +8,14 @@ import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/rows/Row';
 import { formatMoney } from '@/domain/money';
 import type { HistoryPurchase } from '@/hooks/useHistory';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useDateFormat } from '@/i18n/useDateFormat';
 
 export function PurchaseRow({ purchase }: { purchase: HistoryPurchase }) {
   const { t } = useTranslation();
   const router = useRouter();
   const formatDate = useDateFormat();
+  const isCompact = useIsCompact();
   const { id, store, purchasedAt, itemCount, total, categoryTotal, source, isPending } = purchase;
   const isReceipt = source === 'receipt';
   // Under a category filter the row shows that category's share, which the month's total adds up.
@@ -22,7 +24,7 @@ export function PurchaseRow({ purchase }: { purchase: HistoryPurchase }) {
     : t('common.itemCount', { count: itemCount });
   return (
     <Row
-      chevron
+      chevron={!isCompact}
       icon={isReceipt ? QrCode : ShoppingCart}
       iconTone={isReceipt ? 'accent' : 'brand'}
       accessibilityHint={isReceipt ? t('history.fromReceipt') : undefined}

@@ -56,6 +56,7 @@ export function TotalFilterSheet({ filters, onApply, onClose }: FilterSheetProps
         control={control}
         name="maxTotal"
         label={t('history.filters.maxTotal')}
+        placeholder={t('history.filters.noLimit')}
         onSubmitEditing={() => applyTotals()}
       />
     </Sheet>

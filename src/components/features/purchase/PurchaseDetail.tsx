@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/ui/feedback/ErrorState';
+import { LoadErrorState } from '@/components/features/history/LoadErrorState';
 import { BackHeader } from '@/components/ui/layout/BackHeader';
 import { Screen } from '@/components/ui/layout/Screen';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePurchase } from '@/hooks/usePurchase';
 
 import { DeletePurchaseButton } from './DeletePurchaseButton';
@@ -14,7 +13,6 @@ import { RepeatOnListButton } from './RepeatOnListButton';
 
 export function PurchaseDetail({ purchaseId }: { purchaseId: string }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const state = usePurchase(purchaseId);
   const title = t('purchase.title');
 
@@ -39,9 +37,9 @@ export function PurchaseDetail({ purchaseId }: { purchaseId: string }) {
         (state.code === 'not_found' ? (
           <PurchaseNotFound />
         ) : (
-          <ErrorState
+          <LoadErrorState
             title={t('purchase.errorTitle')}
-            message={getErrorMessage(state.code)}
+            errorCode={state.code}
             onRetry={state.retry}
           />
         ))}

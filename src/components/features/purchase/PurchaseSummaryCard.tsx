@@ -11,6 +11,7 @@ import { Divider } from '@/components/ui/layout/Divider';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money';
+import { useIsCompact, useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import type { Purchase } from '@/types/api';
@@ -28,13 +29,15 @@ export function PurchaseSummaryCard({ purchase, isPending }: PurchaseSummaryCard
   const { t } = useTranslation();
   const styles = useStyles();
   const formatDate = useDateFormat();
+  const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   const { store, source } = purchase;
   const totalText = formatMoney(purchase.total);
 
   return (
     <Card variant="main">
       <View style={styles.store}>
-        <IconTile icon={Store} tone="brand" size="large" />
+        {!isStacked && <IconTile icon={Store} size={isCompact ? 'regular' : 'large'} />}
         <View accessible style={styles.storeTexts}>
           <Text variant="heading">{store.name}</Text>
           {store.city !== null && (

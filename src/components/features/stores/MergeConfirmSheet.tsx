@@ -22,9 +22,9 @@ export function MergeConfirmSheet({ stores, onConfirm, onClose }: MergeConfirmSh
   return (
     <ConfirmSheet
       visible
-      title={t('stores.mergeConfirm')}
+      title={t('stores.mergeTitle')}
       message={t('stores.mergeMessage')}
-      confirmLabel={t('stores.mergeConfirm')}
+      confirmLabel={t('stores.mergeTitle')}
       onConfirm={() => onConfirm(target.id === first.id ? second : first, target)}
       onClose={onClose}
     >

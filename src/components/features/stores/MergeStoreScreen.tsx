@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/feedback/Toast';
 import { BackHeader } from '@/components/ui/layout/BackHeader';
+import { Card } from '@/components/ui/layout/Card';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { Row } from '@/components/ui/rows/Row';
@@ -44,7 +45,10 @@ export function MergeStoreScreen({ storeId }: { storeId: string }) {
 
   if (store === undefined) return null;
   return (
-    <Screen header={<BackHeader title={t('stores.mergeTitle', { name: store.name })} />}>
+    <Screen header={<BackHeader title={t('stores.mergeTitle')} />}>
+      <Card variant="flush" tone="brand">
+        <Row accessible icon={StoreIcon} title={store.name} subtitle={describeStore(store)} />
+      </Card>
       <Section title={t('stores.mergeQuestion')}>
         <RowGroup>
           {stores

@@ -4,7 +4,8 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/controls/Button';
+import { Row } from '@/components/ui/rows/Row';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { EditorSheet } from '@/components/ui/sheets/EditorSheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStoreActions, useStores } from '@/hooks/useStores';
@@ -45,13 +46,18 @@ export function StoreEditorSheet({ store, onClose }: { store: Store; onClose: ()
     >
       <StoreFields form={form} onSubmit={saveStore} />
       {hasOtherStores && (
-        <Button
-          variant="text"
-          icon={Merge}
-          label={t('stores.merge')}
-          disabled={isDirty}
-          onPress={openMerge}
-        />
+        <RowGroup>
+          <Row
+            chevron={!isDirty}
+            icon={Merge}
+            iconTone={isDirty ? 'neutral' : 'brand'}
+            title={t('stores.merge')}
+            titleTone={isDirty ? 'muted' : 'text'}
+            subtitle={isDirty ? t('stores.saveBeforeMerge') : undefined}
+            disabled={isDirty}
+            onPress={openMerge}
+          />
+        </RowGroup>
       )}
     </EditorSheet>
   );

@@ -19,7 +19,7 @@ export function StoreFields({ form, autoFocus, onSubmit }: StoreFieldsProps) {
       <FormTextField
         control={form.control}
         name="name"
-        label={t('checkout.newStore.name')}
+        label={t('stores.name')}
         autoFocus={autoFocus}
         autoCapitalize="words"
         returnKeyType="next"
@@ -29,7 +29,7 @@ export function StoreFields({ form, autoFocus, onSubmit }: StoreFieldsProps) {
       <FormTextField
         control={form.control}
         name="city"
-        label={t('checkout.newStore.city')}
+        label={t('stores.city')}
         autoCapitalize="words"
         textContentType="addressCity"
         returnKeyType="done"

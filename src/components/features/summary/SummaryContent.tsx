@@ -22,14 +22,14 @@ export function SummaryContent({ summary }: { summary: Summary }) {
     router.dismissTo(getHistoryHref({ from: summary.from, to: summary.to, ...filters }));
   }
 
-  const categoryRows = summary.categories.map(({ category, total }) => ({
+  const categoryEntries = summary.categories.map(({ category, total }) => ({
     ...CATEGORY_STYLES[category],
     key: category,
     name: t(`categories.${category}`),
     total,
     onPress: () => openHistory({ category }),
   }));
-  const storeRows = summary.stores.map(({ store, total, purchaseCount }) => ({
+  const storeEntries = summary.stores.map(({ store, total, purchaseCount }) => ({
     icon: Store,
     tone: 'brand' as const,
     key: store.id,
@@ -50,11 +50,11 @@ export function SummaryContent({ summary }: { summary: Summary }) {
       <FadeIn index={1}>
         <BreakdownSection
           title={t('summary.byCategory')}
-          rows={categoryRows}
+          entries={categoryEntries}
           total={summary.total}
         />
       </FadeIn>
-      <BreakdownSection title={t('summary.byStore')} rows={storeRows} total={summary.total} />
+      <BreakdownSection title={t('summary.byStore')} entries={storeEntries} total={summary.total} />
     </>
   );
 }
