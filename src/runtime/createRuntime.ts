@@ -17,6 +17,7 @@ import { createProducts } from '@/stores/productsStore';
 import { createPurchaseActions } from '@/stores/purchaseActions';
 import { createReceiptImport } from '@/stores/receiptImportStore';
 import { createRecentItemsStore } from '@/stores/recentItemsStore';
+import { startNamingScannedItems } from '@/stores/scannedItemNames';
 import type { SessionState } from '@/stores/sessionStore';
 import { createStockActions } from '@/stores/stockActions';
 import { createStoreActions } from '@/stores/storeActions';
@@ -64,6 +65,7 @@ export function createRuntime(options: RuntimeOptions) {
 
   const actionContext = createActionContext(options, session, recentItems, queryClient);
   const list = createListActions(actionContext);
+  const stock = createStockActions(actionContext);
 
   const server = createServerContext(session, deviceState, getTimeMs);
   const { syncNow } = server;
@@ -101,6 +103,7 @@ export function createRuntime(options: RuntimeOptions) {
       startRefreshTriggers({ deviceState, userData, syncNow, refreshAll }),
       session.store.subscribe(handleSession),
       receiptImport.cancel,
+      startNamingScannedItems({ products: products.store, recentItems, list, stock }),
       startPrefetchingProducts(userData, products.prefetcher),
     );
     void syncNow();
@@ -123,7 +126,7 @@ export function createRuntime(options: RuntimeOptions) {
     products,
     session,
     list,
-    stock: createStockActions(actionContext),
+    stock,
     purchases: createPurchaseActions(actionContext, list),
     stores: createStoreActions(actionContext),
     checkout: createCheckoutActions(actionContext),

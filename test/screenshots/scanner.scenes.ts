@@ -1,24 +1,35 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
+
+async function typeCode(page: Page, t: TFunction, code: string) {
+  await page.getByRole('button', { name: t('scanner.manualEntry.open') }).click();
+  await page.getByLabel(t('scanner.manualEntry.label')).fill(code);
+  await page.getByRole('button', { name: t('scanner.manualEntry.submit') }).click();
+}
 
 test('scanner', async ({ page, t, capture }) => {
   await openSignedInApp(page, { url: '/scanner' });
   await page.getByRole('button', { name: t('scanner.turnTorchOn') }).click();
   await capture('scanner-torch');
 
-  await page.getByRole('button', { name: t('scanner.manualEntry.open') }).click();
-  await page.getByLabel(t('scanner.manualEntry.label')).fill('7890000010138');
-  await page.getByRole('button', { name: t('scanner.manualEntry.submit') }).click();
+  await typeCode(page, t, '7890000010138');
   await capture('scanner-manual-entry-error');
 });
 
 test('camera denied', async ({ page, context, t, capture }) => {
   await context.clearPermissions();
   await context.grantPermissions([]);
-  await openSignedInApp(page, { url: '/scanner' });
+  await openSignedInApp(page, { url: '/scanner?mode=list' });
   await expect(page.getByText(t('scanner.permission.title'))).toBeVisible();
   await capture('scanner-denied');
+
+  await typeCode(page, t, SAMPLE_BARCODES.rice);
+  await expect(page.getByText(t('scanner.lookingUp'))).toBeHidden();
+  await capture('scanner-denied-confirmation');
 });
 
 test.describe('from the list', () => {
@@ -32,16 +43,14 @@ test.describe('from the list', () => {
         return preferences.setAvoidances({ avoidGluten: true });
       },
     });
-    await expect(page.getByRole('button', { name: t('common.undo') })).toBeVisible();
+    await expect(page.getByText(t('product.attach.question', { name: 'geleia' }))).toBeVisible();
     await capture('scanner-attach-offer');
     await page.getByRole('button', { name: t('product.attach.accept'), exact: true }).click();
     await capture('scanner-confirmation');
 
     // A request that is never answered keeps the look-up in progress.
     await page.route('**/api/v2/product/**', () => {});
-    await page.getByRole('button', { name: t('scanner.manualEntry.open') }).click();
-    await page.getByLabel(t('scanner.manualEntry.label')).fill(SAMPLE_BARCODES.unknown);
-    await page.getByRole('button', { name: t('scanner.manualEntry.submit') }).click();
+    await typeCode(page, t, SAMPLE_BARCODES.unknown);
     await capture('scanner-looking-up');
     await page.getByRole('button', { name: t('scanner.nameNow') }).click();
     await expect(page.getByLabel(t('product.nameLabel'))).toBeVisible();
@@ -49,17 +58,19 @@ test.describe('from the list', () => {
   });
 });
 
-test('warning of an earlier scan', async ({ page, t, capture }) => {
+test('warning of an earlier scan', async ({ page, context, t, capture }) => {
   await openSignedInApp(page, {
     url: '/scanner?mode=list',
     prepare: ({ preferences }) => preferences.setAvoidances({ avoidGluten: true }),
   });
-  for (const barcode of [SAMPLE_BARCODES.glutenTag, SAMPLE_BARCODES.rice]) {
-    await page.getByRole('button', { name: t('scanner.manualEntry.open') }).click();
-    await page.getByLabel(t('scanner.manualEntry.label')).fill(barcode);
-    await page.getByRole('button', { name: t('scanner.manualEntry.submit') }).click();
-    await expect(page.getByRole('button', { name: t('common.undo') })).toBeVisible();
-  }
+  await typeCode(page, t, SAMPLE_BARCODES.glutenTag);
+  await typeCode(page, t, SAMPLE_BARCODES.rice);
   await expect(page.getByText(t('scanner.dismissWarning'))).toBeVisible();
+  await expect(page.getByText(t('scanner.lookingUp'))).toBeHidden();
   await capture('scanner-earlier-warning');
+
+  await context.setOffline(true);
+  await typeCode(page, t, SAMPLE_BARCODES.milk);
+  await expect(page.getByText(t('product.missing.unavailable.title'))).toBeVisible();
+  await capture('scanner-offline');
 });

@@ -17,8 +17,7 @@ export const product = defineStrings({
       },
       unavailable: {
         title: 'Sem conexão com a base de produtos',
-        message:
-          'Este produto ainda não foi visto neste aparelho. Você ainda pode adicionar pelo nome.',
+        message: 'O produto não está salvo no aparelho, mas dá para adicionar pelo nome.',
       },
       rateLimited: {
         title: 'Muitas consultas seguidas',
@@ -32,10 +31,7 @@ export const product = defineStrings({
         title: 'Código de barras inválido',
         message: 'Escaneie de novo ou dê um nome ao item para adicionar.',
       },
-      unnamed: {
-        title: 'Produto sem nome',
-        message: 'O cadastro deste produto não tem nome. Dê um nome a ele para adicionar.',
-      },
+      unnamed: { title: 'Produto sem nome' },
     },
     nameLabel: 'Nome do produto',
     addToList: 'Pôr na lista',
@@ -83,10 +79,7 @@ export const product = defineStrings({
         title: 'Invalid barcode',
         message: 'Scan it again, or give the item a name to add it.',
       },
-      unnamed: {
-        title: 'Unnamed product',
-        message: 'The record of this product has no name. Give it one to add it.',
-      },
+      unnamed: { title: 'Unnamed product' },
     },
     nameLabel: 'Product name',
     addToList: 'Add to list',

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 interface AttachOfferProps {
@@ -19,10 +20,16 @@ interface AttachOfferProps {
 export function AttachOffer({ itemName, onAccept, onDecline }: AttachOfferProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStacked();
   return (
     <View style={styles.offer}>
       <Icon icon={Link} tone="accent" />
-      <Text variant="chip" tone="accent" numberOfLines={3} style={styles.question}>
+      <Text
+        variant="chip"
+        tone="accent"
+        numberOfLines={3}
+        style={[styles.question, isStacked && styles.fullWidth]}
+      >
         {t('product.attach.question', { name: itemName })}
       </Text>
       <Button
@@ -45,11 +52,14 @@ export function AttachOffer({ itemName, onAccept, onDecline }: AttachOfferProps)
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   offer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },
   question: { flex: 1, paddingHorizontal: spacing.sm },
+  fullWidth: { minWidth: '85%', paddingVertical: spacing.xs },
 }));

@@ -16,9 +16,10 @@ const formSchema = z.object({ name: itemNameFieldSchema });
 interface NameItemSheetProps {
   title: string;
   message?: string;
+  submitLabel?: string;
   barcode: string | null;
   /** Returns why the item cannot be added, which keeps the sheet open with what was typed. */
-  getRefusalCode: (name: string) => ErrorCode | null;
+  getRefusalCode?: (name: string) => ErrorCode | null;
   onSubmit: (name: string) => void;
   /** Also called before `onSubmit`, which may navigate. */
   onClose: () => void;
@@ -28,6 +29,7 @@ interface NameItemSheetProps {
 export function NameItemSheet({
   title,
   message,
+  submitLabel,
   barcode,
   getRefusalCode,
   onSubmit,
@@ -41,7 +43,7 @@ export function NameItemSheet({
   });
 
   const submitName = handleSubmit(({ name }) => {
-    const code = getRefusalCode(name);
+    const code = getRefusalCode?.(name);
     if (code) return setError('name', { message: getErrorMessage(code) });
     onClose();
     onSubmit(name);
@@ -53,7 +55,7 @@ export function NameItemSheet({
       title={title}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('product.confirmAdd')} onPress={submitName} />}
+      footer={<Button label={submitLabel ?? t('product.confirmAdd')} onPress={submitName} />}
     >
       {message && <Text tone="secondary">{message}</Text>}
       <FormTextField

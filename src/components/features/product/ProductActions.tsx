@@ -5,28 +5,36 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { useToast } from '@/components/ui/feedback/Toast';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { createStyles } from '@/hooks/useTheme';
+import type { ListItemInput } from '@/stores/listActions';
 
 import { AddToCartSheet } from './AddToCartSheet';
 import type { ItemDraft } from './itemDraft';
 import { NameItemSheet } from './NameItemSheet';
-import { useAddListItem } from './useAddListItem';
 
 /** Works in every state of the look-up: while there is no name, it asks for one. */
 export function ProductActions({ draft }: { draft: ItemDraft }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { getRefusalCode } = useListActions();
+  const { addItem, getRefusalCode } = useListActions();
+  const requireSignIn = useRequireSignIn();
+  const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   // The draft is captured on opening, so a look-up that ends meanwhile does not alter the form.
   const [prompt, setPrompt] = useState<{ kind: 'name' | 'cart'; draft: ItemDraft } | null>(null);
 
-  const addListItem = useAddListItem(({ item, undo }) => {
-    const messageKey = item.inCart ? 'product.addedToCart' : 'product.addedToList';
-    triggerHaptic('tick');
-    showToast({ message: t(messageKey, { name: item.name }), onUndo: undo });
-  });
+  function addListItem(item: ListItemInput) {
+    requireSignIn(() => {
+      const result = addItem(item);
+      if (!result.ok) return showToast({ tone: 'error', message: getErrorMessage(result.code) });
+      const messageKey = item.inCart ? 'product.addedToCart' : 'product.addedToList';
+      triggerHaptic('tick');
+      showToast({ message: t(messageKey, { name: item.name }), onUndo: result.undo });
+    });
+  }
 
   return (
     <View style={styles.actions}>

@@ -1,5 +1,5 @@
-import { capitalizeName, truncateItemName } from '@/domain/names';
 import type { Product } from '@/domain/product';
+import { getProductItemName } from '@/domain/scannedItemName';
 
 /** What a scan tells about an item. `name` is empty when the shopper has to give one. */
 export interface ItemDraft {
@@ -10,7 +10,7 @@ export interface ItemDraft {
 
 export function createItemDraft(barcode: string | null, product?: Product): ItemDraft {
   return {
-    name: truncateItemName(capitalizeName(product?.name ?? '')),
+    name: getProductItemName(product),
     barcode,
     categoryTags: product?.categoryTags ?? [],
   };

@@ -4,12 +4,13 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ToastOutlet } from '@/components/ui/feedback/ToastOutlet';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createStyles } from '@/hooks/useTheme';
 
@@ -22,7 +23,8 @@ interface CameraPreviewProps {
   barcodeTypes: BarcodeType[];
   frameShape: FrameShape;
   hasPermission: boolean;
-  footer: ReactNode;
+  feedback: ReactNode;
+  action: ReactNode;
   onScan: (result: ScanningResult) => void;
   onMountError: () => void;
 }
@@ -34,7 +36,8 @@ export function CameraPreview({
   barcodeTypes,
   frameShape,
   hasPermission,
-  footer,
+  feedback,
+  action,
   onScan,
   onMountError,
 }: CameraPreviewProps) {
@@ -59,16 +62,16 @@ export function CameraPreview({
           onMountError={onMountError}
         />
       )}
-      <View style={styles.target}>
-        <ScanFrame shape={frameShape} />
-        <Text variant="rowTitle" align="center" style={styles.hint}>
-          {hint}
-        </Text>
-      </View>
       <SafeAreaView style={styles.controls}>
         <View style={styles.header}>
           <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={goBack} />
-          <Text variant="heading" align="center" accessibilityRole="header" style={styles.title}>
+          <Text
+            variant="heading"
+            align="center"
+            accessibilityRole="header"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton
@@ -78,9 +81,17 @@ export function CameraPreview({
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         </View>
+        <ScanFrame shape={frameShape} hint={hint} />
         <View style={styles.footer}>
-          <ToastOutlet />
-          {footer}
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.feedback}
+            contentContainerStyle={styles.feedbackContent}
+          >
+            <ToastOutlet />
+            {feedback}
+          </ScrollView>
+          {action}
         </View>
       </SafeAreaView>
     </View>
@@ -89,20 +100,10 @@ export function CameraPreview({
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
-  // The bottom inset keeps the frame clear of the confirmation cards. The hint is drawn after the
-  // frame, whose shadow would otherwise dim it, and the reversed column puts it above.
-  target: {
-    position: 'absolute',
-    inset: 0,
-    bottom: '18%',
-    flexDirection: 'column-reverse',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-  },
-  hint: { paddingHorizontal: spacing.xl },
-  controls: { flex: 1, justifyContent: 'space-between' },
+  controls: { flex: 1 },
   header: {
+    // Above the frame's shadow, which dims everything that is drawn before it.
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -110,5 +111,15 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
-  footer: { gap: spacing.md, padding: spacing.lg },
+  // The minimum height has room for one confirmation, so that a scan does not move the frame.
+  footer: {
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    minHeight: '28%',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: 0,
+  },
+  feedback: { flexGrow: 0 },
+  feedbackContent: { gap: spacing.sm },
 }));

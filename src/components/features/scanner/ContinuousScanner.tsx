@@ -1,63 +1,106 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createItemDraft } from '@/components/features/product/itemDraft';
 import { NameItemSheet } from '@/components/features/product/NameItemSheet';
+import { hasProvisionalName } from '@/domain/scannedItemName';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { nameScannedItem, type ScanCollection, type ScannedItem } from '@/stores/scannedItemNames';
 
-import { BarcodeScanner } from './BarcodeScanner';
+import { type BarcodeScan, BarcodeScanner } from './BarcodeScanner';
 import { EarlierWarnings } from './EarlierWarnings';
-import { LookupProgress } from './LookupProgress';
-import { type ScanQueueOptions, useScanQueue } from './useScanQueue';
+import { LookupStatus } from './LookupStatus';
+import { useLastScan } from './useLastScan';
+import { useNamePrompt } from './useNamePrompt';
 
-interface ContinuousScannerProps extends ScanQueueOptions {
-  title: string;
-  /** The confirmation of the last addition. */
-  children: ReactNode;
+export interface ConfirmedScan {
+  item: ScannedItem;
+  /** Whether `item` holds more than this scan. */
+  isMerged: boolean;
+  /** Absent once the scan's own row has been merged into another. */
+  undo?: () => void;
+  onUndone: () => void;
 }
 
-/** Stays open and turns each scan into a named item. The caller decides where the item goes. */
+interface ContinuousScannerProps {
+  title: string;
+  collection: ScanCollection;
+  /** The collection's current items. */
+  items: ScannedItem[];
+  renderConfirmation: (scan: ConfirmedScan) => ReactNode;
+}
+
+/** Stays open and adds item after item, without waiting for their look-ups. */
 export function ContinuousScanner({
   title,
-  children,
   collection,
-  onNamed,
+  items,
+  renderConfirmation,
 }: ContinuousScannerProps) {
   const { t } = useTranslation();
-  const [scannedBarcodes, setScannedBarcodes] = useState<(string | null)[]>([]);
-  const queue = useScanQueue({
-    collection,
-    onNamed(draft) {
-      setScannedBarcodes((barcodes) => [...barcodes, draft.barcode]);
-      onNamed(draft);
-    },
-  });
-  const { unnamedScan, pendingCount } = queue;
-  const reason = unnamedScan?.reason;
-  const lastBarcode = scannedBarcodes[scannedBarcodes.length - 1];
-  const earlierItems = collection
-    .getItems()
-    .filter(({ barcode }) => barcode !== lastBarcode && scannedBarcodes.includes(barcode));
+  const requireSignIn = useRequireSignIn();
+  const { lastScan, addItem, addProduct, clearLastScan } = useLastScan(collection);
+  const [scannedBarcodes, setScannedBarcodes] = useState<string[]>([]);
+  const [isNamingLabel, setIsNamingLabel] = useState(false);
+
+  const scannedItems = items.filter(({ barcode }) => scannedBarcodes.includes(barcode ?? ''));
+  const ownItem = items.find(({ id }) => id === lastScan?.itemId);
+  // Naming, attaching or another phone can merge the scan's row into one of the same product.
+  const item =
+    ownItem ?? scannedItems.find(({ barcode, inCart }) => barcode === lastScan?.barcode && !inCart);
+  const prompt = useNamePrompt(item, lastScan?.lookupResult);
+
+  function handleScan({ code, isStoreLabel }: BarcodeScan) {
+    if (isStoreLabel) return setIsNamingLabel(true);
+    setScannedBarcodes((barcodes) => [...barcodes, code]);
+    void addProduct(code);
+  }
 
   return (
     <>
-      <BarcodeScanner title={title} isPaused={unnamedScan !== undefined} onScan={queue.enqueueScan}>
+      <BarcodeScanner
+        title={title}
+        isPaused={isNamingLabel || prompt.isOpen}
+        onScan={(scan) => requireSignIn(() => handleScan(scan))}
+      >
         <EarlierWarnings
-          items={earlierItems}
-          onDismiss={() => setScannedBarcodes((barcodes) => barcodes.slice(-1))}
-        />
-        {pendingCount > 0 && <LookupProgress count={pendingCount} onSkip={queue.skipLookups} />}
-        {children}
-      </BarcodeScanner>
-      {unnamedScan && (
-        <NameItemSheet
-          key={unnamedScan.draft.barcode}
-          title={t(reason ? `product.missing.${reason}.title` : 'scanner.nameNow')}
-          message={reason ? t(`product.missing.${reason}.message`) : undefined}
-          barcode={unnamedScan.draft.barcode}
-          getRefusalCode={(name) =>
-            collection.getRefusalCode({ name, barcode: unnamedScan.draft.barcode })
+          items={scannedItems.filter(({ barcode }) => barcode !== item?.barcode)}
+          onDismiss={(dismissed) =>
+            setScannedBarcodes(scannedBarcodes.filter((barcode) => !dismissed.includes(barcode)))
           }
-          onSubmit={queue.submitName}
-          onClose={queue.dismissUnnamedScan}
+        />
+        {lastScan && item && (
+          <Fragment key={lastScan.sequence}>
+            {hasProvisionalName(item) && (
+              <LookupStatus reason={prompt.reason} onTypeName={prompt.open} />
+            )}
+            {renderConfirmation({
+              item,
+              isMerged: lastScan.isMerged || !ownItem,
+              undo: ownItem && lastScan.undo,
+              onUndone: clearLastScan,
+            })}
+          </Fragment>
+        )}
+      </BarcodeScanner>
+      {isNamingLabel && (
+        <NameItemSheet
+          title={t('product.missing.storeLabel.title')}
+          message={t('product.missing.storeLabel.message')}
+          barcode={null}
+          getRefusalCode={(name) => collection.getRefusalCode({ name, barcode: null })}
+          onSubmit={(name) => addItem({ ...createItemDraft(null), name })}
+          onClose={() => setIsNamingLabel(false)}
+        />
+      )}
+      {item && prompt.isOpen && !isNamingLabel && (
+        <NameItemSheet
+          title={t(prompt.reason ? `product.missing.${prompt.reason}.title` : 'scanner.nameNow')}
+          message={t('scanner.nameMessage')}
+          submitLabel={t('common.save')}
+          barcode={item.barcode}
+          onSubmit={(name) => nameScannedItem(collection, item, { name })}
+          onClose={prompt.close}
         />
       )}
     </>

@@ -4,44 +4,37 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachOffer } from '@/components/features/product/AttachOffer';
-import type { ListAddition } from '@/components/features/product/useAddListItem';
+import { createItemDraft } from '@/components/features/product/itemDraft';
 import { useAttachOffer } from '@/components/features/product/useAttachOffer';
 import { formatMeasure } from '@/domain/quantity';
-import { useListItem } from '@/hooks/useList';
+import { hasProvisionalName } from '@/domain/scannedItemName';
+import { useListActions } from '@/hooks/useList';
+import { useCachedProduct } from '@/hooks/useProduct';
 
+import type { ConfirmedScan } from './ContinuousScanner';
 import { ScanConfirmation } from './ScanConfirmation';
 
-interface ListConfirmationProps {
-  addition: ListAddition;
-  onUndone: () => void;
-}
-
 /** The item is added first and attached on request, so ignoring the offer loses nothing. */
-export function ListConfirmation({ addition, onUndone }: ListConfirmationProps) {
+export function ListConfirmation({ item, isMerged, undo, onUndone }: ConfirmedScan) {
   const { t } = useTranslation();
-  const { name, barcode } = addition.item;
-  const listItem = useListItem(addition.itemId);
-  const offer = useAttachOffer(addition.item);
+  const { name, barcode } = item;
+  const { deleteItem } = useListActions();
+  const offer = useAttachOffer({ ...createItemDraft(barcode, useCachedProduct(barcode)), name });
   const [attachment, setAttachment] = useState<{ typedName: string; undo: () => void }>();
 
   function getMessage() {
     if (attachment) return t('product.attach.done', { typedName: attachment.typedName, name });
-    if (!addition.isMerged || !listItem) return t('product.addedToList', { name });
-    return t('scanner.mergedIntoList', { name, measure: formatMeasure(listItem) });
-  }
-
-  function undoScan() {
-    (attachment ?? addition).undo();
-    onUndone();
+    if (!isMerged) return t('product.addedToList', { name });
+    return t('scanner.mergedIntoList', { name, measure: formatMeasure(item) });
   }
 
   return (
     <>
-      {offer && !addition.isMerged && (
+      {offer && !isMerged && !hasProvisionalName(item) && (
         <AttachOffer
           itemName={offer.itemName}
           onAccept={() => {
-            addition.undo();
+            deleteItem(item.id);
             setAttachment({ typedName: offer.itemName, undo: offer.accept() });
           }}
           onDecline={offer.decline}
@@ -51,7 +44,8 @@ export function ListConfirmation({ addition, onUndone }: ListConfirmationProps) 
         icon={attachment ? Link : ListPlus}
         message={getMessage()}
         barcode={barcode}
-        onUndo={undoScan}
+        undo={attachment?.undo ?? undo}
+        onUndone={onUndone}
       />
     </>
   );

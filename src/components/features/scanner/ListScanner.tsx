@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { type ListAddition, useAddListItem } from '@/components/features/product/useAddListItem';
-import { useListActions } from '@/hooks/useList';
+import { useListActions, useListItems } from '@/hooks/useList';
 
 import { ContinuousScanner } from './ContinuousScanner';
 import { ListConfirmation } from './ListConfirmation';
-import { useLastAddition } from './useLastAddition';
 
 export function ListScanner() {
   const { t } = useTranslation();
   const list = useListActions();
-  const { addition, key, showAddition, clearAddition } = useLastAddition<ListAddition>();
-  const addListItem = useAddListItem(showAddition);
+  const items = useListItems();
 
   return (
-    <ContinuousScanner title={t('scanner.listTitle')} collection={list} onNamed={addListItem}>
-      {addition && <ListConfirmation key={key} addition={addition} onUndone={clearAddition} />}
-    </ContinuousScanner>
+    <ContinuousScanner
+      title={t('scanner.listTitle')}
+      collection={list}
+      items={items}
+      renderConfirmation={(scan) => <ListConfirmation {...scan} />}
+    />
   );
 }

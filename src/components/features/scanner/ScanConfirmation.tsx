@@ -11,19 +11,29 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Card } from '@/components/ui/layout/Card';
 import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact, useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 interface ScanConfirmationProps {
   icon: IconComponent;
   message: string;
   barcode: string | null;
-  onUndo: () => void;
+  undo?: () => void;
+  onUndone: () => void;
 }
 
 /** Confirms the last addition. It carries the warning, because this path skips the Product sheet. */
-export function ScanConfirmation({ icon, message, barcode, onUndo }: ScanConfirmationProps) {
+export function ScanConfirmation({
+  icon,
+  message,
+  barcode,
+  undo,
+  onUndone,
+}: ScanConfirmationProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   const warnings = useAvoidanceWarnings(barcode);
   const isUnsafe = warnings.some(({ level }) => level !== 'notConfirmed');
   const announcement = [
@@ -32,32 +42,37 @@ export function ScanConfirmation({ icon, message, barcode, onUndo }: ScanConfirm
   ].join('. ');
 
   // The shopper is looking at the shelf, not at the screen.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
     if (isUnsafe) triggerHaptic('warning');
-  }, [announcement, isUnsafe]);
+  }, [isUnsafe]);
 
   return (
     <FadeIn>
       <Card style={styles.card}>
-        <IconTile icon={icon} tone="brand" />
-        <View style={styles.details}>
-          <View style={styles.headline}>
-            <Text variant="rowTitle" numberOfLines={3} style={styles.message}>
-              {message}
-            </Text>
-            <Button
-              variant="text"
-              size="small"
-              label={t('common.undo')}
-              style={styles.undo}
-              onPress={onUndo}
-            />
-          </View>
-          <View style={styles.badges}>
-            <AvoidanceBadge barcode={barcode} isScanned />
-          </View>
+        {!isCompact && <IconTile icon={icon} tone="brand" />}
+        <View style={[styles.details, isStacked && styles.fullWidth]}>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {message}
+          </Text>
+          {warnings.length > 0 && (
+            <View style={styles.badges}>
+              <AvoidanceBadge barcode={barcode} isScanned />
+            </View>
+          )}
         </View>
+        {undo && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('common.undo')}
+            style={styles.undo}
+            onPress={() => {
+              undo();
+              onUndone();
+            }}
+          />
+        )}
       </Card>
     </FadeIn>
   );
@@ -66,14 +81,14 @@ export function ScanConfirmation({ icon, message, barcode, onUndo }: ScanConfirm
 const useStyles = createStyles(({ spacing }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
     padding: spacing.md,
-    paddingRight: spacing.xs,
   },
-  details: { flex: 1, gap: spacing.xs },
-  headline: { flexDirection: 'row', alignItems: 'center' },
-  message: { flex: 1 },
-  undo: { marginVertical: -spacing.md },
+  details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
+  fullWidth: { minWidth: '100%' },
+  undo: { margin: -spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,20 +8,20 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { Text } from '@/components/ui/Text';
 import { cameraColors } from '@/constants/cameraColors';
 import { createStyles } from '@/hooks/useTheme';
 
 export type FrameShape = 'wide' | 'square';
 
 const SWEEP_DURATION_MS = 1400;
-const SWEEP_DISTANCE = 96;
 const CORNER_WIDTH = 4;
+const MIN_FRAME_HEIGHT = 88;
+/** In text-scaled points. With less room than this, the hint gives way to the frame. */
+const MIN_HEIGHT_FOR_HINT = 170;
 
-/** The aiming window. Its shadow spreads over the whole screen and dims the rest of the preview. */
-export function ScanFrame({ shape }: { shape: FrameShape }) {
+function SweepLine({ distance }: { distance: number }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const scrim = { boxShadow: `0 0 0 ${height}px ${cameraColors.scrim}` };
   const isMotionReduced = useReducedMotion();
   const sweep = useSharedValue(isMotionReduced ? 0.5 : 0);
 
@@ -31,29 +31,66 @@ export function ScanFrame({ shape }: { shape: FrameShape }) {
   }, [isMotionReduced, sweep]);
 
   const sweepStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (sweep.get() - 0.5) * SWEEP_DISTANCE }],
+    transform: [{ translateY: (sweep.get() - 0.5) * distance }],
   }));
+  return <Animated.View style={[styles.line, sweepStyle]} />;
+}
+
+/**
+ * The aiming window, which shrinks to the room that the controls leave. Its shadow spreads over the
+ * whole screen and dims the rest of the preview.
+ */
+export function ScanFrame({ shape, hint }: { shape: FrameShape; hint: string }) {
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const [areaHeight, setAreaHeight] = useState(height);
+  const [frameHeight, setFrameHeight] = useState(0);
+  const scrim = { boxShadow: `0 0 0 ${height}px ${cameraColors.scrim}` };
 
   return (
-    <View style={[styles.frame, styles[shape], scrim]}>
-      <View style={[styles.corner, styles.topLeft]} />
-      <View style={[styles.corner, styles.topRight]} />
-      <View style={[styles.corner, styles.bottomLeft]} />
-      <View style={[styles.corner, styles.bottomRight]} />
-      <Animated.View style={[styles.line, sweepStyle]} />
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+    >
+      <View
+        style={[styles.frame, styles[shape], scrim]}
+        onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
+      >
+        <View style={[styles.corner, styles.topLeft]} />
+        <View style={[styles.corner, styles.topRight]} />
+        <View style={[styles.corner, styles.bottomLeft]} />
+        <View style={[styles.corner, styles.bottomRight]} />
+        <SweepLine distance={frameHeight / 2} />
+      </View>
+      {areaHeight / fontScale >= MIN_HEIGHT_FOR_HINT && (
+        <Text variant="rowTitle" align="center">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
-  frame: {
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  area: {
+    flex: 1,
+    minHeight: MIN_FRAME_HEIGHT + 2 * spacing.lg,
+    alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.mainCard,
-    backgroundColor: cameraColors.frameFill,
+    gap: spacing.lg,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xl,
     pointerEvents: 'none',
   },
-  wide: { width: '84%', maxWidth: 320, aspectRatio: 1.6 },
-  square: { width: '70%', maxWidth: 280, aspectRatio: 1 },
+  frame: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    width: '100%',
+    borderRadius: radii.mainCard,
+    backgroundColor: cameraColors.frameFill,
+  },
+  wide: { maxWidth: 320, height: 190 },
+  square: { maxWidth: 260, height: 260 },
   corner: { position: 'absolute', width: 40, height: 40, borderColor: colors.brand },
   topLeft: {
     top: 0,

@@ -1,7 +1,6 @@
-import { StockScanner } from '@/components/features/stock/StockScanner';
-
 import { ListScanner } from './ListScanner';
 import { ProductScanner } from './ProductScanner';
+import { StockScanner } from './StockScanner';
 
 /** `mode` comes from the address, so any other value opens the product scanner. */
 export function ScannerScreen({ mode }: { mode?: string }) {

@@ -34,16 +34,12 @@ export function ScannerView({ manualEntry, children, ...previewProps }: ScannerV
   const access = useCameraAccess();
   const [hasMountFailed, setHasMountFailed] = useState(false);
 
-  const footer = (
-    <>
-      <ThemeProvider scheme={scheme}>{children}</ThemeProvider>
-      <Button variant="secondary" {...manualEntry} />
-    </>
-  );
+  const manualEntryButton = <Button variant="secondary" {...manualEntry} />;
 
   if (access.status === 'denied' || hasMountFailed) {
     return (
-      <Screen header={<BackHeader title={previewProps.title} />} footer={footer}>
+      <Screen header={<BackHeader title={previewProps.title} />} footer={manualEntryButton}>
+        {children}
         {access.status === 'denied' ? (
           <CameraDenied access={access} />
         ) : (
@@ -62,7 +58,8 @@ export function ScannerView({ manualEntry, children, ...previewProps }: ScannerV
       <CameraPreview
         {...previewProps}
         hasPermission={access.status === 'granted'}
-        footer={footer}
+        feedback={<ThemeProvider scheme={scheme}>{children}</ThemeProvider>}
+        action={manualEntryButton}
         onMountError={() => setHasMountFailed(true)}
       />
     </ThemeProvider>

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { createItemDraft, type ItemDraft } from '@/components/features/product/itemDraft';
+import { useToast } from '@/components/ui/feedback/Toast';
+import { createProvisionalName } from '@/domain/scannedItemName';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useRuntime } from '@/runtime/RuntimeProvider';
+import type { ProductResult } from '@/services/products/types';
+import type { ScanCollection } from '@/stores/scannedItemNames';
+
+export interface Scan {
+  /** Tells repeated scans of one product apart. */
+  sequence: number;
+  barcode: string | null;
+  itemId: string;
+  /** Whether the quantity was added to a row that was already there. */
+  isMerged: boolean;
+  /** Absent until the look-up ends. */
+  lookupResult?: ProductResult;
+  undo: () => void;
+}
+
+/** Saves each scan in `collection` at once, and holds the last one for its confirmation. */
+export function useLastScan(collection: ScanCollection) {
+  const language = useLanguage();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { products } = useRuntime();
+  const [lastScan, setLastScan] = useState<Scan | null>(null);
+
+  function addItem(draft: ItemDraft) {
+    const result = collection.addItem(draft);
+    if (!result.ok) return showToast({ tone: 'error', message: getErrorMessage(result.code) });
+    const { barcode } = draft;
+    setLastScan((previous) => ({ ...result, barcode, sequence: (previous?.sequence ?? 0) + 1 }));
+  }
+
+  async function addProduct(barcode: string) {
+    // Started first, so that the prefetch of the new row joins this request.
+    const lookup = products.lookUpProduct(barcode);
+    const draft = createItemDraft(barcode, products.store.getState()[barcode]);
+    const knownName = collection.getItems().find((item) => item.barcode === barcode)?.name;
+    const name = knownName ?? (draft.name || createProvisionalName(barcode, language));
+    addItem({ ...draft, name });
+
+    const lookupResult = await lookup;
+    setLastScan((scan) => (scan?.barcode === barcode ? { ...scan, lookupResult } : scan));
+  }
+
+  return { lastScan, addItem, addProduct, clearLastScan: () => setLastScan(null) };
+}
