@@ -22,22 +22,12 @@ type SheetProps = {
   children?: ReactNode;
   /** Actions that stay visible while the content scrolls. */
   footer?: ReactNode;
-  /** False when the content scrolls by itself. */
-  scroll?: boolean;
   /** The sheet holds unsaved input, so closing it asks first. */
   isDirty?: boolean;
 };
 
 /** A modal bottom sheet. */
-export function Sheet({
-  visible,
-  title,
-  onClose,
-  children,
-  footer,
-  scroll = true,
-  isDirty = false,
-}: SheetProps) {
+export function Sheet({ visible, title, onClose, children, footer, isDirty = false }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -79,17 +69,13 @@ export function Sheet({
               </Text>
               <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={requestClose} />
             </View>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.content, styles.fixedContent]}>{children}</View>
-            )}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
             {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
           </View>
         </FadeIn>
@@ -120,6 +106,5 @@ const useStyles = createStyles(({ colors, radii }) => ({
   },
   title: { flex: 1, paddingLeft: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  fixedContent: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));
