@@ -35,6 +35,10 @@ export function useListSections(isGroupedByAisle: boolean): SectionItemIds[] {
   return useUserData(useMemo(() => createSectionsSelector(isGroupedByAisle), [isGroupedByAisle]));
 }
 
+export function useIsListEmpty(): boolean {
+  return useUserData((state) => selectListItems(state).length === 0);
+}
+
 export function useListItem(itemId: string): ListItem | undefined {
   return useUserData((state) => state.listItems[itemId]);
 }

@@ -1,45 +1,58 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
+import { dragPointer, getHandlePoint, getRowCenterY, holdAndMovePointer } from './pointer';
 import { openSignedInApp } from './shopper';
 
-const NAMES = ['Arroz', 'Feijão', 'Café'];
-const HANDLE_INSET = 38;
-const HOLD_MS = 400;
+const ITEMS = [
+  { name: 'Arroz' },
+  { name: 'Feijão' },
+  { name: 'Café' },
+  { name: 'Leite', inCart: true },
+];
 
-async function getRowCenterY(page: Page, name: string) {
-  const box = await page.getByRole('checkbox', { name }).boundingBox();
-  if (box === null) throw new Error(`row ${name} is not visible`);
-  return box.y + box.height / 2;
+async function openList(page: Page, items = ITEMS) {
+  await openSignedInApp(page, { prepare: ({ list }) => list.addItems(items) });
 }
 
-async function dragPointer(page: Page, from: [number, number], to: [number, number]) {
-  await page.mouse.move(...from);
-  await page.mouse.down();
-  await page.waitForTimeout(HOLD_MS);
-  await page.mouse.move(...to, { steps: 20 });
-  await page.waitForTimeout(HOLD_MS);
-  await page.mouse.up();
+function getRowNames(page: Page) {
+  return page.getByRole('checkbox').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 }
 
-test.beforeEach(async ({ page }) => {
-  await openSignedInApp(page, {
-    prepare: ({ list }) => list.addItems(NAMES.map((name) => ({ name }))),
-  });
-  await expect(page.getByRole('checkbox')).toHaveCount(NAMES.length);
+test('dragging the handle reorders the list', async ({ page }) => {
+  await openList(page);
+
+  await dragPointer(page, await getHandlePoint(page, 'Arroz'), await getHandlePoint(page, 'Café'));
+
+  await expect.poll(() => getRowNames(page)).toEqual(['Feijão', 'Café', 'Arroz', 'Leite']);
 });
 
-test('dragging the handle reorders the list', async ({ page, viewport }) => {
-  const handleX = (viewport?.width ?? 0) - HANDLE_INSET;
-  const firstRowY = await getRowCenterY(page, 'Arroz');
-  const lastRowY = await getRowCenterY(page, 'Café');
+test('dragging a row into the cart ticks it', async ({ page }) => {
+  await openList(page);
 
-  await dragPointer(page, [handleX, firstRowY], [handleX, lastRowY + 10]);
+  await dragPointer(page, await getHandlePoint(page, 'Arroz'), await getHandlePoint(page, 'Leite'));
 
-  await expect(page.getByRole('checkbox').last()).toHaveAccessibleName('Arroz');
+  await expect(page.getByRole('checkbox', { name: 'Arroz' })).toBeChecked();
+});
+
+test('a row held at the bottom edge travels past the rows that were mounted', async ({ page }) => {
+  await openList(
+    page,
+    Array.from({ length: 40 }, (_, index) => ({ name: `Item ${index + 1}` })),
+  );
+  const [x, y] = await getHandlePoint(page, 'Item 1');
+
+  await holdAndMovePointer(page, [x, y], [x, y + 500]);
+  await expect(page.getByRole('checkbox', { name: 'Item 40' })).toBeInViewport();
+  await expect(page.getByRole('checkbox').last()).toHaveAccessibleName('Item 1');
+  await page.mouse.up();
+
+  await expect(page.getByText('Item 1', { exact: true })).toHaveCount(1);
+  await expect(page.getByRole('checkbox').last()).toHaveAccessibleName('Item 1');
 });
 
 test('swiping a row deletes it, and Undo brings it back', async ({ page, t }) => {
+  await openList(page);
   const rowY = await getRowCenterY(page, 'Feijão');
 
   await dragPointer(page, [220, rowY], [40, rowY]);
@@ -47,4 +60,14 @@ test('swiping a row deletes it, and Undo brings it back', async ({ page, t }) =>
   await page.getByRole('button', { name: t('common.undo') }).click();
 
   await expect(page.getByRole('checkbox').nth(1)).toHaveAccessibleName('Feijão');
+});
+
+test('a row whose swipe was abandoned still opens', async ({ page, t }) => {
+  await openList(page);
+  const rowY = await getRowCenterY(page, 'Feijão');
+
+  await dragPointer(page, [220, rowY], [170, rowY]);
+  await page.getByRole('button', { name: /^Feijão/ }).click();
+
+  await expect(page.getByText(t('list.editor.title'))).toBeVisible();
 });

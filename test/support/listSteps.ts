@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton } from './pressButton';
 
@@ -21,19 +21,4 @@ export async function createStore(name: string, city: string) {
   await replaceText('City (optional)', city);
   await pressButton('Save store');
   await screen.findByRole('radio', { name: new RegExp(name), checked: true });
-}
-
-/** Scrolls the List down until `rowCount` rows have been reached. */
-export async function scrollListToRow(rowCount: number) {
-  const rowHeight = 60;
-  const screenHeight = 600;
-  for (let mountedCount = 30; mountedCount < rowCount; mountedCount += 30) {
-    await fireEvent.scroll(screen.getByTestId('list-scroll'), {
-      nativeEvent: {
-        contentOffset: { y: mountedCount * rowHeight - screenHeight },
-        contentSize: { height: mountedCount * rowHeight },
-        layoutMeasurement: { height: screenHeight },
-      },
-    });
-  }
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { DragHandle } from '@/components/features/list-drag/DragHandle';
 import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { Checkbox } from '@/components/ui/controls/Checkbox';
 import { triggerHaptic } from '@/components/ui/feedback/haptics';
@@ -10,7 +11,6 @@ import { useListActions, useListItem } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
 
-import { DragHandle } from './DragHandle';
 import { ItemPriceInput } from './ItemPriceInput';
 import { ItemSummary } from './ItemSummary';
 import { StockBadge } from './StockBadge';

@@ -1,69 +1,91 @@
-import { useMemo } from 'react';
-import { Keyboard } from 'react-native';
-import Sortable, {
-  type SortableGridDragEndParams,
-  type SortableGridProps,
-} from 'react-native-sortables';
+import { useMemo, useRef } from 'react';
+import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
-import { triggerHaptic } from '@/components/ui/feedback/haptics';
-import { useListActions } from '@/hooks/useList';
+import { previewDrop } from '@/components/features/list-drag/dropTarget';
+import { HANDLE_COLUMN_POSITION, HandleColumn } from '@/components/features/list-drag/HandleColumn';
+import { LiftedRow } from '@/components/features/list-drag/LiftedRow';
+import { MountedCellsContext } from '@/components/features/list-drag/mountedCells';
+import { SlidingCell } from '@/components/features/list-drag/SlidingCell';
+import { useRowDrag } from '@/components/features/list-drag/useRowDrag';
+import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
+import { RowFrame } from '@/components/ui/rows/RowFrame';
+import { spacing } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useIsGroupedByAisle } from '@/hooks/usePreferences';
 import type { ListItem } from '@/types/api';
 
-import { EmptyList } from './EmptyList';
-import { buildListCells, getDropTarget, type ListCell } from './listCells';
-import { useCellRenderer } from './useCellRenderer';
-import { type RowWindow, useHiddenItemIds } from './useHiddenItemIds';
+import { buildListCells, type ListCell } from './listCells';
+import { ListItemRow } from './ListItemRow';
+import { SectionHeader } from './SectionHeader';
 import { useSectionItemIds } from './useSectionItemIds';
 
-/** Shorter than the default, since only the handle starts a drag, but enough to let a scroll win. */
-const DRAG_DELAY_MS = 100;
+const FIRST_SCREEN_CELL_COUNT = 12;
+/** The visible screen, and one above and below it. */
+const MOUNTED_SCREEN_COUNT = 3;
 
-type ListSectionsProps = {
-  rowWindow: RowWindow;
-  scrollRef: SortableGridProps<ListCell>['scrollableRef'];
-  onEditItem: (item: ListItem) => void;
-};
+const renderScrollView = (props: ScrollViewProps) => <ScreenScrollView {...props} />;
 
-function startDrag() {
-  Keyboard.dismiss();
-  triggerHaptic('reorder');
-}
-
-export function ListSections({ rowWindow, scrollRef, onEditItem }: ListSectionsProps) {
-  const { moveItem, setInCart } = useListActions();
+/** A FlatList, because FlashList would recycle a focused price field or a sliding row. */
+export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => void }) {
+  const listRef = useRef<FlatList<ListCell>>(null);
   const { sections, freeze, unfreeze } = useSectionItemIds();
-  const hiddenIds = useHiddenItemIds(sections, rowWindow);
-  const cells = useMemo(() => buildListCells(sections, hiddenIds), [sections, hiddenIds]);
-  const renderCell = useCellRenderer({
-    onEdit: onEditItem,
-    onPriceFocus: freeze,
-    onPriceBlur: unfreeze,
-  });
+  const { drag, ...rowDrag } = useRowDrag(listRef);
+  const isGroupedByAisle = useIsGroupedByAisle();
+  const cells = useMemo(
+    () => buildListCells(drag ? previewDrop(sections, drag.itemId, drag.target) : sections),
+    [sections, drag],
+  );
+  const clearanceStyle = { paddingBottom: useBottomClearance() + spacing.lg };
 
-  function endDrag({ key, fromIndex, toIndex, data }: SortableGridDragEndParams<ListCell>) {
-    if (fromIndex === toIndex) return;
-    const { inCart, previousItemId } = getDropTarget(data, toIndex);
-    moveItem(key, previousItemId);
-    setInCart(key, inCart);
-    triggerHaptic('reorder');
+  const renderRow = (itemId: string) => (
+    <ListItemRow itemId={itemId} onEdit={onEditItem} onPriceFocus={freeze} onPriceBlur={unfreeze} />
+  );
+
+  function renderCell({ item: cell }: { item: ListCell }) {
+    if (cell.kind === 'header')
+      return <SectionHeader section={cell.section} isFirst={cell.isFirst} />;
+    return (
+      <RowFrame isFirst={cell.isFirst} isLast={cell.isLast}>
+        <View style={cell.key === drag?.itemId && styles.slot}>{renderRow(cell.key)}</View>
+      </RowFrame>
+    );
   }
 
-  if (cells.length === 0) return <EmptyList />;
   return (
-    <Sortable.Grid
-      customHandle
-      data={cells}
-      renderItem={renderCell}
-      scrollableRef={scrollRef}
-      dragActivationDelay={DRAG_DELAY_MS}
-      overDrag="vertical"
-      enableActiveItemSnap={false}
-      activeItemScale={1.03}
-      inactiveItemOpacity={1}
-      itemEntering={null}
-      itemExiting={null}
-      onDragStart={startDrag}
-      onDragEnd={endDrag}
-    />
+    <View style={styles.viewport}>
+      <MountedCellsContext value={rowDrag.mountedCells}>
+        <LayoutAnimationConfig skipExiting>
+          <FlatList
+            ref={listRef}
+            testID="list-scroll"
+            data={cells}
+            renderItem={renderCell}
+            CellRendererComponent={SlidingCell}
+            ListFooterComponent={
+              isGroupedByAisle ? undefined : <HandleColumn {...rowDrag.dragHandlers} />
+            }
+            ListFooterComponentStyle={HANDLE_COLUMN_POSITION}
+            renderScrollComponent={renderScrollView}
+            initialNumToRender={FIRST_SCREEN_CELL_COUNT}
+            windowSize={MOUNTED_SCREEN_COUNT}
+            // Android's clipping would detach a row in the middle of its slide.
+            removeClippedSubviews={false}
+            scrollEnabled={drag === null}
+            scrollEventThrottle={16}
+            contentContainerStyle={[styles.content, clearanceStyle]}
+            onLayout={rowDrag.measureList}
+            onScroll={({ nativeEvent }) => rowDrag.trackScroll(nativeEvent.contentOffset.y)}
+          />
+        </LayoutAnimationConfig>
+      </MountedCellsContext>
+      {drag && <LiftedRow top={rowDrag.liftedRowTop}>{renderRow(drag.itemId)}</LiftedRow>}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  slot: { opacity: 0 },
+});

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Sortable from 'react-native-sortables';
+import { View } from 'react-native';
 
 import { Section } from '@/components/ui/layout/Section';
 import { CATEGORY_STYLES } from '@/constants/categoryStyles';
@@ -9,21 +9,17 @@ import type { SectionName } from '@/stores/listSelectors';
 
 type SectionHeaderProps = { section: SectionName; isFirst: boolean };
 
-/** The first header is fixed, so that every dropped row has a section. */
 export const SectionHeader = memo(function SectionHeader({ section, isFirst }: SectionHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Sortable.Handle
-      mode={isFirst ? 'fixed-order' : 'non-draggable'}
-      style={[styles.header, !isFirst && styles.following]}
-    >
+    <View style={[styles.header, !isFirst && styles.following]}>
       {section === 'toBuy' || section === 'inCart' ? (
         <Section title={t(`list.sections.${section}`)} />
       ) : (
         <Section title={t(`categories.${section}`)} {...CATEGORY_STYLES[section]} />
       )}
-    </Sortable.Handle>
+    </View>
   );
 });
 
