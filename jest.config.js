@@ -9,7 +9,7 @@ process.env.TZ = 'America/Cuiaba';
  */
 const TRANSFORMED_PACKAGES = [
   'react-native',
-  'react-native-(gesture-handler|keyboard-controller|reanimated|safe-area-context|sortables|worklets)',
+  'react-native-(gesture-handler|keyboard-controller|reanimated|safe-area-context|worklets)',
   '@react-native(-[^/]+)?',
   'expo(-[^/]+)?',
   '@expo',
