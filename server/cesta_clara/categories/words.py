@@ -9,14 +9,6 @@ from cesta_clara.common.names import normalize_name
 _DATA = tomllib.loads((Path(__file__).parent / "words.toml").read_text(encoding="utf-8"))
 _FILLERS = frozenset(_DATA["fillers"])
 _REPLACEMENTS: dict[str, str] = _DATA["replacements"]
-PACKAGING_WORDS = frozenset(_DATA["packaging"])
-GENERIC_WORDS = frozenset(_DATA["generic"])
-UNABBREVIATED_WORDS = frozenset(_DATA["unabbreviated"])
-USUAL_WORDS = frozenset(_DATA["usual"])
-VARIETY_WORDS = frozenset(_DATA["varieties"])
-USUALLY_WHOLE_WORDS = frozenset(_DATA["usually_whole"])
-SYNONYMS = [(re.compile(rf"^(?:{key})\b"), text) for key, text in _DATA["synonyms"].items()]
-DISTINGUISHING_WORDS: dict[str, list[str]] = _DATA["distinguishing"]
 
 # A size such as "500g" or "12x1l". A bare "kg" stays, since it marks weighed goods.
 _SIZE = re.compile(r"\d[\d.,x]* ?(?:kg|gr?|ml|lt?|un|und)?(?![a-z])")
@@ -33,4 +25,9 @@ def _fold_word(word: str) -> str:
 def split_words(name: str) -> tuple[str, ...]:
     """Turn "QJO.MUSS.DE BÚFALA 500G" into ("queijo", "muss", "bufala")."""
     text = _SIZE.sub(" ", normalize_name(name).replace("'", ""))
-    return tuple(_fold_word(word) for word in _WORD.findall(text) if word not in _FILLERS)
+    # An initial is an abbreviation even if it is also a filler, as in "C.LEITE".
+    return tuple(
+        _fold_word(word)
+        for index, word in enumerate(_WORD.findall(text))
+        if word not in _FILLERS or (index == 0 and len(word) == 1)
+    )

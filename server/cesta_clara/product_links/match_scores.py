@@ -1,17 +1,18 @@
 """Rates how well the words of a receipt line fit those of a product's name."""
 
 from collections.abc import Collection
+from itertools import takewhile
 
 from rapidfuzz.distance import OSA
 
 from cesta_clara.categories.vocabulary import BRAND_WORDS, COMPLETE_WORDS
-from cesta_clara.categories.words import (
-    DISTINGUISHING_WORDS,
+from cesta_clara.product_links.vocabulary import (
     GENERIC_WORDS,
     UNABBREVIATED_WORDS,
     USUAL_WORDS,
     USUALLY_WHOLE_WORDS,
     VARIETY_WORDS,
+    get_qualifiers,
 )
 
 MIN_ABBREVIATION_LENGTH = 2
@@ -19,8 +20,6 @@ MIN_UNAIDED_ABBREVIATION_LENGTH = 3
 MIN_MISSPELLED_LENGTH = 6
 # A description is cut at 20 or 24 characters, so it can lack the end of a long product name.
 MIN_MATCHED_WORDS_OF_LONG_NAME = 3
-# "QJO MUSSARELA" is mussarela, but "BISC MARILAN MANTEIGA" is not manteiga.
-MAX_HEAD_INDEX = 1
 PARTIAL_MATCH_PENALTY = 0.5
 _NEUTRAL_FIRST_WORDS = BRAND_WORDS | GENERIC_WORDS
 
@@ -39,12 +38,21 @@ def _is_same_word(printed_word: str, word: str) -> bool:
     return is_misspelling_possible and OSA.distance(printed_word, word, score_cutoff=1) <= 1
 
 
+def get_head_candidates(line_words: tuple[str, ...]) -> tuple[str, ...]:
+    """Return the words that can start a name: the first two, or more after generic words.
+
+    "FILE PEITO FRANGO" is frango, but "BISC MARILAN MANTEIGA" is not manteiga.
+    """
+    generic_count = len(list(takewhile(GENERIC_WORDS.__contains__, line_words)))
+    return line_words[: max(generic_count, 1) + 1]
+
+
 def score_match(line_words: tuple[str, ...], name_words: tuple[str, ...]) -> float:
     """Return 0 for different products, and more the more specifically the name fits the line."""
     head = name_words[0]
     if not any(
         head.startswith(word) or _is_same_word(word, head)
-        for word in line_words[: MAX_HEAD_INDEX + 1]
+        for word in get_head_candidates(line_words)
     ):
         return 0
 
@@ -64,7 +72,9 @@ def score_match(line_words: tuple[str, ...], name_words: tuple[str, ...]) -> flo
 
     if max(map(len, matched_words), default=0) < MIN_UNAIDED_ABBREVIATION_LENGTH:
         return 0
-    if _names_other_product(line_words, unmatched_words, head):
+    if line_words[0] in unmatched_words and line_words[0] not in _NEUTRAL_FIRST_WORDS:
+        return 0
+    if _has_unmatched_qualifier(head, missing_words, unmatched_words):
         return 0
     if not missing_words:
         return len(matched_words)
@@ -91,9 +101,9 @@ def _abbreviates_any(printed_words: list[str], words: Collection[str]) -> bool:
     )
 
 
-def _names_other_product(line_words: tuple[str, ...], extra_words: list[str], head: str) -> bool:
-    """Check for a word that makes the line another product, as "condensado" does to "leite"."""
-    first_word = line_words[0]
-    if first_word in extra_words and first_word not in _NEUTRAL_FIRST_WORDS:
-        return True
-    return _abbreviates_any(extra_words, DISTINGUISHING_WORDS.get(head, ()))
+def _has_unmatched_qualifier(head: str, missing_words: list[str], extra_words: list[str]) -> bool:
+    """Check for a word such as "condensado" in "leite condensado" that only one side has."""
+    qualifiers = get_qualifiers(head)
+    return _abbreviates_any(extra_words, qualifiers) or any(
+        word in qualifiers for word in missing_words
+    )

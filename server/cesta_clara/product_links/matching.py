@@ -9,15 +9,12 @@ from dataclasses import dataclass
 
 from cesta_clara.categories.category import Category
 from cesta_clara.categories.classifier import assign_category
-from cesta_clara.categories.words import (
-    PACKAGING_WORDS,
-    SYNONYMS,
-    split_words,
-)
+from cesta_clara.categories.words import split_words
 from cesta_clara.common.stock import PackSize
 from cesta_clara.common.units import convert_quantity
-from cesta_clara.product_links.match_scores import MAX_HEAD_INDEX, score_match
+from cesta_clara.product_links.match_scores import get_head_candidates, score_match
 from cesta_clara.product_links.pack_sizes import read_pack_size
+from cesta_clara.product_links.vocabulary import PACKAGING_WORDS, SYNONYMS
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,7 +38,7 @@ def find_best_names(
         line = _parse_name(description)
         keys = {
             (category, word[0])
-            for word in line.words[: MAX_HEAD_INDEX + 1]
+            for word in get_head_candidates(line.words)
             for category in (line.category, Category.OTHER)
         }
         indexes = sorted(index for key in keys for index in indexes_by_key.get(key, ()))

@@ -36,7 +36,13 @@ def test_phrase_outweighs_its_first_word(name, expected):
 
 @pytest.mark.parametrize(
     ("name", "expected"),
-    [("QJO.PRATO", "dairy"), ("DESINFET", "cleaning"), ("DETERGNEUTRO500ML", "cleaning")],
+    [
+        ("QJO.PRATO", "dairy"),
+        ("SACO PLIXO 50L", "cleaning"),
+        ("CREM LT SERRA", "dairy"),
+        ("DESINFET", "cleaning"),
+        ("DETERGNEUTRO500ML", "cleaning"),
+    ],
 )
 def test_abbreviation_is_recognized(name, expected):
     assert assign_category(name) == expected

@@ -21,6 +21,7 @@ def suggest_name(description, *candidate_names):
         ("QJO.MUSS.SERRA FAT", "mussarela"),
         ("L.COND.SERRA TP", "Leite condensado"),
         ("CR.LEITE SERRA", "Creme de leite"),
+        ("C LEITE SERRA", "Creme de leite"),
         ("P HIG NUVEM 30M", "Papel higiênico"),
         ("ARROZ VALE VERDE T1", "Arroz branco 5 kg"),
         ("LEITE SERRA 1L", "Leite integral"),
@@ -30,6 +31,7 @@ def suggest_name(description, *candidate_names):
         ("MILHO PIPOCA SERRA", "Pipoca"),
         ("REFR.PO SERRA", "Suco em pó"),
         ("MEIO ASA FGO", "Frango"),
+        ("FILE PEITO FGO RESF", "Frango"),
         ("OVO BCO GRANDE", "ovos"),
         ("DETERG BRILHO LIMAO", "detergente"),
         ("FEIJAO SERRA PRETO", "feijão preto"),
@@ -46,6 +48,7 @@ def test_line_matches_name(description, name):
     [
         ("MOLHO TOM.SERRA", "tomate"),
         ("CR.LEITE SERRA", "leite"),
+        ("C LEITE SERRA", "leite"),
         ("LEITE COND SERRA", "leite"),
         ("LEITE SERRA INTEGRAL", "leite desnatado"),
         ("ARROZ PARB.SERRA", "Arroz branco"),
@@ -71,6 +74,25 @@ def test_line_matches_name(description, name):
 )
 def test_line_does_not_match_name(description, name):
     assert suggest_name(description, name) is None
+
+
+# A line with a qualifier and its name, then the plain line and its name.
+QUALIFIED_PRODUCTS = [
+    ("TOMATE CEREJA BDJ", "Tomate cereja", "TOMATE SALADA KG", "Tomate"),
+    ("LEITE SERRA ZERO LAC", "Leite sem lactose", "LEITE SERRA INT", "Leite"),
+    ("LEITE SERRA S/LACT 1L", "Leite zero", "LEITE SERRA 1L", "Leite"),
+    ("REFRIG COCA COLA ZE", "Coca-Cola zero", "REFRIG COCA COLA 2L", "Coca"),
+    ("COCA-COLA S/ACUCAR", "Coca zero", "COCA-COLA 2L", "Coca"),
+    ("ACUCAR MASC SERRA", "Açúcar mascavo", "ACUCAR CRIST SERRA", "Açúcar"),
+    ("BANANA DA TERRA KG", "Banana-da-terra", "BANANA PRATA KG", "Banana"),
+    ("AGUA MIN SERRA C/GAS", "Água com gás", "AGUA MIN SERRA S/GAS", "Água"),
+]
+
+
+@pytest.mark.parametrize(("line", "name", "plain_line", "plain_name"), QUALIFIED_PRODUCTS)
+def test_qualifier_must_be_on_both_sides_or_neither(line, name, plain_line, plain_name):
+    assert find_best_names([line, plain_line], [name]) == [0, None]
+    assert find_best_names([line, plain_line], [plain_name]) == [None, 0]
 
 
 def test_most_specific_name_wins():
