@@ -83,6 +83,14 @@ test('a link can state a pack size', async () => {
   expect(await screen.findByText('Ovos · 30 un')).toBeOnTheScreen();
 });
 
+test('a link in progress does not offer to track the printed line in stock', async () => {
+  await openReceipt();
+
+  await pickTypedName('OVO BCO', 'Ovos');
+
+  expect(screen.queryByRole('button', { name: /^Track in stock/ })).toBeNull();
+});
+
 test('a scanned barcode links the line to that product', async () => {
   await openReceipt();
   await pressButton(/^OVO BCO/);

@@ -138,6 +138,15 @@ describe('saving', () => {
     expect(await screen.findByText(/^1 older purchase is saved/)).toBeOnTheScreen();
   });
 
+  test('waits for an accepted suggestion to reach the server', async () => {
+    await openPreview({ prepare: ({ stock }) => stock.addItem({ name: 'Tomate' }) });
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Link to Tomate' }));
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await screen.findByText('1 item linked');
+  });
+
   test('an accepted suggestion adds the line to stock', async () => {
     const { runtime } = await openPreview({
       prepare: ({ stock }) => stock.addItem({ name: 'Tomate', quantity: '1', unit: 'kg' }),

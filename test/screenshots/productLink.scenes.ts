@@ -4,7 +4,7 @@ import { openSignedInApp } from '../browser/shopper';
 import { SAMPLE_RECEIPTS } from '../support/sampleReceipts';
 import { saveReceipt } from '../support/saveReceipt';
 
-test('linking a saved receipt', async ({ page, t, capture }) => {
+test('linking a saved receipt', async ({ page, context, t, capture }) => {
   let purchaseId = '';
   await openSignedInApp(page, {
     prepare: async (runtime) => {
@@ -28,4 +28,16 @@ test('linking a saved receipt', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('productLink.save'), exact: true }).click();
   await page.getByText('Ovos · 30 un').scrollIntoViewIfNeeded();
   await capture('purchase-receipt-linked');
+
+  await page.getByRole('button', { name: /^OVO BCO/ }).click();
+  await capture('link-edit');
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: t('productLink.remove') }).click();
+  await expect(page.getByText(t('errors.offline'))).toBeVisible();
+  await capture('link-offline');
+
+  await page.getByRole('button', { name: t('productLink.change') }).click();
+  await page.getByRole('button', { name: t('productLink.scan') }).click();
+  await capture('link-scanner');
 });

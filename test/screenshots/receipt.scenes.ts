@@ -46,6 +46,9 @@ test('receipt preview', async ({ page, t, capture }) => {
   await expect(page.getByText(t('receipt.previewTitle'))).toBeVisible();
   await capture('receipt-preview');
 
+  await page.getByText(t('receipt.replaceHint')).scrollIntoViewIfNeeded();
+  await capture('receipt-preview-options');
+
   await page.getByText(t('productLink.suggestionsMessage')).click();
   await expect(page.getByText(t('productLink.suggestionsMessage'))).toBeHidden();
   await page.getByText('DETERG NEUTRO 500ML').scrollIntoViewIfNeeded();

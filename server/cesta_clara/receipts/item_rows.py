@@ -49,15 +49,15 @@ def read_item(row: Tag) -> ParsedItem:
             unit = Unit.UN
 
     quantity = _limit_decimals(quantity)
+    if unit_price is None:
+        unit_price = calculate_unit_price(line_total, quantity, unit)
     return ParsedItem(
         description=description,
         store_code=shorten_text(store_code or description, MAX_STORE_CODE_LENGTH),
         barcode=find_barcode(store_code),
         quantity=quantity,
         unit=unit,
-        unit_price=calculate_unit_price(line_total, quantity, unit)
-        if unit_price is None
-        else unit_price,
+        unit_price=unit_price,
         line_total=line_total,
     )
 

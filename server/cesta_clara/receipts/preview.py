@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from uuid import NAMESPACE_OID, uuid5
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
@@ -64,6 +65,10 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
     for line, product in zip(receipt_lines, manual_products, strict=True):
         if line.link is None and line.suggestion is None:
             line.suggestion = product
+
+    # The same ids on every read, so that the app keeps its rows when a link refreshes the preview.
+    for index, item in enumerate(items):
+        item.id = uuid5(NAMESPACE_OID, f"{receipt.access_key}/{index}")
 
     is_hidden = is_outside_window(receipt.issued_at, user.pro_expires_at)
     stock_updates = [None] * len(items) if is_hidden else plan_stock_updates(user.id, items).updates

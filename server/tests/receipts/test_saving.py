@@ -14,6 +14,7 @@ from tests.support.receipts import (
     import_receipt,
     post_save,
     put_links,
+    read_import,
     read_preview,
 )
 
@@ -104,6 +105,12 @@ def test_preview_shows_the_stock_effect_without_applying_it(phone):
 
     assert preview["items"][0]["stockUpdate"]["addedQuantity"] == "2"
     assert phone.read_stock_quantities() == ["1"]
+
+
+def test_preview_items_keep_their_ids_between_reads(phone):
+    import_id = create_ready_import(phone, build_receipt())
+
+    assert read_import(phone, import_id) == read_import(phone, import_id)
 
 
 def test_preview_offers_the_list_items_that_were_bought(phone):

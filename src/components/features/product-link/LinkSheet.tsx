@@ -1,20 +1,18 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
-import Link from 'lucide-react-native/icons/link';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/controls/Button';
 import { FieldError } from '@/components/ui/fields/FieldError';
 import { Footnote } from '@/components/ui/Footnote';
-import { Row } from '@/components/ui/rows/Row';
-import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { truncateItemName } from '@/domain/names';
 import type { Measure } from '@/domain/quantity';
 import { useCachedProduct } from '@/hooks/useProduct';
 import type { ReceiptLine } from '@/types/api';
 
+import { LinkedProductCard } from './LinkedProductCard';
 import { PackSizeFields } from './PackSizeFields';
 import { ProductPicker } from './ProductPicker';
 import { scannedBarcodeStore } from './scannedBarcodeStore';
@@ -66,6 +64,7 @@ export function LinkSheet({ cnpj, line, purchasedMeasure, actions, onClose }: Li
   const submitLink = handleSubmit((packSize) =>
     saveLink({ name, barcode: product.barcode, packSize }),
   );
+  const isDirty = formState.isDirty || product.name !== initialLink?.name;
   const footer = (
     <>
       {error !== null && <FieldError message={error} />}
@@ -84,31 +83,21 @@ export function LinkSheet({ cnpj, line, purchasedMeasure, actions, onClose }: Li
     <Sheet
       visible={isFocused}
       title={t('productLink.formTitle')}
-      isDirty={formState.isDirty || product.name !== initialLink?.name}
+      isDirty={isDirty}
       onClose={onClose}
       footer={footer}
     >
-      <RowGroup>
-        <Row
-          icon={Link}
-          iconTone="good"
-          title={name}
-          subtitle={t('productLink.printedAs', { description: line.description })}
-          trailing={
-            <Button
-              variant="tonal"
-              size="small"
-              label={t('productLink.change')}
-              onPress={() => setProduct(null)}
-            />
-          }
-        />
-      </RowGroup>
+      <LinkedProductCard
+        name={name}
+        description={line.description}
+        onChange={() => setProduct(null)}
+      />
       {purchasedMeasure.unit === 'un' && (
         <PackSizeFields control={control} purchasedMeasure={purchasedMeasure} />
       )}
       <Footnote icon={Info} text={t('productLink.scope')} />
-      {actions}
+      {/* They act on the saved item and close the sheet, which would discard the changes. */}
+      {!isDirty && actions}
     </Sheet>
   );
 }

@@ -55,7 +55,7 @@ export function ProductPicker({ description, actions, onPick, onScan }: ProductP
       <TextField
         hideLabel
         label={t('productLink.search')}
-        placeholder={t('productLink.search')}
+        placeholder={t('productLink.searchPlaceholder')}
         leading={<Icon icon={Search} tone="muted" />}
         error={isTooLong ? t('fields.nameError.tooLong') : undefined}
         returnKeyType="search"

@@ -1,15 +1,11 @@
-import { normalizeName, type ProductIdentity } from '@/domain/names';
+import { normalizeName, type ProductIdentity, splitNameWords } from '@/domain/names';
 
 const MAX_CANDIDATE_COUNT = 8;
 /** Receipts abbreviate, so words are compared by their first letters: "FEIJ" and "feijão". */
 const WORD_PREFIX_LENGTH = 3;
 
-function splitWords(text: string): string[] {
-  return normalizeName(text).match(/[a-z0-9]+/g) ?? [];
-}
-
 function getWordPrefixes(text: string): string[] {
-  return splitWords(text).map((word) => word.slice(0, WORD_PREFIX_LENGTH));
+  return splitNameWords(text).map((word) => word.slice(0, WORD_PREFIX_LENGTH));
 }
 
 /** Keeps the products that contain every word of `query`, the closest to `description` first. */
@@ -18,7 +14,7 @@ export function findLinkCandidates<Product extends ProductIdentity>(
   description: string,
   query: string,
 ): Product[] {
-  const queryWords = splitWords(query);
+  const queryWords = splitNameWords(query);
   const printedPrefixes = new Set(getWordPrefixes(description));
   return products
     .filter(({ name }) => queryWords.every((word) => normalizeName(name).includes(word)))

@@ -57,6 +57,7 @@ export function useReceiptLinks(
 
   return {
     items,
+    isAccepting: acceptedCodes.length > 0,
     editLink: (item: PurchaseItem) => setEditedItem(item),
     suggestionCount: getSuggestedLinks(items).length,
     acceptSuggestion: (item: PurchaseItem) => void acceptSuggestions([item]),

@@ -48,6 +48,7 @@ export function ReceiptLinkSheet({ visible, onSubmit, onClose }: ReceiptLinkShee
         hint={t('receipt.link.hint')}
         // A single-line input can drop line breaks, which would join the link to the next word.
         multiline
+        numberOfLines={3}
         submitBehavior="blurAndSubmit"
         inputMode="url"
         returnKeyType="go"

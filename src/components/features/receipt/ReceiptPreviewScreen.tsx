@@ -56,7 +56,8 @@ export function ReceiptPreviewScreen({ preview, isSaving }: ReceiptPreviewScreen
           <Button
             icon={Check}
             label={t('common.save')}
-            loading={isSaving}
+            // A save that overtook a link would leave that line out of the stock.
+            loading={isSaving || links.isAccepting}
             onPress={() => saveReceipt(choices.options)}
           />
         </>

@@ -21,7 +21,7 @@ export function ReceiptStoreCard({ preview }: { preview: ReceiptPreview }) {
         accessible
         icon={Store}
         title={store.name}
-        subtitle={[store.city, formatDate(purchasedAt, 'dateTime')].filter(Boolean).join(' · ')}
+        subtitle={[store.city, formatDate(purchasedAt, 'dateTime')].filter(Boolean).join('\n')}
         badges={
           <View style={styles.pills}>
             <Pill tone="good" icon={BadgeCheck} label={t('receipt.documentType')} />

@@ -12,7 +12,7 @@ import type { IconComponent } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/colors';
 import type { ErrorCode } from '@/services/errors';
 
-export interface FailureAppearance {
+interface FailureAppearance {
   icon: IconComponent;
   tone: Tone;
   /** Whether the same code can succeed on another attempt. */
