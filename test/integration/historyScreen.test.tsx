@@ -75,6 +75,15 @@ test('a custom date range includes its first and last day', async () => {
   await expectStores(['Padaria', 'Atacado']);
 });
 
+test.each([
+  ['?from=2024-02-05&to=2024-03-02', 'Feb 5 – Mar 2, 2024'],
+  ['?from=2023-12-20&to=2024-01-05', 'Dec 20, 2023 – Jan 5, 2024'],
+])('the period %s is labelled %s', async (query, expectedLabel) => {
+  await renderSignedInApp({ url: `/history${query}` });
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
 test('pulling down shows a purchase that no live update announced', async () => {
   const { email, device } = await openHistory();
   await expectStores(['Feira', 'Atacado', 'Padaria']);

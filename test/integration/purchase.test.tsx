@@ -46,6 +46,16 @@ test('repeating sums quantities and copies no price', async () => {
   expect(runtime.list.getItems()).toMatchObject([{ quantity: '4', pricePaid: null }]);
 });
 
+test('repeating a long purchase lists its first items and counts the rest', async () => {
+  const items = Array.from({ length: 25 }, (_, index) => ({ ...MILK, name: `Item ${index}` }));
+  const { email, purchaseIds } = await seedAccount({ purchases: [{ daysAgo: 1, items }] });
+  await renderSignedInApp({ email, url: `/purchase/${purchaseIds[0]}` });
+
+  await pressButton('Repeat on list');
+
+  expect(screen.getByText('and 5 more items')).toBeOnTheScreen();
+});
+
 test('Undo takes a repeated purchase off the list', async () => {
   const runtime = await openPurchase();
   await pressButton('Repeat on list');

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 
 import { createFakeDevice } from '../support/fakeDevice';
 import { pressButton } from '../support/pressButton';
@@ -33,6 +34,13 @@ test('totals the last 12 months and leaves older purchases out', async () => {
 
   expect(await screen.findByText('R$ 100,00')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^\w+ \d{4}: R\$/)).toHaveLength(12);
+});
+
+test('an average of fewer than 12 months names its first month', async () => {
+  await openSummary();
+
+  const firstMonth = format(addDays(new Date(), -120), 'MMMM');
+  expect(await screen.findByText(new RegExp(`on average since ${firstMonth}$`))).toBeOnTheScreen();
 });
 
 test("a month's bar opens History on that month", async () => {

@@ -1,10 +1,12 @@
+import { addDays } from 'date-fns/addDays';
+
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
 import { seedAccount } from '../support/seedAccount';
 
 const url = '/summary';
 const SUMMARY_ROUTE = '**/api/v1/summary*';
-const proExpiresAt = new Date(Date.now() + 86_400_000);
+const proExpiresAt = addDays(new Date(), 1);
 
 test('summary', async ({ page, t, capture }) => {
   const { email } = await seedAccount({ preset: 'pro' });

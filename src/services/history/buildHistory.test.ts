@@ -30,7 +30,7 @@ const firstPage: HistoryPage = {
   nextCursor: 'cursor',
 };
 
-function build({
+function buildTestHistory({
   filters = {},
   addedPurchases = [] as Purchase[],
   deletedIds = [] as string[],
@@ -45,11 +45,11 @@ function build({
 }
 
 test("a month's total includes pages that are not loaded", () => {
-  expect(build({}).months).toMatchObject([{ total: '100.00' }]);
+  expect(buildTestHistory({}).months).toMatchObject([{ total: '100.00' }]);
 });
 
 test('a pending purchase is marked and counted in its month', () => {
-  expect(build({ addedPurchases: [pending] }).months).toMatchObject([
+  expect(buildTestHistory({ addedPurchases: [pending] }).months).toMatchObject([
     { total: '105.50', purchases: [{ id: 'pending', isPending: true }, newer, older] },
   ]);
 });
@@ -57,7 +57,7 @@ test('a pending purchase is marked and counted in its month', () => {
 test('a pending purchase can start a new month', () => {
   const addedPurchases = [{ ...pending, purchasedAt: '2027-02-10T15:00:00Z' }];
 
-  expect(build({ addedPurchases }).months).toMatchObject([
+  expect(buildTestHistory({ addedPurchases }).months).toMatchObject([
     { month: '2027-02', total: '5.50' },
     { month: '2027-01', total: '100.00' },
   ]);
@@ -66,7 +66,7 @@ test('a pending purchase can start a new month', () => {
 test('a pending purchase that the server already lists counts once', () => {
   const addedPurchases = [{ ...newer, items: [] }];
 
-  expect(build({ addedPurchases }).months).toMatchObject([{ total: '100.00' }]);
+  expect(buildTestHistory({ addedPurchases }).months).toMatchObject([{ total: '100.00' }]);
 });
 
 test.each([
@@ -77,17 +77,19 @@ test.each([
   { minTotal: '5.51' },
   { maxTotal: '5.49' },
 ])('the filter %j leaves a pending purchase out', (filters) => {
-  expect(build({ filters, addedPurchases: [pending] }).months[0]?.purchases).toHaveLength(2);
+  expect(
+    buildTestHistory({ filters, addedPurchases: [pending] }).months[0]?.purchases,
+  ).toHaveLength(2);
 });
 
 test('a deleted purchase leaves the rows and the total', () => {
-  expect(build({ deletedIds: ['older'] }).months).toMatchObject([
+  expect(buildTestHistory({ deletedIds: ['older'] }).months).toMatchObject([
     { total: '80.00', purchases: [newer] },
   ]);
 });
 
 test('a locked purchase is hidden, with everything older', () => {
-  expect(build({ lockedId: 'older' })).toMatchObject({
+  expect(buildTestHistory({ lockedId: 'older' })).toMatchObject({
     months: [{ total: '10.00', purchases: [newer] }],
     hiddenCount: 1,
     hasNextPage: false,
@@ -100,7 +102,7 @@ test("under a category filter, a pending purchase adds only that category's shar
     { category: 'pantry', lineTotal: '3.50' },
   ] as Purchase['items'];
 
-  const history = build({
+  const history = buildTestHistory({
     filters: { category: 'dairy' },
     addedPurchases: [{ ...pending, items }],
   });

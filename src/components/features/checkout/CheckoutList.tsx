@@ -33,14 +33,14 @@ export function CheckoutList({ header }: { header: ReactNode }) {
   const hasPriceField = (item: ListItem) =>
     calculateLineTotal(item) === null || editedIds.has(item.id);
 
+  const unpricedItems = items.filter(hasPriceField);
   const pricedItems = items.filter((item) => !hasPriceField(item));
+  const pricedTitle = t(unpricedItems.length > 0 ? 'checkout.pricedCount' : 'common.itemCount', {
+    count: pricedItems.length,
+  });
   const sections = [
-    { key: 'unpriced', title: t('checkout.unpricedSection'), data: items.filter(hasPriceField) },
-    {
-      key: 'priced',
-      title: t('common.itemCount', { count: pricedItems.length }),
-      data: pricedItems,
-    },
+    { key: 'unpriced', title: t('checkout.unpricedSection'), data: unpricedItems },
+    { key: 'priced', title: pricedTitle, data: pricedItems },
   ].filter(({ data }) => data.length > 0);
 
   return (

@@ -11,6 +11,7 @@ import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { ErrorCode } from '@/services/errors';
 import type { Comparison } from '@/types/api';
 
+import { sortComparableFirst } from './comparisonItems';
 import { ItemPricesCard } from './ItemPricesCard';
 import { StoreTotals } from './StoreTotals';
 import { Verdict } from './Verdict';
@@ -29,7 +30,7 @@ export function ComparisonList({ comparison, errorCode, onRefresh }: ComparisonL
 
   return (
     <FlashList
-      data={comparison.items}
+      data={sortComparableFirst(comparison.items)}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <ItemPricesCard item={item} stores={comparison.stores} />}
       ListHeaderComponent={
@@ -44,6 +45,8 @@ export function ComparisonList({ comparison, errorCode, onRefresh }: ComparisonL
           <Section title={t('comparison.itemByItem')} />
         </FadeIn>
       }
+      // A refresh can reorder the items, which must not scroll the list.
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       showsVerticalScrollIndicator={false}

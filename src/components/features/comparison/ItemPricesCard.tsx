@@ -6,21 +6,11 @@ import { StorePriceLine } from '@/components/features/prices/StorePriceLine';
 import { Footnote } from '@/components/ui/Footnote';
 import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
-import { formatMeasure, getPricingUnit, getUnitLabel } from '@/domain/quantity';
+import { getUnitLabel } from '@/domain/quantity';
 import { createStyles } from '@/hooks/useTheme';
 import type { Comparison } from '@/types/api';
 
-/** Beyond this many, the stores without a price share one line. */
-const MAX_UNPRICED_LINE_COUNT = 2;
-
-type ComparisonItem = Comparison['items'][number];
-
-/** Returns what the prices are per, such as "kg" or "5 kg", or null for one plain unit. */
-function getPriceBasis({ unit, packQuantity, packUnit }: ComparisonItem): string | null {
-  if (packQuantity !== null && packUnit !== null)
-    return formatMeasure({ quantity: packQuantity, unit: packUnit });
-  return unit === 'un' ? null : getUnitLabel(getPricingUnit(unit));
-}
+import { type ComparisonItem, getPriceBasis } from './comparisonItems';
 
 type ItemPricesCardProps = { item: ComparisonItem; stores: Comparison['stores'] };
 
@@ -40,12 +30,14 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
       : t('comparison.perUnit', { unit: getUnitLabel(price.otherUnit) });
   }
 
-  function getUnpricedLabels(): string[] {
-    if (allPrices.length === 0) return [t('comparison.allStores')];
-    if (unpricedStores.length <= MAX_UNPRICED_LINE_COUNT)
-      return unpricedStores.map(({ store }) => store.name);
-    return [t('comparison.otherStores', { count: unpricedStores.length })];
+  /** The stores without a price share one line. */
+  function describeUnpricedStores(): string | undefined {
+    if (allPrices.length === 0) return t('comparison.allStores');
+    if (unpricedStores.length > 1)
+      return t('comparison.otherStores', { count: unpricedStores.length });
+    return unpricedStores[0]?.store.name;
   }
+  const unpricedLabel = describeUnpricedStores();
 
   return (
     <Card style={styles.card}>
@@ -73,9 +65,7 @@ export const ItemPricesCard = memo(function ItemPricesCard({ item, stores }: Ite
           price={{ ...price, amount: price.unitPrice }}
         />
       ))}
-      {getUnpricedLabels().map((label, index) => (
-        <StorePriceLine key={index} storeName={label} price={null} />
-      ))}
+      {unpricedLabel !== undefined && <StorePriceLine storeName={unpricedLabel} price={null} />}
       {item.otherUnitPrices.some(({ isSizeUnknown }) => !isSizeUnknown) && (
         <Footnote icon={Info} text={t('comparison.otherUnit', { unit: getUnitLabel(item.unit) })} />
       )}

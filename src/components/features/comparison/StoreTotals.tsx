@@ -10,24 +10,17 @@ import { formatMoney } from '@/domain/money';
 import type { Comparison } from '@/types/api';
 
 /** Stores that cannot be ranked are listed apart, so that a partial total never looks cheaper. */
-export function StoreTotals({
-  comparison: { ranking, stores, items },
-}: {
-  comparison: Comparison;
-}) {
+export function StoreTotals({ comparison }: { comparison: Comparison }) {
   const { t } = useTranslation();
+  const { ranking, stores, items } = comparison;
   const rankedStores = stores.filter(({ commonTotal }) => commonTotal !== null);
   const unrankedStores = stores.filter(({ commonTotal }) => commonTotal === null);
 
-  function renderStore({
-    store,
-    total,
-    commonTotal,
-    itemCount,
-    staleItemCount,
-  }: Comparison['stores'][number]) {
+  function renderStore(storeTotal: Comparison['stores'][number]) {
+    const { store, total, commonTotal, itemCount, staleItemCount } = storeTotal;
     const isCheapest = ranking?.cheapestStoreIds.includes(store.id);
-    const coverage = { amount: formatMoney(total), itemCount, listCount: items.length };
+    const coverage = t('comparison.coverage', { itemCount, count: items.length });
+    const shownTotal = commonTotal ?? total;
     return (
       <Row
         key={store.id}
@@ -35,16 +28,17 @@ export function StoreTotals({
         icon={isCheapest ? Trophy : StoreIcon}
         iconTone={isCheapest ? 'good' : 'accent'}
         title={store.name}
-        subtitle={t(
-          commonTotal === null ? 'comparison.coverage' : 'comparison.coverageWithTotal',
-          coverage,
-        )}
+        subtitle={
+          total === shownTotal
+            ? coverage
+            : t('comparison.coverageWithTotal', { amount: formatMoney(total), coverage })
+        }
         badges={
           staleItemCount > 0 && (
             <Pill tone="warning" label={t('comparison.staleCount', { count: staleItemCount })} />
           )
         }
-        value={formatMoney(commonTotal ?? total)}
+        value={formatMoney(shownTotal)}
       />
     );
   }

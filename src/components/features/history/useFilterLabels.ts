@@ -28,9 +28,10 @@ export function useFilterLabels(filters: HistoryFilters) {
     return onlyStore?.name ?? t('history.filters.storeCount', { count: storeIds.length });
   }
 
-  function describeDay(isoDate: string): string {
+  /** Omits the year when it is that of `impliedDay`. */
+  function describeDay(isoDate: string, impliedDay = new Date()): string {
     const day = parseISO(isoDate);
-    return formatDate(day, isSameYear(day, new Date()) ? 'day' : 'dayWithYear');
+    return formatDate(day, isSameYear(day, impliedDay) ? 'day' : 'dayWithYear');
   }
 
   function describePeriod({ from, to }: Period): string | null {
@@ -39,6 +40,8 @@ export function useFilterLabels(filters: HistoryFilters) {
     const month = from === undefined ? null : createMonthPeriod(parseISO(from));
     if (month && month.from === from && month.to === to)
       return formatDate(parseISO(month.from), 'monthWithYear');
+    if (from && to && from !== to)
+      return describeRange(describeDay(from, parseISO(to)), describeDay(to));
     return describeRange(from && describeDay(from), to && describeDay(to));
   }
 

@@ -6,24 +6,24 @@ import { CATEGORIES } from '@/domain/categories';
 import type { HistoryFilters } from '@/hooks/useHistory';
 
 /** A link can carry anything, so a malformed parameter counts as absent. */
-function optionalParameter<Schema extends z.ZodType>(schema: Schema) {
+function makeOptional<Schema extends z.ZodType>(schema: Schema) {
   return schema.optional().catch(undefined);
 }
 
 const totalSchema = z.string().regex(/^\d{1,5}(\.\d{1,2})?$/);
 
 const filtersSchema = z.object({
-  storeIds: optionalParameter(
+  storeIds: makeOptional(
     z
       .string()
       .transform((text) => text.split(','))
       .pipe(z.array(z.guid())),
   ),
-  category: optionalParameter(z.enum(CATEGORIES)),
-  from: optionalParameter(z.iso.date()),
-  to: optionalParameter(z.iso.date()),
-  minTotal: optionalParameter(totalSchema),
-  maxTotal: optionalParameter(totalSchema),
+  category: makeOptional(z.enum(CATEGORIES)),
+  from: makeOptional(z.iso.date()),
+  to: makeOptional(z.iso.date()),
+  minTotal: makeOptional(totalSchema),
+  maxTotal: makeOptional(totalSchema),
 });
 
 export type FilterSheetProps = {

@@ -35,7 +35,7 @@ export function StorePriceLine({ storeName, price, note }: StorePriceLineProps) 
 
   return (
     <View accessible style={styles.line}>
-      <View style={styles.store}>
+      <View style={[styles.store, isStacked && styles.stackedStore]}>
         <Text tone="secondary" numberOfLines={2} style={isStacked ? styles.fullLine : styles.name}>
           {storeName}
         </Text>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
     rowGap: 2,
   },
+  stackedStore: { columnGap: spacing.lg, paddingBottom: spacing.sm },
   name: { flexShrink: 1 },
   fullLine: { width: '100%' },
 });

@@ -14,13 +14,9 @@ import { PurchaseItemActions } from './PurchaseItemActions';
 import { PurchaseItemList } from './PurchaseItemList';
 import { PurchaseSummaryCard } from './PurchaseSummaryCard';
 
-export function PurchaseContent({
-  purchase,
-  isPending,
-}: {
-  purchase: Purchase;
-  isPending: boolean;
-}) {
+type PurchaseContentProps = { purchase: Purchase; isPending: boolean };
+
+export function PurchaseContent({ purchase, isPending }: PurchaseContentProps) {
   const { t } = useTranslation();
   const [selectedItem, setSelectedItem] = useState<PurchaseItem | null>(null);
   const links = useReceiptLinks(purchase.store.cnpj, purchase.items, PurchaseItemActions);

@@ -14,14 +14,10 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useStockActions, useStockFor } from '@/hooks/useStock';
 import type { PurchaseItem } from '@/types/api';
 
+type PurchaseItemActionsProps = { item: PurchaseItem; onClose: () => void };
+
 /** The rows that an item's sheet offers. `onClose` closes that sheet. */
-export function PurchaseItemActions({
-  item,
-  onClose,
-}: {
-  item: PurchaseItem;
-  onClose: () => void;
-}) {
+export function PurchaseItemActions({ item, onClose }: PurchaseItemActionsProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const showToast = useToast();

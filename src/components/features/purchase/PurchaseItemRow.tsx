@@ -7,6 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/rows/Row';
 import { formatMoney } from '@/domain/money';
 import { formatMeasure } from '@/domain/quantity';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 import type { PurchaseItem } from '@/types/api';
 
@@ -23,8 +24,10 @@ type PurchaseItemRowProps = {
 export function PurchaseItemRow({ item, onSelect, onAcceptSuggestion }: PurchaseItemRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStacked();
   const { link, suggestion, description = item.name } = item.receiptLine ?? {};
   const linkLabel = link?.packSize ? `${link.name} · ${formatMeasure(link.packSize)}` : link?.name;
+  const noPricePill = item.lineTotal === null && <Pill label={t('purchase.noPrice')} />;
 
   return (
     <View>
@@ -33,12 +36,13 @@ export function PurchaseItemRow({ item, onSelect, onAcceptSuggestion }: Purchase
         subtitle={describeLine(item, item.unitPrice)}
         badges={
           <>
+            {isStacked && noPricePill}
             {linkLabel !== undefined && <Pill tone="good" icon={Link} label={linkLabel} />}
             {item.stockUpdate && <StockUpdateBadge {...item.stockUpdate} />}
           </>
         }
         value={item.lineTotal === null ? undefined : formatMoney(item.lineTotal)}
-        trailing={item.lineTotal === null && <Pill label={t('purchase.noPrice')} />}
+        trailing={!isStacked && noPricePill}
         onPress={() => onSelect(item)}
       />
       {/* Beside the row, because a screen reader cannot reach a button inside another. */}

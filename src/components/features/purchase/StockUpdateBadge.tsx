@@ -4,14 +4,10 @@ import { formatStockAmount } from '@/components/features/list/formatStockAmount'
 import { Pill } from '@/components/ui/Pill';
 import type { Unit } from '@/domain/quantity';
 
+type StockUpdateBadgeProps = { addedQuantity: string | null; unit: Unit };
+
 /** `addedQuantity` is null when the item's unit does not convert to the stock item's `unit`. */
-export function StockUpdateBadge({
-  addedQuantity,
-  unit,
-}: {
-  addedQuantity: string | null;
-  unit: Unit;
-}) {
+export function StockUpdateBadge({ addedQuantity, unit }: StockUpdateBadgeProps) {
   const { t } = useTranslation();
   if (addedQuantity === null) return <Pill tone="warning" label={t('purchase.unitMismatch')} />;
   const amount = formatStockAmount({ quantity: addedQuantity, unit });

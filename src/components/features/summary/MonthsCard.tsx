@@ -11,17 +11,11 @@ import { useDateFormat } from '@/i18n/useDateFormat';
 import type { MonthSpending, Summary } from '@/types/api';
 
 import { MonthChart } from './MonthChart';
-import { calculateMonthlyAverage, findLargest } from './summaryFigures';
+import { calculateMonthlyAverage, findLargest, trimLeadingEmptyMonths } from './summaryFigures';
 
-function Figure({
-  label,
-  amount,
-  tone,
-}: {
-  label: string;
-  amount: string;
-  tone: 'text' | 'accent';
-}) {
+type FigureProps = { label: string; amount: string; tone: 'text' | 'accent' };
+
+function Figure({ label, amount, tone }: FigureProps) {
   const styles = useStyles();
   return (
     <View accessible style={styles.figure}>
@@ -45,7 +39,19 @@ export function MonthsCard({ summary: { total, months }, onSelect }: MonthsCardP
   const styles = useStyles();
   const formatDate = useDateFormat();
   const highestMonth = findLargest(months);
-  const currentMonth = months[months.length - 1];
+  const currentMonth = months.at(-1);
+
+  function describeAverage(): string {
+    const averagedMonths = trimLeadingEmptyMonths(months);
+    const amount = formatMoney(calculateMonthlyAverage(averagedMonths));
+    const [firstMonth] = averagedMonths;
+    if (firstMonth === undefined || firstMonth === months[0])
+      return t('summary.average', { amount });
+    return t('summary.averageSince', {
+      amount,
+      month: formatDate(parseISO(firstMonth.from), 'month'),
+    });
+  }
 
   return (
     <Card variant="main">
@@ -57,7 +63,7 @@ export function MonthsCard({ summary: { total, months }, onSelect }: MonthsCardP
           {formatMoney(total)}
         </Text>
         <Text variant="caption" tone="muted">
-          {t('summary.average', { amount: formatMoney(calculateMonthlyAverage(months)) })}
+          {describeAverage()}
         </Text>
       </View>
       <MonthChart months={months} onSelect={onSelect} />

@@ -1,11 +1,18 @@
-import { calculateMonthlyAverage, calculateShare, formatShare } from './summaryFigures';
+import {
+  calculateMonthlyAverage,
+  calculateShare,
+  formatShare,
+  trimLeadingEmptyMonths,
+} from './summaryFigures';
 
 function buildMonths(...totals: string[]) {
   return totals.map((total) => ({ total, purchaseCount: total === '0' ? 0 : 1 }));
 }
 
 test('the average starts at the first purchase and counts later empty months', () => {
-  expect(calculateMonthlyAverage(buildMonths('0', '0', '100', '0', '100'))).toBe('66.67');
+  const months = trimLeadingEmptyMonths(buildMonths('0', '0', '100', '0', '100'));
+
+  expect(calculateMonthlyAverage(months)).toBe('66.67');
 });
 
 test('a share of a zero total is 0', () => {

@@ -2,19 +2,17 @@ import Big from 'big.js';
 
 import { sumAmounts } from '@/domain/money';
 
-interface MonthTotal {
-  total: string;
-  purchaseCount: number;
+/** Drops the months before the first purchase, which would dilute a new shopper's average. */
+export function trimLeadingEmptyMonths<Month extends { purchaseCount: number }>(
+  months: Month[],
+): Month[] {
+  const firstIndex = months.findIndex(({ purchaseCount }) => purchaseCount > 0);
+  return months.slice(Math.max(0, firstIndex));
 }
 
-/** Averages from the first month with a purchase, so that a new shopper's is not diluted. */
-export function calculateMonthlyAverage(months: MonthTotal[]): string {
-  const firstIndex = Math.max(
-    0,
-    months.findIndex(({ purchaseCount }) => purchaseCount > 0),
-  );
+export function calculateMonthlyAverage(months: { total: string }[]): string {
   const sum = sumAmounts(months.map(({ total }) => total));
-  return new Big(sum).div(months.length - firstIndex).toFixed(2, Big.roundHalfUp);
+  return new Big(sum).div(months.length).toFixed(2, Big.roundHalfUp);
 }
 
 /** Returns `amount` as a fraction of `whole`, for drawing only. A `whole` of zero gives 0. */

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { capitalizeName } from '@/domain/names';
 import { useDateFormat } from '@/i18n/useDateFormat';
@@ -72,5 +73,5 @@ export function CalendarHeader({ month, onChange }: CalendarHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, alignItems: 'center' },
+  title: { flex: 1, alignItems: 'center', paddingVertical: spacing.xs },
 });
