@@ -1,6 +1,5 @@
 """Shows what saving a receipt would do, with the links and the stock as they are now."""
 
-from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import NAMESPACE_OID, uuid5
 from zoneinfo import ZoneInfo
@@ -10,27 +9,20 @@ from sqlalchemy import bindparam, select
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.local_time import get_day_end, get_day_start
 from cesta_clara.common.money import round_to_cents
-from cesta_clara.common.products import ProductSet
 from cesta_clara.database import execute
-from cesta_clara.lists.queries import SELECT_LIST_ITEMS
 from cesta_clara.product_links.linked_items import build_linked_items, replace_shared_codes
-from cesta_clara.product_links.receipt_lines import PrintedLine, build_receipt_lines, match_products
+from cesta_clara.product_links.receipt_lines import PrintedLine, build_receipt_lines
 from cesta_clara.product_links.service import read_links
-from cesta_clara.purchases.items import NewPurchaseItem
 from cesta_clara.purchases.models import Purchase, PurchaseSource
 from cesta_clara.purchases.visibility import (
     IS_VISIBLE_PURCHASE,
     build_visibility_parameters,
     is_outside_window,
 )
+from cesta_clara.receipts.list_items import find_bought_items
 from cesta_clara.receipts.manual_items import match_manual_items
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
-from cesta_clara.receipts.schemas import (
-    MatchedListItem,
-    ReceiptPreview,
-    ReceiptStore,
-    ReplaceablePurchase,
-)
+from cesta_clara.receipts.schemas import ReceiptPreview, ReceiptStore, ReplaceablePurchase
 from cesta_clara.receipts.stores import find_issuer_store
 from cesta_clara.stock.purchases import plan_stock_updates
 from cesta_clara.stores.models import Store
@@ -72,7 +64,11 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
 
     is_hidden = is_outside_window(receipt.issued_at, user.pro_expires_at)
     stock_updates = [None] * len(items) if is_hidden else plan_stock_updates(user.id, items).updates
-    list_items = [] if is_hidden else _match_list_items(user, lines, items, link_by_code)
+    list_items = (
+        []
+        if is_hidden
+        else find_bought_items(user.id, receipt.issued_at, lines, items, link_by_code)
+    )
     return ReceiptPreview.model_validate(
         {
             "store": _describe_store(user, receipt),
@@ -90,28 +86,6 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
             "is_outside_window": is_hidden,
         }
     )
-
-
-def _match_list_items(
-    user: CurrentUser,
-    lines: Sequence[PrintedLine],
-    items: Sequence[NewPurchaseItem],
-    linked_codes: Collection[str],
-) -> list[MatchedListItem]:
-    list_items = execute(SELECT_LIST_ITEMS, {"user": user.id}).all()
-    bought_products, listed_products = ProductSet(items), ProductSet(list_items)
-    # A line linked to "Ovos" in stock also matches "ovo" on the list.
-    lines_linked_elsewhere = [
-        line
-        for line, item in zip(lines, items, strict=True)
-        if line.store_code in linked_codes and item not in listed_products
-    ]
-    similar_ids = {item.id for item in match_products(lines_linked_elsewhere, list_items).values()}
-    return [
-        MatchedListItem(id=item.id, name=item.name)
-        for item in list_items
-        if item in bought_products or item.id in similar_ids
-    ]
 
 
 def _describe_store(user: CurrentUser, receipt: ParsedReceipt) -> ReceiptStore:

@@ -8,12 +8,10 @@ from tests.support.history import read_history_totals
 from tests.support.receipts import (
     CNPJ,
     build_line,
-    build_link,
     build_receipt,
     create_ready_import,
     import_receipt,
     post_save,
-    put_links,
     read_import,
     read_preview,
 )
@@ -111,21 +109,3 @@ def test_preview_items_keep_their_ids_between_reads(phone):
     import_id = create_ready_import(phone, build_receipt())
 
     assert read_import(phone, import_id) == read_import(phone, import_id)
-
-
-def test_preview_offers_the_list_items_that_were_bought(phone):
-    rice = phone.add_item(name="arroz")
-    phone.add_item(name="Feijão")
-    put_links(phone, build_link(name="Arroz"))
-
-    preview = read_preview(phone, build_receipt())
-
-    assert preview["matchedListItems"] == [{"id": rice["id"], "name": "arroz"}]
-
-
-def test_only_the_chosen_items_leave_the_list(phone):
-    rice, beans = phone.add_item(name="Arroz"), phone.add_item(name="Feijão")
-
-    import_receipt(phone, build_receipt(), removeListItemIds=[rice["id"]])
-
-    assert [item["id"] for item in phone.read_list_items()] == [beans["id"]]

@@ -1,0 +1,58 @@
+from datetime import timedelta
+
+import pytest
+
+from cesta_clara.common.clock import get_current_time
+from tests.support.receipts import (
+    build_line,
+    build_link,
+    build_receipt,
+    import_receipt,
+    put_links,
+    read_preview,
+)
+
+
+def read_matched_names(phone, receipt):
+    return [item["name"] for item in read_preview(phone, receipt)["matchedListItems"]]
+
+
+def test_preview_offers_the_list_items_that_were_bought(phone):
+    rice = phone.add_item(name="arroz")
+    phone.add_item(name="Feijão")
+    put_links(phone, build_link(name="Arroz"))
+
+    preview = read_preview(phone, build_receipt())
+
+    assert preview["matchedListItems"] == [{"id": rice["id"], "name": "arroz"}]
+
+
+def test_only_the_chosen_items_leave_the_list(phone):
+    rice, beans = phone.add_item(name="Arroz"), phone.add_item(name="Feijão")
+
+    import_receipt(phone, build_receipt(), removeListItemIds=[rice["id"]])
+
+    assert [item["id"] for item in phone.read_list_items()] == [beans["id"]]
+
+
+def test_line_with_a_barcode_in_stock_matches_the_typed_list_item(phone):
+    phone.add_stock_item(name="Leite integral", barcode="7890000010078")
+    phone.add_item(name="Leite")
+    line = build_line(description="LEITE UHT AURORA INT", barcode="7890000010078")
+
+    assert read_matched_names(phone, build_receipt(line)) == ["Leite"]
+
+
+def test_cart_of_the_trip_is_offered_without_any_link(phone):
+    phone.add_item(name="Sal", inCart=True)
+    phone.add_item(name="Café")
+
+    assert read_matched_names(phone, build_receipt()) == ["Sal"]
+
+
+@pytest.mark.parametrize("hours_after_edit", [-2, 24])
+def test_cart_of_another_trip_is_not_offered(phone, hours_after_edit):
+    phone.add_item(name="Sal", inCart=True)
+    issued_at = get_current_time() + timedelta(hours=hours_after_edit)
+
+    assert read_matched_names(phone, build_receipt(issued_at=issued_at)) == []
