@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Numeric, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Numeric, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -64,6 +64,8 @@ class PurchaseItem(Base):
         CheckConstraint("unit_price >= 0 AND line_total >= 0", name="prices_not_negative"),
         CheckConstraint("(unit_price IS NULL) = (line_total IS NULL)", name="prices_together"),
         Index(None, "user_id", "purchase_id", "position", unique=True),
+        Index(None, "user_id", "name_key"),
+        Index(None, "user_id", "barcode", postgresql_where=text("barcode IS NOT NULL")),
     )
 
     user_id: Mapped[UUID] = mapped_column(primary_key=True)
