@@ -1,124 +1,97 @@
-"""The one statement behind Comparison: the latest prices, made comparable across pack sizes."""
+"""The one statement behind Comparison: the list, and the latest prices of its products."""
 
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Numeric,
-    and_,
-    bindparam,
-    case,
-    exists,
-    func,
-    or_,
-    select,
-)
-from sqlalchemy.dialects.postgresql import distinct_on
+from pydantic import BaseModel
+from sqlalchemy import ARRAY, ColumnElement, Numeric, any_, extract, func, or_, select
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import InstrumentedAttribute
 
+from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.json_queries import select_json_array
 from cesta_clara.common.units import Unit
-from cesta_clara.comparison.latest_prices import LATEST_PRICES
+from cesta_clara.database import execute
 from cesta_clara.lists.models import ListItem
-from cesta_clara.lists.queries import IS_ON_LIST
-from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE
+from cesta_clara.lists.queries import IS_ON_LIST, SELECT_LIST_ITEMS
+from cesta_clara.purchases.models import Purchase, PurchaseItem
+from cesta_clara.purchases.prices import PricedLine, select_priced_lines
+from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.stores.queries import SELECT_STORES
+from cesta_clara.stores.schemas import Store
 
-# Pack sizes usually differ by a factor of 2 or more, and two stores' prices by much less.
-MAX_PRICE_RATIO = Decimal("1.5")
 
-# A bag of 1 kg must not beat a bag of 5 kg, so every pack is priced at the latest one's size.
-_PACKS = (
-    select(
-        LATEST_PRICES.c.item_id,
-        LATEST_PRICES.c.pack_quantity,
-        LATEST_PRICES.c.comparable_unit.label("pack_unit"),
+def _select_from_list(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
+    """An array, because PostgreSQL can look its values up in an index on either side of an OR."""
+    return func.array(select(column).where(IS_ON_LIST).scalar_subquery())
+
+
+_LINE = select_priced_lines(
+    or_(
+        PurchaseItem.barcode == any_(_select_from_list(ListItem.barcode)),
+        PurchaseItem.name_key == any_(_select_from_list(ListItem.name_key)),
     )
-    .where(LATEST_PRICES.c.pack_quantity.is_not(None))
-    .ext(distinct_on(LATEST_PRICES.c.item_id))
-    .order_by(
-        LATEST_PRICES.c.item_id, LATEST_PRICES.c.purchased_at.desc(), LATEST_PRICES.c.store_id
-    )
-    .cte("packs")
+).c
+
+_PRODUCT_AT_STORE = (
+    _LINE.store_id,
+    _LINE.name_key,
+    _LINE.barcode,
+    _LINE.unit,
+    _LINE.comparable_unit,
+)
+# Arrays compare element by element, so this finds a group's latest line, or the cheapest one of the
+# same purchase, without sorting years of lines.
+_LATEST = func.max(
+    array([extract("epoch", _LINE.purchased_at), -_LINE.comparable_price, _LINE.unit_price]),
+    type_=ARRAY(Numeric),
+)
+_SELECT_LATEST_LINES = select(
+    *_PRODUCT_AT_STORE,
+    func.max(_LINE.purchased_at).label("purchased_at"),
+    (-_LATEST[2]).label("comparable_price"),
+    _LATEST[3].label("unit_price"),
+).group_by(*_PRODUCT_AT_STORE)
+
+_SELECT_ITEMS = SELECT_LIST_ITEMS.with_only_columns(
+    ListItem.id,
+    ListItem.name,
+    ListItem.name_key,
+    ListItem.barcode,
+    ListItem.quantity,
+    ListItem.unit,
 )
 
-_UNIT_PRICE = case(
-    (LATEST_PRICES.c.pack_quantity.is_(None), LATEST_PRICES.c.comparable_price),
-    (
-        LATEST_PRICES.c.comparable_unit == _PACKS.c.pack_unit,
-        LATEST_PRICES.c.comparable_price * _PACKS.c.pack_quantity,
-    ),
-    else_=LATEST_PRICES.c.unit_price,
+# For EXISTS, PostgreSQL may scan other users' purchases in the hope of an early match.
+_LAST_PURCHASE_TIME = (
+    select(func.max(Purchase.purchased_at)).where(IS_VISIBLE_PURCHASE).scalar_subquery()
 )
 
-# How much is known of what one un is: 2 for a piece of a counted pack, 1 for a measured pack.
-_SIZE_CERTAINTY = case(
-    (or_(~LATEST_PRICES.c.is_convertible, LATEST_PRICES.c.pricing_unit != Unit.UN), 0),
-    (LATEST_PRICES.c.pack_quantity.is_not(None), 1),
-    (LATEST_PRICES.c.unit_price != LATEST_PRICES.c.comparable_price, 2),
-    else_=0,
-)
-
-
-def _select_from_most_certain(value: ColumnElement[Any]) -> ColumnElement[Any]:
-    order = (_SIZE_CERTAINTY.desc(), LATEST_PRICES.c.purchased_at.desc(), LATEST_PRICES.c.store_id)
-    return func.first_value(value).over(partition_by=LATEST_PRICES.c.item_id, order_by=order)
-
-
-# A price with no size that is far from the one with a size is for another size: a tray, not an egg.
-_SIZED_PRICE = _select_from_most_certain(_UNIT_PRICE)
-_IS_OF_UNKNOWN_SIZE = and_(
-    _select_from_most_certain(_SIZE_CERTAINTY) > _SIZE_CERTAINTY,
-    ~_UNIT_PRICE.between(_SIZED_PRICE / MAX_PRICE_RATIO, _SIZED_PRICE * MAX_PRICE_RATIO),
-)
-_OTHER_UNIT = case(
-    (~LATEST_PRICES.c.is_convertible, LATEST_PRICES.c.comparable_unit),
-    (_IS_OF_UNKNOWN_SIZE, Unit.UN.value),
-)
-
-_PRICES = (
-    select(
-        LATEST_PRICES.c.item_id,
-        LATEST_PRICES.c.store_id,
-        LATEST_PRICES.c.purchased_at,
-        _OTHER_UNIT.label("other_unit"),
-        and_(LATEST_PRICES.c.is_convertible, _IS_OF_UNKNOWN_SIZE).label("is_size_unknown"),
-        func.round(_UNIT_PRICE, 2, type_=Numeric).label("unit_price"),
-        func.round(_UNIT_PRICE * LATEST_PRICES.c.quantity, 2, type_=Numeric).label("line_total"),
-        (LATEST_PRICES.c.purchased_at < bindparam("stale_before")).label("is_stale"),
-    )
-    .outerjoin(_PACKS, _PACKS.c.item_id == LATEST_PRICES.c.item_id)
-    .subquery()
-)
-
-_PRICE_GROUP = (_PRICES.c.item_id, _PRICES.c.other_unit)
-_PRICE_ORDER = (_PRICES.c.is_stale, _PRICES.c.unit_price)
-_SELECT_PRICES = select(
-    *_PRICES.c,
-    and_(
-        ~_PRICES.c.is_size_unknown,
-        func.rank().over(partition_by=_PRICE_GROUP, order_by=_PRICE_ORDER) == 1,
-        func.count().over(partition_by=_PRICE_GROUP) > 1,
-    ).label("is_cheapest"),
-).order_by(*_PRICE_ORDER, _PRICES.c.store_id)
-
-_SELECT_ITEMS = (
-    select(
-        ListItem.id,
-        ListItem.name,
-        ListItem.quantity,
-        ListItem.unit,
-        func.round(_PACKS.c.pack_quantity, 3, type_=Numeric).label("pack_quantity"),
-        _PACKS.c.pack_unit,
-    )
-    .outerjoin(_PACKS, _PACKS.c.item_id == ListItem.id)
-    .where(IS_ON_LIST)
-    .order_by(ListItem.position, ListItem.id)
-)
-
-SELECT_COMPARISON = select(
+_SELECT_COMPARISON = select(
     select_json_array(_SELECT_ITEMS).label("list_items"),
-    select_json_array(_SELECT_PRICES).label("prices"),
+    select_json_array(_SELECT_LATEST_LINES).label("lines"),
     select_json_array(SELECT_STORES).label("stores"),
-    exists().where(IS_VISIBLE_PURCHASE).label("has_purchases"),
+    _LAST_PURCHASE_TIME.is_not(None).label("has_purchases"),
 )
+
+
+class ComparedItem(BaseModel):
+    id: UUID
+    name: str
+    name_key: str
+    barcode: str | None
+    quantity: Decimal
+    unit: Unit
+
+
+class ComparisonData(BaseModel):
+    list_items: list[ComparedItem]
+    lines: list[PricedLine]
+    stores: list[Store]
+    has_purchases: bool
+
+
+def read_comparison_data(user: CurrentUser) -> ComparisonData:
+    row = execute(_SELECT_COMPARISON, build_visibility_parameters(user)).one()
+    return ComparisonData.model_validate(row._asdict())

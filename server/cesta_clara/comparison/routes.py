@@ -1,4 +1,5 @@
 from apiflask import APIBlueprint
+from flask import Response, jsonify
 
 from cesta_clara.auth.guard import get_current_user
 from cesta_clara.comparison.schemas import Comparison
@@ -11,6 +12,6 @@ blueprint = APIBlueprint("comparison", __name__)
 @blueprint.get("/comparison")
 @pro_required
 @blueprint.output(Comparison)
-def get_comparison() -> Comparison:
+def get_comparison() -> Response:
     """Compare the latest prices of the list's items across the shopper's stores."""
-    return read_comparison(get_current_user())
+    return jsonify(read_comparison(get_current_user()))

@@ -1,13 +1,12 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
-
 from cesta_clara.auth.sessions import CurrentUser
-from cesta_clara.comparison.queries import SELECT_COMPARISON
+from cesta_clara.comparison.item_prices import compare_item
+from cesta_clara.comparison.line_index import LineIndex
+from cesta_clara.comparison.queries import read_comparison_data
 from cesta_clara.comparison.ranking import CommonBasket, StorePrices, find_common_basket
 from cesta_clara.comparison.schemas import (
     Comparison,
@@ -16,19 +15,23 @@ from cesta_clara.comparison.schemas import (
     ComparisonRanking,
     ComparisonStore,
 )
-from cesta_clara.database import execute
 from cesta_clara.purchases.prices import get_stale_price_cutoff
-from cesta_clara.purchases.visibility import build_visibility_parameters
 from cesta_clara.stores.schemas import Store
 
 ZERO = Decimal("0.00")
 
 
 def read_comparison(user: CurrentUser) -> Comparison:
-    parameters = {**build_visibility_parameters(user), "stale_before": get_stale_price_cutoff()}
-    row = execute(SELECT_COMPARISON, parameters).one()
+    data = read_comparison_data(user)
+    store_name_by_id = {store.id: store.name for store in data.stores}
+    stale_before = get_stale_price_cutoff()
+    index = LineIndex(data.lines)
+    items = [
+        compare_item(item, index.find_latest_lines(item), store_name_by_id, stale_before)
+        for item in data.list_items
+    ]
+    items.sort(key=lambda item: not (item.prices or item.other_unit_prices))
 
-    items = _build_items(row)
     prices_by_store = defaultdict[UUID, dict[UUID, ComparisonPrice]](dict)
     for item in items:
         for price in item.prices:
@@ -37,7 +40,7 @@ def read_comparison(user: CurrentUser) -> Comparison:
 
     stores = [
         _summarize_store(store, prices_by_store[store.id], basket)
-        for store in map(Store.model_validate, row.stores)
+        for store in data.stores
         if store.id in prices_by_store
     ]
     stores.sort(
@@ -47,23 +50,7 @@ def read_comparison(user: CurrentUser) -> Comparison:
     if basket is not None:
         saving = _calculate_split_saving(items, prices_by_store[stores[0].store.id])
         ranking = _build_ranking(stores, basket, saving)
-    return Comparison(has_purchases=row.has_purchases, ranking=ranking, stores=stores, items=items)
-
-
-def _build_items(row: Row[*tuple[Any, ...]]) -> list[ComparisonItem]:
-    store_name_by_id = {store["id"]: store["name"] for store in row.stores}
-    item_by_id = {
-        item["id"]: {**item, "prices": [], "other_unit_prices": []} for item in row.list_items
-    }
-    for price in row.prices:
-        item = item_by_id[price["item_id"]]
-        if price["other_unit"] is None:
-            item["prices"].append(price)
-        else:
-            store_name = store_name_by_id[price["store_id"]]
-            item["other_unit_prices"].append({**price, "store_name": store_name})
-    items = map(ComparisonItem.model_validate, item_by_id.values())
-    return sorted(items, key=lambda item: not (item.prices or item.other_unit_prices))
+    return Comparison(has_purchases=data.has_purchases, ranking=ranking, stores=stores, items=items)
 
 
 def _sum_line_totals(prices: Iterable[ComparisonPrice]) -> Decimal:

@@ -7,6 +7,7 @@ from tests.support.history import grant_pro
 from tests.support.prices import buy_at_store, import_linked_line
 
 BARCODE = "7890000000017"
+HALF_KILOGRAM = {"quantity": "500", "unit": "g"}
 
 
 @pytest.fixture(autouse=True)
@@ -123,11 +124,47 @@ class TestUnits:
         assert get_prices(comparison, "unitPrice") == [(expected_price,)]
         assert comparison["items"][0]["otherUnitPrices"][0]["isSizeUnknown"] is True
 
-    def test_near_price_of_unknown_size_is_compared(self, phone):
-        buy_at_store(phone, "Buriti", {"Arroz": "5.50"})
-        import_linked_line(phone, "6", {"packSize": {"quantity": "1", "unit": "kg"}})
+    def test_near_price_of_unknown_size_does_not_beat_a_measured_pack(self, phone):
+        buy_at_store(phone, "Buriti", {"Café": "17.00"})
+        import_linked_line(phone, "24", {"name": "Café", "packSize": HALF_KILOGRAM})
 
-        assert get_prices(compare_list(phone, "Arroz"), "unitPrice") == [("5.50",), ("6.00",)]
+        assert compare_list(phone, "Café")["ranking"] is None
+
+    def test_barcode_gives_the_size_of_a_typed_price(self, phone):
+        buy_at_store(phone, "Buriti", {"Arroz": "3.00"}, barcode=BARCODE)
+        import_linked_line(phone, "6", {"barcode": BARCODE, "packSize": HALF_KILOGRAM})
+
+        assert get_prices(compare_list(phone, "Arroz"), "unitPrice") == [("3.00",), ("6.00",)]
+
+    def test_name_gives_the_size_of_a_typed_price(self, phone):
+        buy_at_store(phone, "Buriti", {"Café 250 g": "17.00"}, days_ago=1)
+        import_linked_line(phone, "24", {"name": "Café 250 g", "packSize": HALF_KILOGRAM})
+
+        prices = get_prices(compare_list(phone, "Café 250 g"), "unitPrice")
+
+        assert prices == [("24.00",), ("34.00",)]
+
+    def test_one_measured_pack_does_not_displace_two_typed_prices(self, phone):
+        buy_at_store(phone, "Buriti", {"Arroz": "22.00"})
+        buy_at_store(phone, "Cerrado", {"Arroz": "23.00"})
+        import_linked_line(phone, "6", {"packSize": HALF_KILOGRAM})
+
+        assert get_prices(compare_list(phone, "Arroz"), "unitPrice") == [("22.00",), ("23.00",)]
+
+    def test_stale_measured_pack_does_not_displace_a_recent_price(self, phone):
+        last_year = get_current_time() - timedelta(days=365)
+        import_linked_line(phone, "6", {"packSize": HALF_KILOGRAM}, issued_at=last_year)
+        buy_at_store(phone, "Buriti", {"Arroz": "22.00"})
+
+        assert get_prices(compare_list(phone, "Arroz"), "unitPrice") == [("22.00",)]
+
+    def test_single_piece_is_compared_with_the_pieces_of_a_case(self, phone):
+        buy_at_store(phone, "Buriti", {"Soda": "3.50"})
+        import_linked_line(
+            phone, "24", {"name": "Soda", "packSize": {"quantity": "12", "unit": "un"}}
+        )
+
+        assert get_prices(compare_list(phone, "Soda"), "unitPrice") == [("2.00",), ("3.50",)]
 
     def test_pack_size_gives_price_of_contents(self, phone):
         import_linked_line(

@@ -1,0 +1,72 @@
+"""Works out what amount each store's price is for, since only prices for one amount compare.
+
+A price never reveals a weight or a volume: a smaller pack can cost almost as much as a larger one.
+"""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import NamedTuple
+
+from cesta_clara.common.units import Unit, get_pricing_quantity, get_pricing_unit
+from cesta_clara.product_links.pack_sizes import read_contents
+from cesta_clara.purchases.prices import PricedLine, is_piece_price
+
+
+class Basis(NamedTuple):
+    """What a price is per: a kg, a litre, one piece, or one package of unknown size."""
+
+    unit: Unit
+    is_size_unknown: bool = False
+
+
+PER_PIECE = Basis(Unit.UN)
+PER_PACKAGE = Basis(Unit.UN, is_size_unknown=True)
+
+
+@dataclass(slots=True, eq=False)
+class Offer:
+    line: PricedLine
+    price: Decimal
+    basis: Basis
+
+    @property
+    def pack_quantity(self) -> Decimal:
+        """How much of `basis` the line's unit holds."""
+        return self.line.unit_price / self.price
+
+
+def build_offers(item_name: str, item_unit: Unit, lines: Collection[PricedLine]) -> list[Offer]:
+    if item_unit != Unit.UN:
+        return [_build_comparable_offer(line) for line in lines]
+    packs = [line for line in lines if line.is_measured_pack or line.is_counted_pack]
+    return [_build_offer(line, item_name, packs) for line in lines]
+
+
+def _build_offer(line: PricedLine, item_name: str, packs: list[PricedLine]) -> Offer:
+    if line.unit != Unit.UN or line.is_counted_pack:
+        return _build_comparable_offer(line)
+    if not packs:
+        return Offer(line, line.unit_price, PER_PACKAGE)
+    # One can beside a case of 12: here the price does tell, since the two differ by a multiple.
+    if any(pack.is_counted_pack and is_piece_price(line.unit_price, pack) for pack in packs):
+        return Offer(line, line.unit_price, PER_PIECE)
+    if line.is_measured_pack:
+        return _build_comparable_offer(line)
+    return _infer_size(line, item_name, packs) or Offer(line, line.unit_price, PER_PACKAGE)
+
+
+def _build_comparable_offer(line: PricedLine) -> Offer:
+    return Offer(line, line.comparable_price, Basis(line.comparable_unit))
+
+
+def _infer_size(line: PricedLine, item_name: str, packs: list[PricedLine]) -> Offer | None:
+    """Take the size from a pack with the same barcode, or else from a name like "Café 500 g"."""
+    measured_offers = [_build_comparable_offer(pack) for pack in packs if pack.is_measured_pack]
+    for offer in measured_offers:
+        if line.barcode is not None and line.barcode == offer.line.barcode:
+            return Offer(line, line.unit_price / offer.pack_quantity, offer.basis)
+    if measured_offers and (contents := read_contents(item_name)):
+        price = line.unit_price / get_pricing_quantity(contents.quantity, contents.unit)
+        return Offer(line, price, Basis(get_pricing_unit(contents.unit)))
+    return None
