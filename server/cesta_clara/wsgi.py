@@ -1,5 +1,7 @@
 """The release entry point, for gunicorn (`app`) and for Celery (`celery_app`)."""
 
+import gc
+
 from celery.signals import setup_logging
 
 from cesta_clara.app import create_app
@@ -13,3 +15,6 @@ setup_logging.connect(lambda **_: None, weak=False)
 
 app = create_app(load_settings(), RejectingVerifier())
 celery_app = app.extensions["celery"]
+
+# What exists now lives as long as the process. A full collection would stall a request to scan it.
+gc.freeze()
