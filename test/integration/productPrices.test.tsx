@@ -23,6 +23,14 @@ test('a free user is invited to Pro', async () => {
   expect(await screen.findByText('What did you pay before?')).toBeOnTheScreen();
 });
 
+test('a product without data shows no invitation to Pro', async () => {
+  await renderSignedInApp({ url: `/product/${SAMPLE_BARCODES.unknown}` });
+
+  await screen.findByText('Not in the database');
+
+  expect(screen.queryByText('What did you pay before?')).not.toBeOnTheScreen();
+});
+
 test('a Pro user sees the price at each store and over the years', async () => {
   const barcode = SAMPLE_BARCODES.highSodium;
   const { email } = await seedAccount({

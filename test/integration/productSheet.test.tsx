@@ -72,6 +72,12 @@ describe('avoidances', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('joins two unconfirmed substances in one warning', async () => {
+    await openProduct('unknown', { avoidGluten: true, avoidLactose: true });
+
+    expect(await screen.findByText('Gluten and lactose not confirmed')).toBeOnTheScreen();
+  });
+
   test('says that lactose-free dairy contains milk, with no warning', async () => {
     await openProduct('lactoseFree', { avoidLactose: true });
 

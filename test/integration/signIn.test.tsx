@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createEmailAddress, STUB_URL } from '../support/addresses';
+import { pressButton } from '../support/pressButton';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 import { readSignInCode } from '../support/signInCode';
 
@@ -40,6 +41,36 @@ test('a wrong code is reported and cleared', async () => {
 
   expect(await screen.findByText(/Wrong code/)).toBeOnTheScreen();
   expect(codeField).toHaveDisplayValue('');
+});
+
+describe('resending the code', () => {
+  const RESEND_DELAY_MS = 45_000;
+
+  function advanceClock(durationMs: number) {
+    const getRealTimeMs = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => getRealTimeMs() + durationMs);
+  }
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is not offered at first', async () => {
+    await openCodeStep();
+
+    expect(screen.getByText(/^Resend code in 0:/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Resend code' })).not.toBeOnTheScreen();
+  });
+
+  test('mails a new code that signs in', async () => {
+    const { email, codeField, code: firstCode } = await openCodeStep();
+    advanceClock(RESEND_DELAY_MS);
+
+    await pressButton('Resend code');
+    await screen.findByText('We sent a new code.');
+    const newCode = await readSignInCode(STUB_URL, email);
+    await fireEvent.changeText(codeField, newCode);
+
+    expect(newCode).not.toBe(firstCode);
+    expect(await screen.findByRole('tab', { name: 'List', selected: true })).toBeOnTheScreen();
+  });
 });
 
 test('going back from the code keeps the address', async () => {

@@ -28,7 +28,7 @@ test('welcome and sign-in', async ({ page, t, capture }) => {
 
 test('account', async ({ page, t, capture }) => {
   await openSignedInApp(page, { url: '/account' });
-  await page.getByRole('switch', { name: t('account.gluten') }).click();
+  await page.getByRole('switch', { name: t('allergens.name.gluten') }).click();
   await capture('account');
 
   await page.getByRole('button', { name: t('account.signOut'), exact: true }).click();

@@ -4,10 +4,17 @@ import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 
-function openProduct(page: Page, sample: keyof typeof SAMPLE_BARCODES) {
+const PACKAGE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 60 100" width="240" height="400">
+  <path d="M8 22 16 6h28l8 16v72H8z" fill="#2563eb"/><circle cx="30" cy="56" r="15" fill="#fff"/></svg>`;
+
+function openProduct(
+  page: Page,
+  sample: keyof typeof SAMPLE_BARCODES,
+  { avoidLactose = false } = {},
+) {
   return openSignedInApp(page, {
     url: `/product/${SAMPLE_BARCODES[sample]}`,
-    prepare: (runtime) => runtime.preferences.setAvoidances({ avoidGluten: true }),
+    prepare: (runtime) => runtime.preferences.setAvoidances({ avoidGluten: true, avoidLactose }),
   });
 }
 
@@ -27,6 +34,10 @@ test('product sheet', async ({ page, t, capture }) => {
   await capture('product-added');
 
   await page.getByRole('button', { name: t('common.undo') }).click();
+  await page
+    .getByText(t('nutrition.flag.addedSugar'), { exact: true })
+    .evaluate((label) => label.scrollIntoView({ block: 'center' }));
+  await capture('product-flags');
   await page.getByText(t('nutrition.nutriment.fiber'), { exact: true }).scrollIntoViewIfNeeded();
   await capture('product-nutrition');
   await page.getByText(t('product.openSource')).scrollIntoViewIfNeeded();
@@ -60,8 +71,27 @@ test('product data variants', async ({ page, t, capture }) => {
   }
 });
 
+test('product photo', async ({ page, capture }) => {
+  const imageUrl = 'https://images.example.com/front.svg';
+  await page.route(imageUrl, (route) =>
+    route.fulfill({ contentType: 'image/svg+xml', body: PACKAGE_SVG }),
+  );
+  await page.route('**/api/v2/product/**', async (route) => {
+    const response = await route.fetch();
+    const reply = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...reply, product: { ...reply.product, image_url: imageUrl } },
+    });
+  });
+  const photoRequest = page.waitForResponse(imageUrl);
+  await openProduct(page, 'milk');
+  await photoRequest;
+  await capture('product-photo');
+});
+
 test('product without data', async ({ page, t, capture }) => {
-  await openProduct(page, 'unknown');
+  await openProduct(page, 'unknown', { avoidLactose: true });
   await expect(page.getByText(t('product.missing.notFound.title'))).toBeVisible();
   await capture('product-not-found');
   await page.getByRole('button', { name: t('product.addToCart') }).click();

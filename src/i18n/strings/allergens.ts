@@ -22,17 +22,18 @@ export const allergens = defineStrings({
         mayContain: 'Pode conter lactose',
         notConfirmed: 'Lactose não confirmada',
       },
+      noneConfirmed: 'Glúten e lactose não confirmados',
     },
     avoided: {
       gluten: 'Você marcou que evita glúten.',
       lactose: 'Você marcou que evita lactose.',
     },
     conflict: 'Os dados deste produto divergem. Confira o rótulo.',
-    notConfirmed: 'Faltam dados para confirmar. Confira o rótulo.',
+    notConfirmed: 'Faltam dados. Confira o rótulo.',
     question: {
       title: 'Você evita algum destes?',
       message:
-        'Avisamos se o produto contiver. A escolha fica só neste aparelho e pode ser mudada em Conta.',
+        'Avisamos quando um produto tiver. A escolha fica só neste aparelho, e você muda em Conta.',
       skip: 'Agora não',
       done: 'Pronto',
     },
@@ -58,6 +59,7 @@ export const allergens = defineStrings({
         mayContain: 'May contain lactose',
         notConfirmed: 'Lactose not confirmed',
       },
+      noneConfirmed: 'Gluten and lactose not confirmed',
     },
     avoided: {
       gluten: 'You chose to avoid gluten.',

@@ -13,7 +13,8 @@ export const product = defineStrings({
     missing: {
       notFound: {
         title: 'Não está na base de dados',
-        message: 'Ninguém cadastrou este produto ainda. Dê um nome a ele para adicionar.',
+        message:
+          'Ninguém cadastrou este produto ainda. Use os botões abaixo para adicionar pelo nome.',
       },
       unavailable: {
         title: 'Sem conexão com a base de produtos',
@@ -25,11 +26,11 @@ export const product = defineStrings({
       },
       storeLabel: {
         title: 'Etiqueta da balança',
-        message: 'Este código só vale dentro da loja. Dê um nome ao item para adicionar.',
+        message: 'Este código só vale dentro da loja, então o item é adicionado pelo nome.',
       },
       invalid: {
         title: 'Código de barras inválido',
-        message: 'Escaneie de novo ou dê um nome ao item para adicionar.',
+        message: 'Escaneie de novo, ou use os botões abaixo para adicionar pelo nome.',
       },
       unnamed: { title: 'Produto sem nome' },
     },
@@ -61,7 +62,7 @@ export const product = defineStrings({
     missing: {
       notFound: {
         title: 'Not in the database',
-        message: 'Nobody has entered this product yet. Give it a name to add it.',
+        message: 'Nobody has entered this product yet. Use the buttons below to add it by name.',
       },
       unavailable: {
         title: 'Offline, product not cached',
@@ -73,11 +74,11 @@ export const product = defineStrings({
       },
       storeLabel: {
         title: 'Scale label',
-        message: 'This code only works inside the store. Give the item a name to add it.',
+        message: 'This code only works inside the store, so the item is added by name.',
       },
       invalid: {
         title: 'Invalid barcode',
-        message: 'Scan it again, or give the item a name to add it.',
+        message: 'Scan it again, or use the buttons below to add it by name.',
       },
       unnamed: { title: 'Unnamed product' },
     },

@@ -2,7 +2,8 @@ import { defineStrings } from '@/i18n/defineStrings';
 
 export const signIn = defineStrings({
   'pt-BR': {
-    emailTitle: 'Qual é o seu e-mail?',
+    // The word joiner keeps a line from breaking at the hyphen.
+    emailTitle: 'Qual é o seu e-\u2060mail?',
     emailMessage:
       'Você entra com um código, sem senha. Na primeira vez, sua conta é criada na hora.',
     emailLabel: 'E-mail',

@@ -1,8 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Milk from 'lucide-react-native/icons/milk';
-import Wheat from 'lucide-react-native/icons/wheat';
 import { useTranslation } from 'react-i18next';
 
+import { ALLERGEN_ICONS } from '@/components/features/product/allergenAppearance';
 import { FieldError } from '@/components/ui/fields/FieldError';
 import { Footnote } from '@/components/ui/Footnote';
 import { RowGroup } from '@/components/ui/rows/RowGroup';
@@ -22,16 +21,16 @@ export function AvoidanceToggles() {
     <>
       <RowGroup>
         <SwitchRow
-          icon={Wheat}
+          icon={ALLERGEN_ICONS.gluten}
           iconTone="warning"
-          title={t('account.gluten')}
+          title={t('allergens.name.gluten')}
           checked={avoidGluten}
           onChange={(checked) => setAvoidances({ avoidGluten: checked })}
         />
         <SwitchRow
-          icon={Milk}
+          icon={ALLERGEN_ICONS.lactose}
           iconTone="accent"
-          title={t('account.lactose')}
+          title={t('allergens.name.lactose')}
           checked={avoidLactose}
           onChange={(checked) => setAvoidances({ avoidLactose: checked })}
         />

@@ -37,7 +37,8 @@ export function PaywallScreen() {
               : t(`paywall.subscribe.${product.period}`, { price: product.priceText })
           }
           loading={activity === 'purchasing'}
-          disabled={activity === 'restoring'}
+          // An unconfirmed subscription has been paid for.
+          disabled={activity === 'restoring' || outcome === 'notConfirmed'}
           onPress={() => requireSignIn(() => void purchase(product.id))}
         />
       )}

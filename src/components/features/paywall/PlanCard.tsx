@@ -5,7 +5,7 @@ import { CheckCircle } from '@/components/ui/controls/CheckCircle';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { useIsStacked } from '@/hooks/useIsCompact';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 import type { BillingProduct } from '@/services/billing/billing';
 
@@ -29,7 +29,7 @@ export function PlanCard({
 }: PlanCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStacked = useIsStacked();
+  const isCompact = useIsCompact();
   const isYearly = product.period === 'yearly';
   const monthlyPrice = isYearly ? formatMonthlyEquivalent(product) : null;
   const savingPercent =
@@ -38,6 +38,9 @@ export function PlanCard({
     <Text variant="heading" tabular>
       {product.priceText}
     </Text>
+  );
+  const saving = savingPercent > 0 && (
+    <Pill solid tone="brand" label={t('paywall.saving', { percent: savingPercent })} />
   );
 
   return (
@@ -50,20 +53,22 @@ export function PlanCard({
     >
       <CheckCircle checked={isSelected} />
       <View style={styles.body}>
-        <View style={styles.name}>
-          <Text variant="rowTitle">{t(`paywall.plans.${product.period}`)}</Text>
-          {savingPercent > 0 && (
-            <Pill solid tone="brand" label={t('paywall.saving', { percent: savingPercent })} />
-          )}
+        <View style={styles.line}>
+          <Text variant="rowTitle" style={isCompact && styles.name}>
+            {t(`paywall.plans.${product.period}`)}
+          </Text>
+          {isCompact ? price : saving}
         </View>
-        <Text variant="caption" tone="secondary">
-          {monthlyPrice
-            ? t('paywall.perMonth', { price: monthlyPrice })
-            : t('paywall.cancelAnytime')}
-        </Text>
-        {isStacked && price}
+        <View style={styles.line}>
+          <Text variant="caption" tone="secondary" style={styles.note}>
+            {monthlyPrice
+              ? t('paywall.perMonth', { price: monthlyPrice })
+              : t('paywall.cancelAnytime')}
+          </Text>
+          {isCompact && saving}
+        </View>
       </View>
-      {!isStacked && price}
+      {!isCompact && price}
     </Touchable>
   );
 }
@@ -83,5 +88,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
   body: { flex: 1 },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1 },
+  note: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -7,13 +7,13 @@ import { Banner } from '@/components/ui/feedback/Banner';
 import { Skeleton } from '@/components/ui/feedback/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
-import type { useBillingProducts } from '@/hooks/useSubscription';
+import type { BillingProductsState } from '@/hooks/useSubscription';
 import type { BillingProduct } from '@/services/billing/billing';
 
 import { PlanCard } from './PlanCard';
 
 type PlanPickerProps = {
-  plans: ReturnType<typeof useBillingProducts>;
+  plans: BillingProductsState;
   selectedProduct: BillingProduct | undefined;
   disabled: boolean;
   onSelect: (product: BillingProduct) => void;

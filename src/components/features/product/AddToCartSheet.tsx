@@ -23,6 +23,7 @@ import { isSameProduct } from '@/domain/names';
 import { formatQuantity } from '@/domain/quantity';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListActions } from '@/hooks/useList';
+import { useScaledBasis } from '@/hooks/useScaledBasis';
 import { createStyles } from '@/hooks/useTheme';
 import type { ErrorCode } from '@/services/errors';
 
@@ -48,6 +49,8 @@ export function AddToCartSheet({ draft, getRefusalCode, onSubmit, onClose }: Add
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const styles = useStyles();
+  const priceBasis = useScaledBasis(124);
+  const quantityBasis = useScaledBasis(164);
   const { getItems } = useListActions();
   const plannedItem = getItems().find((item) => !item.inCart && isSameProduct(item, draft));
   const { control, handleSubmit, formState, setError } = useForm({
@@ -88,14 +91,14 @@ export function AddToCartSheet({ draft, getRefusalCode, onSubmit, onClose }: Add
           name="pricePaid"
           unit={values.unit}
           autoFocus={!needsName}
-          style={styles.price}
+          style={[styles.amount, priceBasis]}
           onSubmitEditing={() => submitItem()}
         />
         <QuantityField
           control={control}
           name="quantity"
           unit={values.unit}
-          style={styles.quantity}
+          style={[styles.amount, quantityBasis]}
         />
       </View>
       <UnitField control={control} name="unit" />
@@ -106,6 +109,5 @@ export function AddToCartSheet({ draft, getRefusalCode, onSubmit, onClose }: Add
 
 const useStyles = createStyles(({ spacing }) => ({
   amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  price: { flexGrow: 1, flexBasis: 124 },
-  quantity: { flexGrow: 1, flexBasis: 164 },
+  amount: { flexGrow: 1, flexShrink: 1 },
 }));

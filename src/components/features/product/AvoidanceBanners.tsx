@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/feedback/Banner';
 import { type AvoidanceWarning, getAvoidanceWarnings } from '@/domain/avoidance';
-import type { Product } from '@/domain/product';
+import { ALLERGENS, type Product } from '@/domain/product';
 import { useAvoidances } from '@/hooks/usePreferences';
 
 import { WARNING_APPEARANCE } from './allergenAppearance';
@@ -18,12 +18,19 @@ export function AvoidanceBanners({ product }: { product: Product | null }) {
   const avoidances = useAvoidances();
 
   const warnings = getAvoidanceWarnings(product, avoidances);
-  const confirmedFirst = [
-    ...warnings.filter(({ level }) => level !== 'notConfirmed'),
-    ...warnings.filter(({ level }) => level === 'notConfirmed'),
-  ];
+  const confirmed = warnings.filter(({ level }) => level !== 'notConfirmed');
+  const unconfirmed = warnings.filter(({ level }) => level === 'notConfirmed');
 
-  return confirmedFirst.map((warning) => (
+  if (unconfirmed.length === ALLERGENS.length) {
+    return (
+      <Banner
+        title={t('allergens.warning.noneConfirmed')}
+        message={t('allergens.notConfirmed')}
+        {...WARNING_APPEARANCE.notConfirmed}
+      />
+    );
+  }
+  return [...confirmed, ...unconfirmed].map((warning) => (
     <Banner
       key={warning.allergen}
       title={t(`allergens.warning.${warning.allergen}.${warning.level}`)}

@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { ALLERGENS } from '@/domain/product';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import {
   useAvoidances,
   useHasAnsweredAvoidances,
@@ -23,6 +24,7 @@ const PREFERENCE_KEYS = { gluten: 'avoidGluten', lactose: 'avoidLactose' } as co
 export function AvoidanceQuestion() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStacked();
   const avoidances = useAvoidances();
   const hasAnswered = useHasAnsweredAvoidances();
   const { setAvoidances } = usePreferenceActions();
@@ -35,6 +37,15 @@ export function AvoidanceQuestion() {
 
   if (!isOpen) return null;
   const hasChoice = avoidances.avoidGluten || avoidances.avoidLactose;
+  const dismissButton = (
+    <Button
+      variant="text"
+      size="small"
+      label={t(hasChoice ? 'allergens.question.done' : 'allergens.question.skip')}
+      style={!isStacked && styles.dismiss}
+      onPress={() => setIsOpen(false)}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -42,13 +53,7 @@ export function AvoidanceQuestion() {
         <Text variant="rowTitle" accessibilityRole="header" style={styles.title}>
           {t('allergens.question.title')}
         </Text>
-        <Button
-          variant="text"
-          size="small"
-          label={t(hasChoice ? 'allergens.question.done' : 'allergens.question.skip')}
-          style={styles.dismiss}
-          onPress={() => setIsOpen(false)}
-        />
+        {!isStacked && dismissButton}
       </View>
       <Text variant="caption" tone="muted">
         {t('allergens.question.message')}
@@ -67,6 +72,7 @@ export function AvoidanceQuestion() {
           );
         })}
       </View>
+      {isStacked && dismissButton}
     </Card>
   );
 }

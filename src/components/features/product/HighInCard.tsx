@@ -36,7 +36,7 @@ function HighInRow({ flag, basis }: { flag: HighInFlag; basis: string }) {
             <Text variant="caption" tabular style={styles.grow}>
               {formatNutrient(amount, unit, language)}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" style={styles.threshold}>
               {t('nutrition.flag.threshold', {
                 threshold: formatNutrient(threshold, unit, language),
                 basis,
@@ -63,5 +63,6 @@ export function HighInCard({ product }: { product: Product }) {
 const useStyles = createStyles(({ sizes, spacing }) => ({
   row: { gap: 6, paddingHorizontal: sizes.rowPadding, paddingVertical: spacing.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  threshold: { flexShrink: 1 },
 }));

@@ -8,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StockBadge } from '@/components/features/list/StockBadge';
-import { ProductPrices } from '@/components/features/prices/ProductPrices';
+import { PriceHistoryCard } from '@/components/features/prices/PriceHistoryCard';
+import { ReferencePricesCard } from '@/components/features/prices/ReferencePricesCard';
 import { Button } from '@/components/ui/controls/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Text } from '@/components/ui/Text';
+import { useIsPro } from '@/hooks/useIsPro';
 import { createStyles } from '@/hooks/useTheme';
 
 import { AvoidanceBanners } from './AvoidanceBanners';
@@ -36,6 +38,7 @@ interface MissingProductProps {
 export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isPro = useIsPro();
 
   return (
     <>
@@ -58,7 +61,9 @@ export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps
           <Button variant="tonal" icon={RefreshCw} label={t('common.retry')} onPress={onRetry} />
         )}
       </EmptyState>
-      {barcode && <ProductPrices barcode={barcode} />}
+      {/* Prices come from our server. The invitation to Pro would distract from adding the item. */}
+      {barcode && isPro && <PriceHistoryCard barcode={barcode} />}
+      {barcode && <ReferencePricesCard barcode={barcode} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { ProductPrices } from '@/components/features/prices/ProductPrices';
+import { PriceHistoryCard } from '@/components/features/prices/PriceHistoryCard';
+import { ReferencePricesCard } from '@/components/features/prices/ReferencePricesCard';
 import { FadeIn } from '@/components/ui/layout/FadeIn';
 import type { Product } from '@/domain/product';
 
@@ -27,7 +28,8 @@ export function ProductDetails({ product }: { product: Product }) {
       </FadeIn>
       <NutritionTable product={product} />
       <IngredientsCard product={product} />
-      <ProductPrices barcode={product.barcode} />
+      <PriceHistoryCard barcode={product.barcode} />
+      <ReferencePricesCard barcode={product.barcode} />
       <ProductCredit barcode={product.barcode} />
     </>
   );

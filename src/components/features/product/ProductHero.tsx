@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { capitalizeName } from '@/domain/names';
 import type { Product } from '@/domain/product';
-import { useScaledBasis } from '@/hooks/useScaledBasis';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 import { ListStatusPills } from './ListStatusPills';
@@ -20,28 +20,35 @@ import { ScoreSummary } from './ScoreSummary';
 export function ProductHero({ product }: { product: Product }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const namesBasis = useScaledBasis(150);
-  const overline = [product.brand, product.quantityText].filter(Boolean).join(' · ');
+  const isStacked = useIsStacked();
+  const packSize = product.quantityText?.replace(/(\d) /g, '$1\u00a0');
+  const overline = [product.brand, packSize].filter(Boolean).join(' · ');
+  const name = (
+    <>
+      <Text variant="heading" accessibilityRole="header" numberOfLines={5}>
+        {capitalizeName(product.name ?? t('product.unnamed'))}
+      </Text>
+      <View style={styles.pills}>
+        <StockBadge product={{ name: product.name ?? '', barcode: product.barcode }} />
+        <ListStatusPills barcode={product.barcode} />
+      </View>
+    </>
+  );
 
   return (
     <Card variant="main">
       <View style={styles.identity}>
         <ProductImage product={product} />
-        <View style={[styles.names, namesBasis]}>
+        <View style={styles.names}>
           {overline !== '' && (
             <Text variant="label" tone="muted" numberOfLines={2}>
               {overline}
             </Text>
           )}
-          <Text variant="heading" accessibilityRole="header" numberOfLines={5}>
-            {capitalizeName(product.name ?? t('product.unnamed'))}
-          </Text>
-          <View style={styles.pills}>
-            <StockBadge product={{ name: product.name ?? '', barcode: product.barcode }} />
-            <ListStatusPills barcode={product.barcode} />
-          </View>
+          {!isStacked && name}
         </View>
       </View>
+      {isStacked && <View style={styles.stackedName}>{name}</View>}
       <Divider />
       <ScoreSummary product={product} />
       {product.highIn.length > 0 && (
@@ -63,7 +70,8 @@ export function ProductHero({ product }: { product: Product }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1, gap: 2 },
+  stackedName: { gap: spacing.xs },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

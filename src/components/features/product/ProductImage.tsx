@@ -18,6 +18,7 @@ export function ProductImage({ product }: { product: Product }) {
       <IconTile size="large" {...getProductIcon(product.categoryTags)} />
       {product.imageUrl && (
         <Image
+          testID="product-photo"
           source={product.imageUrl}
           contentFit="contain"
           style={[styles.photo, isLoaded && styles.loadedPhoto]}

@@ -7,9 +7,10 @@ import { Touchable } from '@/components/ui/controls/Touchable';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { Product } from '@/domain/product';
 import { getScoreBand } from '@/domain/score';
-import { useScaledBasis } from '@/hooks/useScaledBasis';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { createStyles } from '@/hooks/useTheme';
 
 import { ScoreExplanationSheet } from './ScoreExplanationSheet';
@@ -22,42 +23,51 @@ const NOVA_TONES = { 1: 'good', 2: 'neutral', 3: 'neutral', 4: 'warning' } as co
 export function ScoreSummary({ product }: { product: Product }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const detailsBasis = useScaledBasis(128);
+  const isStacked = useIsStacked();
   const [isExplaining, setIsExplaining] = useState(false);
   const { score, nutriScore, novaGroup } = product;
   const band = score === null ? null : getScoreBand(score);
+  const references = (
+    <>
+      {(nutriScore ?? novaGroup) !== null && (
+        <View style={styles.scales}>
+          {nutriScore && (
+            <Pill
+              tone={NUTRI_SCORE_TONES[nutriScore]}
+              label={`Nutri-Score ${nutriScore.toUpperCase()}`}
+            />
+          )}
+          {novaGroup && <Pill tone={NOVA_TONES[novaGroup]} label={`NOVA ${novaGroup}`} />}
+        </View>
+      )}
+      <Touchable
+        style={[styles.link, !isStacked && styles.tightLink]}
+        onPress={() => setIsExplaining(true)}
+      >
+        <Text variant="chip" tone="brand" style={styles.linkLabel}>
+          {t('score.explanation.title')}
+        </Text>
+        <Icon icon={ChevronRight} tone="brand" size={16} />
+      </Touchable>
+    </>
+  );
 
   return (
     <View style={styles.summary}>
       <ScoreRing score={score} />
-      <View style={[styles.details, detailsBasis]}>
+      <View style={styles.details}>
         {band ? (
           <Text variant="subtitle" tone={BAND_TONES[band]}>
             {t(`score.band.${band}`)}
           </Text>
         ) : (
-          <Text variant="heading" tone="secondary">
+          <Text variant="heading" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE.title}>
             {t('score.incomplete')}
           </Text>
         )}
-        {(nutriScore ?? novaGroup) !== null && (
-          <View style={styles.scales}>
-            {nutriScore && (
-              <Pill
-                tone={NUTRI_SCORE_TONES[nutriScore]}
-                label={`Nutri-Score ${nutriScore.toUpperCase()}`}
-              />
-            )}
-            {novaGroup && <Pill tone={NOVA_TONES[novaGroup]} label={`NOVA ${novaGroup}`} />}
-          </View>
-        )}
-        <Touchable style={styles.link} onPress={() => setIsExplaining(true)}>
-          <Text variant="chip" tone="brand" style={styles.linkLabel}>
-            {t('score.explanation.title')}
-          </Text>
-          <Icon icon={ChevronRight} tone="brand" size={16} />
-        </Touchable>
+        {!isStacked && references}
       </View>
+      {isStacked && <View style={[styles.details, styles.fullWidth]}>{references}</View>}
       <ScoreExplanationSheet
         visible={isExplaining}
         product={product}
@@ -69,19 +79,20 @@ export function ScoreSummary({ product }: { product: Product }) {
 
 const useStyles = createStyles(({ spacing, sizes, radii }) => ({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  details: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
+  details: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  fullWidth: { minWidth: '100%' },
   scales: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  // Negative margins keep a full touch target without spreading the lines apart.
   link: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    marginVertical: -spacing.md,
     marginLeft: -spacing.sm,
     marginRight: -spacing.lg,
     paddingLeft: spacing.sm,
     borderRadius: radii.tile,
   },
+  // A negative margin keeps a full touch target without spreading the lines apart.
+  tightLink: { marginVertical: -spacing.md },
   linkLabel: { flexShrink: 1 },
 }));

@@ -69,7 +69,7 @@ export function CameraPreview({
             variant="heading"
             align="center"
             accessibilityRole="header"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.title}
             style={styles.title}
           >
             {title}

@@ -63,9 +63,11 @@ export function ScanFrame({ shape, hint }: { shape: FrameShape; hint: string }) 
         <SweepLine distance={frameHeight / 2} />
       </View>
       {areaHeight / fontScale >= MIN_HEIGHT_FOR_HINT && (
-        <Text variant="rowTitle" align="center">
-          {hint}
-        </Text>
+        <View style={styles.hint}>
+          <Text variant="chip" align="center">
+            {hint}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -88,6 +90,12 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     width: '100%',
     borderRadius: radii.mainCard,
     backgroundColor: cameraColors.frameFill,
+  },
+  hint: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.field,
+    backgroundColor: cameraColors.scrim,
   },
   wide: { maxWidth: 320, height: 190 },
   square: { maxWidth: 260, height: 260 },

@@ -5,7 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
 import { Banner } from '@/components/ui/feedback/Banner';
@@ -17,15 +17,21 @@ import { Row } from '@/components/ui/rows/Row';
 import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsStacked } from '@/hooks/useIsCompact';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useSession, useSessionActions } from '@/hooks/useSession';
 
-/** Below this height, in text-scaled points, the emblem is left out, so that the sign-in button stays in view. */
-const MIN_HEIGHT_FOR_EMBLEM = 720;
+const FEATURES = [
+  { name: 'scan', icon: ScanBarcode, tone: 'brand' },
+  { name: 'list', icon: ListChecks, tone: 'accent' },
+  { name: 'receipt', icon: QrCode, tone: 'warning' },
+] as const;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { height, fontScale } = useWindowDimensions();
+  const isShort = useIsShort();
+  const isStacked = useIsStacked();
   const { endReason } = useSession();
   const { continueAsVisitor } = useSessionActions();
 
@@ -34,8 +40,20 @@ export function WelcomeScreen() {
     router.push('/scanner?mode=product');
   }
 
+  const actions = (
+    <View style={[styles.actions, !isStacked && styles.lastInContent]}>
+      <Button
+        icon={Mail}
+        label={t('common.signIn')}
+        onPress={() => router.navigate('/sign-in?from=welcome')}
+      />
+      <Button variant="text" label={t('welcome.scanWithoutAccount')} onPress={scanAsVisitor} />
+    </View>
+  );
+
+  // Large text would push the actions below the fold.
   return (
-    <Screen>
+    <Screen footer={isStacked && actions}>
       {endReason && (
         <Banner
           tone="accent"
@@ -46,9 +64,7 @@ export function WelcomeScreen() {
       )}
       <View style={styles.introduction}>
         <FadeIn style={styles.brand}>
-          {height / fontScale >= MIN_HEIGHT_FOR_EMBLEM && !endReason && (
-            <HeroIcon icon={Logo} size="large" />
-          )}
+          {!isShort && !endReason && <HeroIcon icon={Logo} size="large" />}
           <View style={styles.titles}>
             <Text accessibilityRole="header" variant="display" align="center">
               {t('common.appName')}
@@ -60,40 +76,23 @@ export function WelcomeScreen() {
         </FadeIn>
         <FadeIn index={2}>
           <RowGroup>
-            <Row
-              accessible
-              icon={ScanBarcode}
-              title={t('welcome.scanTitle')}
-              subtitle={t('welcome.scanMessage')}
-            />
-            <Row
-              accessible
-              icon={ListChecks}
-              iconTone="accent"
-              title={t('welcome.listTitle')}
-              subtitle={t('welcome.listMessage')}
-            />
-            <Row
-              accessible
-              icon={QrCode}
-              iconTone="warning"
-              title={t('welcome.receiptTitle')}
-              subtitle={t('welcome.receiptMessage')}
-            />
+            {FEATURES.map(({ name, icon, tone }) => (
+              <Row
+                key={name}
+                accessible
+                icon={icon}
+                iconTone={tone}
+                title={t(`welcome.${name}Title`)}
+                subtitle={t(`welcome.${name}Message`)}
+              />
+            ))}
           </RowGroup>
         </FadeIn>
       </View>
       <Text variant="fine" tone="muted" align="center">
         {t('common.disclaimer')}
       </Text>
-      <View style={styles.actions}>
-        <Button
-          icon={Mail}
-          label={t('common.signIn')}
-          onPress={() => router.navigate('/sign-in?from=welcome')}
-        />
-        <Button variant="text" label={t('welcome.scanWithoutAccount')} onPress={scanAsVisitor} />
-      </View>
+      {!isStacked && actions}
     </Screen>
   );
 }
@@ -102,5 +101,6 @@ const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   brand: { gap: spacing.lg },
   titles: { gap: 6 },
-  actions: { gap: spacing.xs, marginBottom: -spacing.lg },
+  actions: { gap: spacing.xs },
+  lastInContent: { marginBottom: -spacing.lg },
 });
