@@ -1,9 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { AccessibilityInfo } from 'react-native';
+
+// With the longest "Time to take action", a test on a slow machine does not race a toast.
+jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockResolvedValue(120_000);
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => jest.requireActual('./fakeReanimated'));
-// expo-router's testing library replaces the mock above with this module.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('./fakeReanimated'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import '@/i18n';
 
@@ -26,7 +27,12 @@ async function renderToast(toast: ToastOptions) {
   await fireEvent.press(screen.getByText('Show'));
 }
 
-beforeEach(() => jest.useFakeTimers());
+const getRecommendedTimeout = jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  getRecommendedTimeout.mockImplementation(async (timeoutMs) => timeoutMs);
+});
 afterEach(() => jest.useRealTimers());
 
 test('Undo runs the callback and dismisses the toast', async () => {
@@ -54,6 +60,15 @@ test('a toast with Undo stays longer', async () => {
   await act(() => jest.advanceTimersByTime(5_000));
 
   expect(screen.getByText('Undo')).toBeOnTheScreen();
+});
+
+test('a toast stays as long as the accessibility setting asks', async () => {
+  getRecommendedTimeout.mockResolvedValue(30_000);
+  await renderToast({ message: 'Saved' });
+
+  await act(() => jest.advanceTimersByTime(29_000));
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
 test('a plain toast stays when another screen opens', async () => {

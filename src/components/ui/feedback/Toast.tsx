@@ -35,12 +35,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!toast) return;
     const needsMoreTime = toast.onUndo || toast.action || toast.tone === 'error';
-    const timer = setTimeout(
-      () => setToast(null),
-      needsMoreTime ? ACTION_DURATION_MS : DURATION_MS,
+    const durationMs = needsMoreTime ? ACTION_DURATION_MS : DURATION_MS;
+    // Android's "Time to take action" setting lengthens the duration.
+    const timer = AccessibilityInfo.getRecommendedTimeoutMillis(durationMs).then((timeoutMs) =>
+      setTimeout(() => dismissToast(toast), timeoutMs),
     );
-    return () => clearTimeout(timer);
-  }, [toast]);
+    return () => void timer.then(clearTimeout);
+  }, [dismissToast, toast]);
 
   return (
     <ShowToastContext value={showToast}>
