@@ -1,8 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { startSignedInPhone } from '../support/phones';
+import { finishPurchase } from '../support/phoneSteps';
 import { pressButton } from '../support/pressButton';
-import { renderSignedInApp } from '../support/renderApp';
+import { renderSignedInApp, setOnline } from '../support/renderApp';
 import { seedAccount } from '../support/seedAccount';
 
 const MILK = { name: 'Leite', quantity: '3', pricePaid: '2.00' };
@@ -87,6 +89,26 @@ test.each([
 
   expect(screen.getByText('Purchase deleted')).toBeOnTheScreen();
   expect(runtime.stock.getItems()).toMatchObject([{ quantity: expectedQuantity }]);
+});
+
+test('a purchase says how many of its items another phone had already bought', async () => {
+  const { email, device, runtime } = await renderSignedInApp({
+    url: '/checkout',
+    prepare: ({ list, stores }) => {
+      list.addItem(MILK);
+      stores.createStore({ name: 'Mercado Ipê' });
+    },
+  });
+  await setOnline(device, false);
+  const otherPhone = await startSignedInPhone(email);
+  finishPurchase(otherPhone);
+  await otherPhone.syncNow();
+  await act(() => runtime.list.addItem({ name: 'Café', pricePaid: '18.90' }));
+  await pressButton('Finish');
+
+  await setOnline(device, true);
+
+  expect(await screen.findByText('1 item was left out')).toBeOnTheScreen();
 });
 
 test('a free user cannot open a purchase from 120 days ago', async () => {

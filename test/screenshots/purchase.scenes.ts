@@ -1,6 +1,7 @@
 import { fillSampleList } from './sampleList';
 import { expect, test } from '../browser/fixtures';
 import { openSignedInApp } from '../browser/shopper';
+import { seedAccount } from '../support/seedAccount';
 
 const UNKNOWN_PURCHASE_URL = '/purchase/3f0c1c52-8a54-4c0e-9d56-0d6a1b7e2c11';
 
@@ -22,6 +23,17 @@ test('purchase', async ({ page, t, capture }) => {
 
   await page.getByRole('button', { name: t('purchase.delete') }).click();
   await capture('purchase-delete');
+});
+
+test('items bought on another phone', async ({ page, t, capture }) => {
+  const { email, purchaseIds } = await seedAccount({ purchases: [{ daysAgo: 1 }] });
+  await page.route('**/api/v1/purchases/*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), skippedItemCount: 2 } });
+  });
+  await openSignedInApp(page, { email, url: `/purchase/${purchaseIds[0]}` });
+  await expect(page.getByText(t('purchase.leftOutTitle', { count: 2 }))).toBeVisible();
+  await capture('purchase-skipped-items');
 });
 
 test('loading, error and not found', async ({ page, t, capture }) => {

@@ -66,6 +66,7 @@ def _buy_items(context: OperationContext, operation: CheckoutOperation) -> None:
         purchased_at=context.occurred_at,
         source=PurchaseSource.MANUAL,
         total=sum((item.line_total or Decimal(0) for item in items), Decimal(0)),
+        skipped_item_count=len(operation.items) - len(items),
     )
     record_purchase(purchase, items, add_to_stock(user_id, items, context.edited_at))
     mark_items_purchased(user_id, [item.id for item in items], context.edited_at)

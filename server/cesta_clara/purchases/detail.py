@@ -50,6 +50,7 @@ _SELECT_PURCHASE = (
         Purchase.source,
         Purchase.total,
         Purchase.discount,
+        Purchase.skipped_item_count,
         Purchase.kept_stock_updates,
         STORE_JSON.label("store"),
         select_json_array(_SELECT_ITEMS).label("items"),

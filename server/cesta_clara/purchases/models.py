@@ -43,6 +43,8 @@ class Purchase(Base):
     source: Mapped[PurchaseSource]
     total: Mapped[MoneyColumn]
     item_count: Mapped[int]
+    # Cart items that the checkout left out, because an earlier purchase had bought them.
+    skipped_item_count: Mapped[int] = mapped_column(server_default="0")
 
     # From the receipt. `total` is the amount paid, with the discount already taken off.
     discount: Mapped[MoneyColumn] = mapped_column(server_default="0")

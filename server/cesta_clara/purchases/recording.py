@@ -27,6 +27,7 @@ class NewPurchase:
     purchased_at: datetime
     source: PurchaseSource
     total: Decimal
+    skipped_item_count: int = 0
     discount: Decimal = Decimal(0)
     receipt_key: str | None = None
     issuer_name: str | None = None

@@ -71,6 +71,9 @@ class Purchase(ResponseSchema):
     source: PurchaseSource
     total: MoneyOutput
     discount: MoneyOutput
+    skipped_item_count: int = Field(
+        description="Cart items that were left out, because another phone had bought them."
+    )
     kept_stock_updates: list[StockUpdate] = Field(
         description="Stock that a replaced manual purchase added, and that no item here repeats."
     )

@@ -130,6 +130,15 @@ def test_overlapping_cart_buys_only_its_new_items(phone, second_phone, store, ca
     assert read_purchase(phone, checkout["purchaseId"])["total"] == "9.00"
 
 
+def test_overlapping_cart_counts_the_items_that_it_skipped(phone, second_phone, store, cart_item):
+    phone.apply(build_checkout(store, [cart_item]))
+    checkout = build_checkout(store, [cart_item, phone.add_item(name="Arroz", pricePaid="9.00")])
+
+    second_phone.apply(checkout)
+
+    assert read_purchase(phone, checkout["purchaseId"])["skippedItemCount"] == 1
+
+
 def test_store_of_another_user_is_rejected(phone, other_user_phone, cart_item):
     snapshot = phone.sync(build_checkout(other_user_phone.create_store(), [cart_item]))
 

@@ -28,7 +28,7 @@ export const comparison = defineStrings({
     allStores: 'Nas suas lojas',
     unknownSize: 'tamanho não informado',
     unknownSizeHint:
-      'Parece outra embalagem e ficou fora dos totais. Informe o tamanho ao vincular a linha da nota.',
+      'Fora dos totais: falta o tamanho da embalagem. Informe-o ao vincular a linha da nota.',
     otherUnit: 'Fora dos totais: a lista pede em {{unit}}.',
     staleTitle: 'Mostrando a última comparação salva',
     errorTitle: 'Não foi possível comparar',
@@ -79,7 +79,7 @@ export const comparison = defineStrings({
     allStores: 'At your stores',
     unknownSize: 'size not given',
     unknownSizeHint:
-      'It looks like another pack, so it is left out of the totals. Give its size when you link the receipt line.',
+      'Left out of the totals: the pack size is missing. Give it when you link the receipt line.',
     otherUnit: 'Left out of the totals: the list asks for {{unit}}.',
     staleTitle: 'Showing the last saved comparison',
     errorTitle: 'The stores could not be compared',

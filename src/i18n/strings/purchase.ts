@@ -26,8 +26,11 @@ export const purchase = defineStrings({
     repeatedTitle_other: '{{count}} itens adicionados à lista',
     repeatedMessage:
       'O que já estava na lista teve a quantidade somada. Os preços não são copiados.',
-    refusedTitle_one: '{{count}} item ficou de fora',
-    refusedTitle_other: '{{count}} itens ficaram de fora',
+    leftOutTitle_one: '{{count}} item ficou de fora',
+    leftOutTitle_other: '{{count}} itens ficaram de fora',
+    skippedMessage_one: 'Ele já tinha sido comprado em outro aparelho e não entra neste total.',
+    skippedMessage_other:
+      'Eles já tinham sido comprados em outro aparelho e não entram neste total.',
     moreItems_one: 'e mais {{count}} item',
     moreItems_other: 'e mais {{count}} itens',
     viewList: 'Ver a lista',
@@ -70,8 +73,11 @@ export const purchase = defineStrings({
     repeatedTitle_one: '{{count}} item added to the list',
     repeatedTitle_other: '{{count}} items added to the list',
     repeatedMessage: 'Quantities were summed for what was already there. Prices are not copied.',
-    refusedTitle_one: '{{count}} item was left out',
-    refusedTitle_other: '{{count}} items were left out',
+    leftOutTitle_one: '{{count}} item was left out',
+    leftOutTitle_other: '{{count}} items were left out',
+    skippedMessage_one: 'It had already been bought on another phone, so it is not in this total.',
+    skippedMessage_other:
+      'They had already been bought on another phone, so they are not in this total.',
     moreItems_one: 'and {{count}} more item',
     moreItems_other: 'and {{count}} more items',
     viewList: 'View the list',

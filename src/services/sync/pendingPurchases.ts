@@ -36,6 +36,7 @@ function predictPurchase({
       purchasedAt,
       source: 'manual',
       discount: '0.00',
+      skippedItemCount: 0,
       keptStockUpdates: [],
       total: calculateTotal(operation.items),
       items,

@@ -45,7 +45,7 @@ test('a price for a pack of unknown size says how to give the size', async () =>
   });
 
   expect(screen.getByText('size not given')).toBeOnTheScreen();
-  expect(screen.getByText(/Give its size when you link the receipt line/)).toBeOnTheScreen();
+  expect(screen.getByText(/Give it when you link the receipt line/)).toBeOnTheScreen();
 });
 
 test('each reason for leaving a price out of the totals is explained', async () => {
@@ -57,7 +57,7 @@ test('each reason for leaving a price out of the totals is explained', async () 
   });
 
   expect(screen.getByText(/the list asks for un/)).toBeOnTheScreen();
-  expect(screen.getByText(/Give its size/)).toBeOnTheScreen();
+  expect(screen.getByText(/the pack size is missing/)).toBeOnTheScreen();
 });
 
 test('a store with a price in another unit is not listed as having no data', async () => {

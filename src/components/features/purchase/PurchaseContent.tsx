@@ -1,9 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AcceptSuggestionsCard } from '@/components/features/product-link/AcceptSuggestionsCard';
 import { useReceiptLinks } from '@/components/features/product-link/useReceiptLinks';
+import { Banner } from '@/components/ui/feedback/Banner';
 import { Footnote } from '@/components/ui/Footnote';
 import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Sheet } from '@/components/ui/sheets/Sheet';
@@ -31,6 +33,14 @@ export function PurchaseContent({ purchase, isPending }: PurchaseContentProps) {
             <FadeIn>
               <PurchaseSummaryCard purchase={purchase} isPending={isPending} />
             </FadeIn>
+            {purchase.skippedItemCount > 0 && (
+              <Banner
+                tone="warning"
+                icon={Smartphone}
+                title={t('purchase.leftOutTitle', { count: purchase.skippedItemCount })}
+                message={t('purchase.skippedMessage', { count: purchase.skippedItemCount })}
+              />
+            )}
             <AcceptSuggestionsCard
               count={links.suggestionCount}
               onPress={links.acceptAllSuggestions}

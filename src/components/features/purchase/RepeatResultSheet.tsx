@@ -54,7 +54,7 @@ export function RepeatResultSheet({ result, onClose }: RepeatResultSheetProps) {
         <Banner
           tone="warning"
           icon={CircleAlert}
-          title={t('purchase.refusedTitle', { count: refusedCount })}
+          title={t('purchase.leftOutTitle', { count: refusedCount })}
           message={getErrorMessage(refusalCode)}
         />
       )}
