@@ -3,7 +3,7 @@
 from collections.abc import Collection, Mapping, Sequence
 from typing import Any, NamedTuple
 
-from sqlalchemy import Row, func, select, true
+from sqlalchemy import Row, bindparam, exists, func, select, true
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.categories.category import Category
@@ -11,16 +11,18 @@ from cesta_clara.categories.classifier import assign_category
 from cesta_clara.common.stock import PackSize
 from cesta_clara.common.units import Unit
 from cesta_clara.database import execute
+from cesta_clara.lists.models import ListItem
 from cesta_clara.lists.queries import SELECT_LIST_ITEMS
 from cesta_clara.product_links.matching import find_best_names
 from cesta_clara.product_links.pack_sizes import read_contents, read_pack_size
 from cesta_clara.product_links.schemas import LinkedProduct, ReceiptLine
 from cesta_clara.purchases.joins import ItemOfPurchase
-from cesta_clara.purchases.models import Purchase
+from cesta_clara.purchases.models import Purchase, PurchaseItem
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.stock.queries import SELECT_STOCK_ITEMS
 
 MAX_PAST_PRODUCTS = 500
+MAX_BOUGHT_LIST_ITEMS = 100
 # "12 ovos" counts pieces, while "1 papel higiênico" counts packs.
 MIN_PIECE_COUNT = 6
 
@@ -38,7 +40,19 @@ _SELECT_PAST_PRODUCTS = (
     .order_by(func.max(Purchase.purchased_at).desc(), ItemOfPurchase.name)
     .limit(MAX_PAST_PRODUCTS)
 )
-
+# An import removes the cart from the list, and its lines can still be linked afterwards.
+_SELECT_BOUGHT_LIST_ITEMS = (
+    select(ListItem.name, ListItem.barcode, ListItem.unit, ListItem.quantity)
+    .where(
+        ListItem.user_id == bindparam("user"),
+        ListItem.is_purchased,
+        ListItem.deleted_at >= bindparam("visible_since"),
+        # A checkout's items are past products, and their purchase decides if they are visible.
+        ~exists().where(PurchaseItem.user_id == ListItem.user_id, PurchaseItem.id == ListItem.id),
+    )
+    .order_by(ListItem.deleted_at.desc(), ListItem.id)
+    .limit(MAX_BOUGHT_LIST_ITEMS)
+)
 
 Product = Row[*tuple[Any, ...]]
 
@@ -87,14 +101,19 @@ def _suggest_products(
     user: CurrentUser, lines: Collection[PrintedLine]
 ) -> dict[PrintedLine, LinkedProduct]:
     parameters = build_visibility_parameters(user)
-    list_items, stock_items, past_products = (
+    list_items, stock_items, past_products, bought_items = (
         execute(statement, parameters).all()
-        for statement in (SELECT_LIST_ITEMS, SELECT_STOCK_ITEMS, _SELECT_PAST_PRODUCTS)
+        for statement in (
+            SELECT_LIST_ITEMS,
+            SELECT_STOCK_ITEMS,
+            _SELECT_PAST_PRODUCTS,
+            _SELECT_BOUGHT_LIST_ITEMS,
+        )
     )
     known_barcodes = {item.barcode for item in (*list_items, *stock_items) if item.barcode}
     lines = [line for line in lines if line.barcode not in known_barcodes]
     stock_matches = match_products(lines, stock_items)
-    other_matches = match_products(lines, [*list_items, *past_products])
+    other_matches = match_products(lines, [*list_items, *past_products, *bought_items])
 
     suggestions = {}
     for line in lines:

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -132,6 +133,20 @@ def test_list_item_is_suggested_but_not_applied(phone):
     item = read_item(phone, import_receipt(phone, build_receipt()))
 
     assert (item["name"], item["receiptLine"]["suggestion"]["name"]) == (DESCRIPTION, "Arroz")
+
+
+def test_item_that_the_import_removed_from_the_list_is_still_suggested(phone):
+    rice = phone.add_item(name="Arroz", inCart=True)
+
+    item = read_item(phone, import_receipt(phone, build_receipt(), removeListItemIds=[rice["id"]]))
+
+    assert item["receiptLine"]["suggestion"]["name"] == "Arroz"
+
+
+def test_item_of_a_hidden_checkout_is_not_suggested(phone):
+    phone.buy_items({"name": "Arroz"}, age=timedelta(days=120))
+
+    assert read_preview(phone, build_receipt())["items"][0]["receiptLine"]["suggestion"] is None
 
 
 def test_item_of_an_earlier_checkout_is_suggested(phone):
