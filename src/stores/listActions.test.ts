@@ -160,6 +160,15 @@ describe('addItems', () => {
   });
 });
 
+test('a new name is sent with its category tags', () => {
+  const { list, getOperations } = setUp({});
+  const changes = { name: 'Arroz agulhinha', categoryTags: ['en:rices'] };
+
+  list.updateItem('rice', changes);
+
+  expect(getOperations()).toMatchObject([{ changes }]);
+});
+
 describe('attachProduct', () => {
   const product = { barcode: '7890000000017', name: 'Arroz agulhinha', categoryTags: [] };
 

@@ -10,6 +10,8 @@ function isSameAmount(first: string | null, second: string | null): boolean {
 /** Reduces `changes` to the fields that differ, so that it overwrites no other phone's edit. */
 export function getEffectiveChanges(item: ListItem, changes: ListItemChanges): ListItemChanges {
   const { name, barcode, quantity, unit, inCart, pricePaid, lineTotal } = { ...item, ...changes };
+  const { categoryTags } = changes;
+  const isProductChanged = name !== item.name || barcode !== item.barcode;
   const isMeasureChanged = unit !== item.unit || !isSameAmount(quantity, item.quantity);
   const isPriceChanged = !isSameAmount(pricePaid, item.pricePaid);
   // A scale label's total describes one weight at one price.
@@ -22,7 +24,8 @@ export function getEffectiveChanges(item: ListItem, changes: ListItemChanges): L
 
   return {
     ...(name !== item.name && { name }),
-    ...(barcode !== item.barcode && { barcode, categoryTags: changes.categoryTags }),
+    ...(barcode !== item.barcode && { barcode }),
+    ...(isProductChanged && categoryTags && { categoryTags }),
     // Sent as a pair: one phone's 500 with another phone's kg would be neither's intent.
     ...(isMeasureChanged && { quantity, unit }),
     ...(inCart !== item.inCart && { inCart }),
