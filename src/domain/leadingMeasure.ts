@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import {
+  COUNTED_PRODUCE,
   LITERAL_NAME,
   NUMBER_WORDS,
   PACKAGE_WORD,
@@ -52,11 +53,12 @@ function readUnit(text: string): LeadingMeasure | null {
   const [word, rest] = splitFirstWord(text);
   const measure = UNIT_WORDS.get(word);
   if (measure) return { measure, rest };
+  const normalizedText = normalizeName(text);
   const isPackage =
     PACKAGE_WORD.test(word) &&
     (rest === '' || CONNECTOR.test(rest)) &&
-    !LITERAL_NAME.test(normalizeName(text));
-  return isPackage ? { measure: ONE_PACKAGE, rest } : null;
+    !LITERAL_NAME.test(normalizedText);
+  return isPackage || COUNTED_PRODUCE.test(normalizedText) ? { measure: ONE_PACKAGE, rest } : null;
 }
 
 function evaluateNumeral(numeral: string, unit: Unit): Big | null {
@@ -90,13 +92,15 @@ export function readLeadingMeasure(text: string): LeadingMeasure | null {
     return measure && { measure, rest: number.rest.slice(multiplier[0].length) };
   }
 
-  const unit = readUnit(number.rest);
+  // The half can come before the unit ("2 e meio kg") or after it ("2 kg e meio").
+  const afterNumber = number.rest.replace(AND_A_HALF, '');
+  const unit = readUnit(afterNumber);
   if (unit === null && (number.needsUnit || LITERAL_NAME.test(normalizeName(text)))) return null;
-  const afterUnit = unit?.rest ?? number.rest;
+  const afterUnit = unit?.rest ?? afterNumber;
   const measure = buildMeasure(
     number.numeral,
     unit?.measure ?? ONE_PACKAGE,
-    AND_A_HALF.test(afterUnit),
+    AND_A_HALF.test(number.rest) || AND_A_HALF.test(afterUnit),
   );
   const rest = afterUnit
     .replace(AND_A_HALF, '')

@@ -48,7 +48,10 @@ export const UNIT_WORDS = mapWords<Measure>([
 
 /** These count packages only before "de": "2 garrafas térmicas" names the product itself. */
 export const PACKAGE_WORD =
-  /^((pacote|caixa|caixinha|lata|latinha|garrafa|pote|vidro|frasco|pack|can|bottle|jar)s?|box(es)?)$/;
+  /^((pacote|caixa|caixinha|lata|latinha|garrafa|pote|vidro|frasco|maco|bandeja|pack|can|bottle|jar)s?|box(es)?)$/;
+
+/** "Pé" and "cabeça" count only these: "pé de moleque" is a product. */
+export const COUNTED_PRODUCE = /^(pes? de (alface|couve|rucula)|cabecas? de (alho|repolho))\b/;
 
 /** Product names that only look like they start with a quantity or a package. */
 export const LITERAL_NAME =

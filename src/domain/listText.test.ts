@@ -16,6 +16,26 @@ describe('parsePastedList', () => {
     expect(parseAsText('1 - arroz\n2 - sal\n3- 6 ovos')).toEqual(['1 arroz', '1 sal', '6 ovos']);
   });
 
+  it('reads a number before a dash as numbering when it continues another style', () => {
+    expect(parseAsText('1. arroz\n2) sal\n3 - café')).toEqual(['1 arroz', '1 sal', '1 café']);
+  });
+
+  it.each([
+    ['a title', '*Lista do mercado* 🛒\n\nsal'],
+    ['a bold line above bullets', '*Mercearia*\n• sal'],
+    ['a line above the number 1', 'Mercearia\n1. sal'],
+  ])('skips %s', (_name, text) => {
+    expect(parseAsText(text)).toEqual(['1 sal']);
+  });
+
+  it.each([
+    ['whose bullet was not copied', 'arroz\n- sal'],
+    ['that is bold among plain lines', '*arroz*\nsal'],
+    ['that an empty line separates from the number 1', 'arroz\n\n1. sal'],
+  ])('keeps an item %s', (_name, text) => {
+    expect(parseAsText(text)).toEqual(['1 arroz', '1 sal']);
+  });
+
   it('reads other numbers before a dash as quantities', () => {
     expect(parseAsText('2 - arroz\n6 - ovos')).toEqual(['2 arroz', '6 ovos']);
   });

@@ -5,13 +5,24 @@ import { formatMeasure, formatQuantity } from './quantity';
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 /** What WhatsApp puts before each of several copied messages: "[10/01 18:32] Ana: ". */
 const MESSAGE_PREFIX = /^\[[\d/:,. ]{8,}(?:[AP]M)?\] [^:]{1,40}: /i;
-const HEADING = /^[^☐☑].*:[*_]?$/;
-const DASH_NUMBERING = /^(\d{1,3}) ?[-–—:] ?/;
+const HEADING = /^[^☐☑].*:[*_]?$|^[*_]?(?:lista d[eoa]|(?:shopping|grocery) list)\b/i;
+const BOLD_LINE = /^\*[^*\d]+\*[^\p{L}\d]*$/u;
+const LIST_MARKER = /^(?:[-•☐☑]|\* |\d{1,3}[.)] )/;
+const FIRST_NUMBER = /^1[.)] /;
+const NUMBERING = /^(\d{1,3})(?: ?[-–—:]|\.(?!\d)|\))/;
+const DASH_NUMBERING = /^\d{1,3} ?[-–—:] ?/;
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
+
+/** A line with no colon needs more evidence, since an item read as a heading would be lost. */
+function isHeading(line: string, previousLine = '', nextLine = ''): boolean {
+  if (HEADING.test(line)) return true;
+  if (previousLine !== '' || LIST_MARKER.test(line)) return false;
+  return FIRST_NUMBER.test(nextLine) || (BOLD_LINE.test(line) && LIST_MARKER.test(nextLine));
+}
 
 /** "2 - leite" alone is a quantity. In a run of 1, 2, 3 it is numbering. */
 function removeDashNumbering(lines: string[]): string[] {
-  const numbers = lines.flatMap((line) => DASH_NUMBERING.exec(line)?.[1] ?? []).map(Number);
+  const numbers = lines.flatMap((line) => NUMBERING.exec(line)?.[1] ?? []).map(Number);
   const isSequence = numbers.length > 1 && numbers.every((number, index) => number === index + 1);
   return isSequence ? lines.map((line) => line.replace(DASH_NUMBERING, '')) : lines;
 }
@@ -21,8 +32,11 @@ export function parsePastedList(text: string): ListEntry[] {
   const lines = text
     .split(LINE_BREAK)
     .map((line) => cleanName(line).replace(MESSAGE_PREFIX, ''))
-    .filter((line) => LETTER_OR_DIGIT.test(line));
-  const itemLines = lines.length > 1 ? lines.filter((line) => !HEADING.test(line)) : lines;
+    .map((line) => (LETTER_OR_DIGIT.test(line) ? line : ''));
+  const isOneLine = lines.filter(Boolean).length === 1;
+  const itemLines = lines.filter(
+    (line, index) => isOneLine || !isHeading(line, lines[index - 1], lines[index + 1]),
+  );
   return removeDashNumbering(itemLines)
     .map(parseListEntry)
     .filter((entry) => entry.name !== '');
