@@ -28,3 +28,11 @@ test('an aisle disappears when its last item goes in the cart', async () => {
   expect(screen.queryByText('Fruit and vegetables')).toBeNull();
   expect(screen.getByText('In the cart')).toBeOnTheScreen();
 });
+
+test('a screen reader is offered no move, since the aisles decide the order', async () => {
+  await openGroupedList();
+
+  const { accessibilityActions } = screen.getByRole('button', { name: /^Tomate/ }).props;
+
+  expect(accessibilityActions).toMatchObject([{ name: 'delete' }]);
+});

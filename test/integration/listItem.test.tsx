@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { replaceText } from '../support/listSteps';
 import { pressButton } from '../support/pressButton';
@@ -30,6 +31,28 @@ test.each([
   await runAccessibilityAction(itemName, actionName);
 
   expect(getRowNames()).toEqual(expectedNames);
+});
+
+test('a screen reader hears the new position of a moved row', async () => {
+  await renderList({ name: 'Arroz' }, { name: 'Feijão' }, { name: 'Café' });
+
+  await runAccessibilityAction('Arroz', 'moveDown');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Position 2 of 3');
+});
+
+test('a screen reader moves a row past the items of the other section', async () => {
+  await renderList({ name: 'Arroz' }, { name: 'Leite', inCart: true }, { name: 'Café' });
+
+  await runAccessibilityAction('Arroz', 'moveDown');
+
+  expect(getRowNames()).toEqual(['Café', 'Arroz', 'Leite']);
+});
+
+test('a priced row shows the unit that its price refers to', async () => {
+  await renderList({ ...CHEESE, pricePaid: '40.00' });
+
+  expect(await screen.findByText('/kg', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test("a scale label's total is kept exactly", async () => {

@@ -20,8 +20,10 @@ test('weighed item', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: /^Tomate/ }).click();
   await page.getByRole('radio', { name: t('listItem.labelTotal') }).click();
   await page.getByRole('textbox', { name: t('listItem.labelTotal') }).fill('11,99');
-  await page.getByRole('button', { name: t('common.close') }).click();
   await capture('list-item-editor-label-total');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await capture('list-item-editor-discard');
 });
 
 test('empty list', async ({ page, context, t, capture }) => {
@@ -51,6 +53,8 @@ test('long names and large amounts', async ({ page, t, capture }) => {
   await openSignedInApp(page, { prepare: fillExtremeList });
   await expect(page.getByText(t('list.cartTotal'))).toBeVisible();
   await capture('list-extremes');
+  await page.getByTestId('list-scroll').evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await capture('list-extremes-end');
 
   await page.getByRole('button', { name: t('list.finish') }).click();
   await capture('checkout-extremes');

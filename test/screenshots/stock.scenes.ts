@@ -24,6 +24,9 @@ test('stock', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('stock.decrease', { name: PANTRY[0].name }) }).click();
   await expect(page.getByText(t('stock.section.ranOut'), { exact: true })).toBeVisible();
   await capture('stock-ran-out');
+  await page.getByText(t('stock.ranOut', { name: PANTRY[0].name })).click();
+  await page.getByText(PANTRY[4].name).scrollIntoViewIfNeeded();
+  await capture('stock');
 
   await page.getByRole('button', { name: PANTRY[1].name, exact: true }).click();
   await capture('stock-editor');

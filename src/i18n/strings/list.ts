@@ -15,13 +15,13 @@ export const list = defineStrings({
     cartTotal: 'Total no carrinho',
     finish: 'Finalizar',
     staples: { rice: 'Arroz', beans: 'Feijão', milk: 'Leite', coffee: 'Café', eggs: 'Ovos' },
-    errorTitle: 'Sua lista ainda não chegou',
+    errorTitle: 'A lista não carregou',
     errorMessage: 'Confira a conexão. Enquanto isso, você já pode adicionar itens.',
     emptyTitle: 'Sua lista está vazia.',
     emptyMessage: 'Adicione ou escaneie um produto.',
     signedOutTitle: 'Sua lista mora aqui',
     signedOutMessage: 'Entre para montar a lista, somar o carrinho e guardar suas compras.',
-    editor: { title: 'Editar item', viewProduct: 'Ver ficha do produto' },
+    editor: { title: 'Editar item', viewProduct: 'Ver produto' },
   },
   en: {
     title: 'My list',
@@ -43,6 +43,6 @@ export const list = defineStrings({
     emptyMessage: 'Add or scan a product.',
     signedOutTitle: 'Your list lives here',
     signedOutMessage: 'Sign in to build a list, total your cart and keep your purchases.',
-    editor: { title: 'Edit item', viewProduct: 'View product sheet' },
+    editor: { title: 'Edit item', viewProduct: 'View product' },
   },
 });

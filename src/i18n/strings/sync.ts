@@ -3,14 +3,14 @@ import { defineStrings } from '@/i18n/defineStrings';
 export const sync = defineStrings({
   'pt-BR': {
     offline: 'Sem conexão',
-    unreachable: 'Sem sincronizar',
+    unreachable: 'Não sincronizado',
     unsaved: 'Erro ao salvar',
     pendingLabel: '{{count}} a enviar',
     savedLocally:
-      'Pode continuar. Suas alterações ficam guardadas neste aparelho e são enviadas assim que der.',
-    pending_zero: 'Nenhuma alteração esperando',
-    pending_one: '1 alteração esperando para ser enviada',
-    pending_other: '{{count}} alterações esperando para serem enviadas',
+      'Pode continuar. Suas alterações ficam salvas neste aparelho e serão enviadas assim que possível.',
+    pending_zero: 'Nenhuma alteração pendente',
+    pending_one: '1 alteração aguardando envio',
+    pending_other: '{{count}} alterações aguardando envio',
   },
   en: {
     offline: 'No connection',

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 
 import { useToast } from '@/components/ui/feedback/Toast';
 import { useInputProps } from '@/components/ui/fields/useInputProps';
 import { formatPriceText, usePriceInput } from '@/components/ui/fields/usePriceInput';
+import { Text } from '@/components/ui/Text';
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import { getPricingUnit } from '@/domain/quantity';
+import { getPricingUnit, getUnitLabel } from '@/domain/quantity';
 import { useListActions } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
@@ -15,6 +16,7 @@ import type { ListItem } from '@/types/api';
 const MIN_WIDTH = 82;
 const CURRENCY_SIGN_AND_PADDING_WIDTH = 41;
 const CHARACTER_WIDTH = 8.2;
+const UNIT_LINE_HEIGHT = 15;
 
 type ItemPriceInputProps = { item: ListItem; onFocus?: () => void; onBlur?: () => void };
 
@@ -42,25 +44,39 @@ export function ItemPriceInput({ item, onFocus, onBlur }: ItemPriceInputProps) {
     MIN_WIDTH,
     CURRENCY_SIGN_AND_PADDING_WIDTH + text.length * CHARACTER_WIDTH,
   );
-  const widthStyle = { width: width * Math.min(fontScale, MAX_FONT_SCALE.text) };
+  const pricingUnit = getPricingUnit(item.unit);
+  const showsUnit = pricingUnit !== 'un' && text !== '';
+  const scale = Math.min(fontScale, MAX_FONT_SCALE.text);
+  const sizeStyle = {
+    width: width * scale,
+    ...(showsUnit && { paddingBottom: UNIT_LINE_HEIGHT * scale }),
+  };
 
   return (
-    <MaskInput
-      {...inputProps}
-      {...maskInputProps}
-      accessibilityLabel={t('fields.priceOf', { name: item.name })}
-      placeholder={t(`fields.pricePlaceholder.${getPricingUnit(item.unit)}`)}
-      onFocus={() => {
-        setIsFocused(true);
-        onFocus?.();
-      }}
-      onBlur={() => {
-        setIsFocused(false);
-        setTypedText(null);
-        onBlur?.();
-      }}
-      style={[styles.input, text !== '' && styles.filled, isFocused && styles.focused, widthStyle]}
-    />
+    <View>
+      <MaskInput
+        {...inputProps}
+        {...maskInputProps}
+        accessibilityLabel={t('fields.priceOf', { name: item.name })}
+        placeholder={t(`fields.pricePlaceholder.${pricingUnit}`)}
+        accessibilityHint={t(`fields.priceLabel.${pricingUnit}`)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          setTypedText(null);
+          onBlur?.();
+        }}
+        style={[styles.input, text !== '' && styles.filled, isFocused && styles.focused, sizeStyle]}
+      />
+      {showsUnit && (
+        <Text aria-hidden variant="tab" tone="muted" style={styles.unit}>
+          /{getUnitLabel(pricingUnit)}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -82,6 +98,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Under the amount, as on a shelf label, so that it takes no width from the name.
+  unit: { position: 'absolute', right: 10, bottom: spacing.xs, pointerEvents: 'none' },
   filled: { fontWeight: '700' },
   focused: { borderColor: colors.brand, backgroundColor: colors.card },
 }));

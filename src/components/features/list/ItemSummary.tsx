@@ -48,7 +48,8 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   summary: {
     justifyContent: 'center',
     minHeight: sizes.row,
-    paddingVertical: 10,
+    gap: 2,
+    paddingVertical: 9,
     borderRadius: spacing.xs,
   },
   details: {

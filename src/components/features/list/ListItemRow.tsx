@@ -6,8 +6,8 @@ import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { Checkbox } from '@/components/ui/controls/Checkbox';
 import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { SwipeToDelete } from '@/components/ui/rows/SwipeToDelete';
-import { useIsCompact, useIsStacked } from '@/hooks/useIsCompact';
 import { useListActions, useListItem } from '@/hooks/useList';
+import { useScaledBasis } from '@/hooks/useScaledBasis';
 import { createStyles } from '@/hooks/useTheme';
 import type { ListItem } from '@/types/api';
 
@@ -15,8 +15,13 @@ import { ItemPriceInput } from './ItemPriceInput';
 import { ItemSummary } from './ItemSummary';
 import { StockBadge } from './StockBadge';
 import { useDeleteItem } from './useDeleteItem';
+import { useHasBadgeLine } from './useHasBadgeLine';
 
-export type RowHandlers = {
+/** Fits a line total in the millions. A price that would leave less wraps under the name. */
+const MIN_SUMMARY_WIDTH = 104;
+
+type ListItemRowProps = {
+  itemId: string;
   onEdit: (item: ListItem) => void;
   onPriceFocus: (itemId: string) => void;
   onPriceBlur: () => void;
@@ -28,14 +33,13 @@ export const ListItemRow = memo(function ListItemRow({
   onEdit,
   onPriceFocus,
   onPriceBlur,
-}: RowHandlers & { itemId: string }) {
+}: ListItemRowProps) {
   const styles = useStyles();
   const item = useListItem(itemId);
   const { setInCart } = useListActions();
   const deleteItem = useDeleteItem();
-  const isStacked = useIsStacked();
-  // On a small phone, badges get a line of their own that runs under the price.
-  const hasBadgeLine = useIsCompact() && !isStacked;
+  const hasBadgeLine = useHasBadgeLine();
+  const summaryBasis = useScaledBasis(MIN_SUMMARY_WIDTH);
   if (!item) return null;
 
   const badges = (
@@ -43,9 +47,6 @@ export const ListItemRow = memo(function ListItemRow({
       <AvoidanceBadge barcode={item.barcode} />
       <StockBadge product={item} />
     </>
-  );
-  const priceInput = (
-    <ItemPriceInput item={item} onFocus={() => onPriceFocus(itemId)} onBlur={onPriceBlur} />
   );
 
   function changeInCart(inCart: boolean) {
@@ -63,17 +64,24 @@ export const ListItemRow = memo(function ListItemRow({
               onChange={changeInCart}
               accessibilityLabel={item.name}
             />
-            <View style={[styles.body, isStacked && styles.stacked]}>
-              <ItemSummary
-                badges={!hasBadgeLine && badges}
-                item={item}
-                disabled={isSwiping}
-                onPress={() => onEdit(item)}
-                onDelete={() => deleteItem(item)}
-              />
-              {isStacked && priceInput}
+            <View style={styles.body}>
+              <View style={[styles.summary, summaryBasis]}>
+                <ItemSummary
+                  badges={!hasBadgeLine && badges}
+                  item={item}
+                  disabled={isSwiping}
+                  onPress={() => onEdit(item)}
+                  onDelete={() => deleteItem(item)}
+                />
+              </View>
+              <View style={styles.price}>
+                <ItemPriceInput
+                  item={item}
+                  onFocus={() => onPriceFocus(itemId)}
+                  onBlur={onPriceBlur}
+                />
+              </View>
             </View>
-            {!isStacked && priceInput}
             <DragHandle />
           </View>
           {hasBadgeLine && <View style={styles.badgeLine}>{badges}</View>}
@@ -85,16 +93,23 @@ export const ListItemRow = memo(function ListItemRow({
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  body: { flex: 1, marginRight: spacing.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  price: { paddingVertical: 7 },
   // The margin cancels the padding, so that a line without badges takes no space.
   badgeLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
-    marginTop: -spacing.sm,
-    paddingBottom: spacing.sm,
+    marginTop: -6,
+    paddingBottom: 6,
     paddingLeft: sizes.touchTarget,
     pointerEvents: 'none',
   },
-  stacked: { paddingBottom: spacing.md },
 }));

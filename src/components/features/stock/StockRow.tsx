@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHasBadgeLine } from '@/components/features/list/useHasBadgeLine';
 import { AvoidanceBadge } from '@/components/features/product/AvoidanceBadge';
 import { useAvoidanceWarnings } from '@/components/features/product/useAvoidanceWarnings';
 import { Touchable } from '@/components/ui/controls/Touchable';
@@ -14,6 +15,9 @@ import type { StockItem } from '@/types/api';
 import { RestockPill } from './RestockPill';
 import { StockStepper } from './StockStepper';
 import { useStockItemActions } from './useStockItemActions';
+
+/** A stepper that would leave less wraps under the name. */
+const MIN_NAME_WIDTH = 120;
 
 interface StockRowProps {
   item: StockItem;
@@ -31,10 +35,17 @@ export const StockRow = memo(function StockRow({
 }: StockRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bodyBasis = useScaledBasis(120);
+  const bodyBasis = useScaledBasis(MIN_NAME_WIDTH);
   const { addToList, stepQuantity, deleteItem } = useStockItemActions(item);
   const warnings = useAvoidanceWarnings(item.barcode);
   const hasPills = offersRestock || (item.barcode !== null && warnings.length > 0);
+  const hasBadgeLine = useHasBadgeLine();
+  const pills = hasPills && (
+    <View style={[styles.pills, hasBadgeLine && styles.badgeLine]}>
+      {offersRestock && <RestockPill item={item} onPress={addToList} />}
+      <AvoidanceBadge barcode={item.barcode} />
+    </View>
+  );
 
   function handleStep(direction: 1 | -1) {
     onStep(item);
@@ -52,21 +63,17 @@ export const StockRow = memo(function StockRow({
               accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
               onAccessibilityAction={deleteItem}
               disabled={isSwiping}
-              style={[styles.name, hasPills && styles.nameAbovePills]}
+              style={[styles.name, hasPills && !hasBadgeLine && styles.nameAbovePills]}
               onPress={() => onEdit(item)}
             >
               <Text variant="rowTitle" numberOfLines={3}>
                 {item.name}
               </Text>
             </Touchable>
-            {hasPills && (
-              <View style={styles.pills}>
-                {offersRestock && <RestockPill item={item} onPress={addToList} />}
-                <AvoidanceBadge barcode={item.barcode} />
-              </View>
-            )}
+            {!hasBadgeLine && pills}
           </View>
           <StockStepper item={item} disabled={isSwiping} onStep={handleStep} />
+          {hasBadgeLine && pills}
         </View>
       )}
     </SwipeToDelete>
@@ -97,4 +104,5 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingLeft: sizes.rowPadding,
     paddingBottom: spacing.md,
   },
+  badgeLine: { width: '100%', marginTop: -spacing.xs },
 }));

@@ -10,6 +10,7 @@ import { EntryField } from '@/components/ui/fields/EntryField';
 import { Screen } from '@/components/ui/layout/Screen';
 import { TitleHeader } from '@/components/ui/layout/TitleHeader';
 import { parseQuantifiedEntry } from '@/domain/listEntry';
+import { useIsStacked } from '@/hooks/useIsCompact';
 import { useSession } from '@/hooks/useSession';
 import { useStockItems, useStockStatus } from '@/hooks/useStock';
 
@@ -21,6 +22,7 @@ import { useStockEntry } from './useStockEntry';
 function SignedInStock() {
   const { t } = useTranslation();
   const router = useRouter();
+  const isStacked = useIsStacked();
   const status = useStockStatus();
   const items = useStockItems();
   const { text, error, typedEntry, changeText, addEntry, submitField } = useStockEntry();
@@ -37,7 +39,7 @@ function SignedInStock() {
       />
       <EntryField
         label={t('stock.entryLabel')}
-        placeholder={t('stock.entryLabel')}
+        placeholder={t(isStacked ? 'stock.shortPlaceholder' : 'stock.entryLabel')}
         submitLabel={t('stock.add')}
         scanLabel={t('stock.scan')}
         isSearching={matches.length > 0 && parseQuantifiedEntry(text) === null}

@@ -51,7 +51,7 @@ export function StockStepper({ item, disabled, onStep }: StockStepperProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: 5 },
   // Drawn smaller than the buttons, which keep their full touch targets.
   track: {
     position: 'absolute',
@@ -59,5 +59,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.inset,
   },
-  measure: { minWidth: 48, marginHorizontal: -spacing.sm, pointerEvents: 'none' },
+  measure: { minWidth: 44, marginHorizontal: -6, pointerEvents: 'none' },
 }));
