@@ -23,9 +23,6 @@ const NAVIGATION_THEMES = {
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: themes.dark.colors.page } },
 };
 
-// The app bundles no icon font. Paper asks it for one icon only, which the calendar keeps hidden.
-const PAPER_SETTINGS = { icon: () => null };
-
 export function AppProviders({ children }: { children: ReactNode }) {
   const scheme = useAppColorScheme();
   useApplyLanguage();
@@ -36,7 +33,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
         <KeyboardProvider>
           <ThemeContext value={themes[scheme]}>
             <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>
-              <PaperProvider theme={paperThemes[scheme]} settings={PAPER_SETTINGS}>
+              <PaperProvider theme={paperThemes[scheme]}>
                 <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
                 <ToastProvider>{children}</ToastProvider>
               </PaperProvider>
