@@ -5,7 +5,6 @@ import { useRuntime } from '@/runtime/RuntimeProvider';
 import type { ListActions } from '@/stores/listActions';
 import {
   createSectionsSelector,
-  type ListSection,
   type ListSummary,
   type SectionItemIds,
   selectListItems,
@@ -23,11 +22,6 @@ export function useListName(): string {
 
 export function useListStatus(): LoadStatus {
   return useUserData(selectLoadStatus);
-}
-
-/** Re-renders only when membership or order changes. Rows read themselves with `useListItem`. */
-export function useListItemIds(section?: ListSection): string[] {
-  return useUserData(useShallow((state) => selectListItems(state, section).map(({ id }) => id)));
 }
 
 /** The item ids of each section. Re-renders only when membership or order changes. */

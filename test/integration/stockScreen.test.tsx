@@ -1,13 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import type { StockEntry } from '@/components/features/stock/useAddStockItem';
+import type { StockItemInput } from '@/stores/stockActions';
 
 import { replaceText } from '../support/listSteps';
 import { pressButton } from '../support/pressButton';
 import { renderApp, renderSignedInApp, scanCode, setOnline } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 
-function openStock(...entries: StockEntry[]) {
+function openStock(...entries: StockItemInput[]) {
   return renderSignedInApp({
     url: '/stock',
     prepare: ({ stock }) => entries.forEach((entry) => stock.addItem(entry)),
@@ -79,14 +79,20 @@ test.each([
   expect(screen.getByText(expectedMeasure)).toBeOnTheScreen();
 });
 
-test('minus stops at zero, and the item then goes on the list with one tap', async () => {
-  const { runtime } = await openStock({ name: 'Café', quantity: '0.2', unit: 'kg' });
+test('minus stops at zero, and the item moves to "Ran out"', async () => {
+  await openStock({ name: 'Café', quantity: '0.2', unit: 'kg' });
 
   await pressButton('Decrease Café');
-  await screen.findByText('Ran out');
-  await pressButton('Add Café to the list');
 
   expect(screen.getByText('0 kg')).toBeOnTheScreen();
+  expect(await screen.findByText('Ran out')).toBeOnTheScreen();
+});
+
+test('an item that ran out goes on the list with one tap', async () => {
+  const { runtime } = await openStock({ name: 'Café', quantity: '0', unit: 'kg' });
+
+  await pressButton('Add Café to the list');
+
   expect(screen.getByText('On the list')).toBeOnTheScreen();
   expect(runtime.list.getItems()).toMatchObject([{ name: 'Café', quantity: '1', unit: 'kg' }]);
 });

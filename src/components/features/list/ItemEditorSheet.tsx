@@ -1,10 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/controls/Button';
 import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { QuantityField } from '@/components/ui/fields/QuantityField';
 import { UnitField } from '@/components/ui/fields/UnitField';
@@ -15,10 +12,10 @@ import type { ListItem } from '@/types/api';
 import { getItemChanges, getItemFormValues, itemFormSchema } from './itemForm';
 import { ItemPriceFields } from './ItemPriceFields';
 import { useDeleteItem } from './useDeleteItem';
+import { ViewProductButton } from './ViewProductButton';
 
 export function ItemEditorSheet({ item, onClose }: { item: ListItem; onClose: () => void }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const deleteItem = useDeleteItem();
   const { updateItem } = useListActions();
   const { control, handleSubmit, formState } = useForm({
@@ -52,14 +49,7 @@ export function ItemEditorSheet({ item, onClose }: { item: ListItem; onClose: ()
       <QuantityField control={control} name="quantity" unit={unit} />
       <UnitField control={control} name="unit" />
       <ItemPriceFields control={control} onSubmit={() => saveItem()} />
-      {item.barcode !== null && (
-        <Button
-          variant="text"
-          icon={ScanBarcode}
-          label={t('list.editor.viewProduct')}
-          onPress={() => saveItem(() => router.push(`/product/${item.barcode}`))}
-        />
-      )}
+      <ViewProductButton barcode={item.barcode} saveItem={saveItem} />
     </EditorSheet>
   );
 }

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/controls/Button';
+import { ViewProductButton } from '@/components/features/list/ViewProductButton';
 import {
   itemNameFieldSchema,
   measureFields,
@@ -27,7 +25,6 @@ const formSchema = z
 
 export function StockEditorSheet({ item, onClose }: { item: StockItem; onClose: () => void }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { updateItem } = useStockActions();
   const { deleteItem } = useStockItemActions(item);
   const { control, handleSubmit, formState } = useForm({
@@ -71,14 +68,7 @@ export function StockEditorSheet({ item, onClose }: { item: StockItem; onClose: 
         onSubmitEditing={() => saveItem()}
       />
       <UnitField control={control} name="unit" />
-      {item.barcode !== null && (
-        <Button
-          variant="text"
-          icon={ScanBarcode}
-          label={t('list.editor.viewProduct')}
-          onPress={() => saveItem(() => router.push(`/product/${item.barcode}`))}
-        />
-      )}
+      <ViewProductButton barcode={item.barcode} saveItem={saveItem} />
     </EditorSheet>
   );
 }

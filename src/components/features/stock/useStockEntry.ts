@@ -6,26 +6,37 @@ import { useToast } from '@/components/ui/feedback/Toast';
 import { itemNameFieldSchema } from '@/components/ui/fields/fieldSchemas';
 import { findQuantityLimitError } from '@/domain/entryLimits';
 import { parseListEntry } from '@/domain/listEntry';
-
-import { type StockEntry, useAddStockItem } from './useAddStockItem';
+import { capitalizeName } from '@/domain/names';
+import { formatMeasure } from '@/domain/quantity';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useStockActions } from '@/hooks/useStock';
+import type { StockItemInput } from '@/stores/stockActions';
 
 /** The state of the field that both searches and adds. Refused text stays, with the reason. */
 export function useStockEntry() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const addStockItem = useAddStockItem();
+  const getErrorMessage = useErrorMessage();
+  const { addItem, getItems } = useStockActions();
   const [{ text, error }, setField] = useState<{ text: string; error?: string }>({ text: '' });
   const typedEntry = parseListEntry(text);
 
-  function addEntry(entry: StockEntry) {
+  function addEntry(entry: StockItemInput) {
     const nameError = itemNameFieldSchema.safeParse(entry.name).error?.issues[0]?.message;
     if (nameError) return setField({ text, error: nameError });
     const limitError = findQuantityLimitError(entry.name);
     if (limitError) return setField({ text, error: t(`fields.quantityError.${limitError}`) });
-    const result = addStockItem(entry);
-    if (!result.ok) return setField({ text, error: result.message });
+
+    const name = capitalizeName(entry.name);
+    const result = addItem({ ...entry, name });
+    if (!result.ok) return setField({ text, error: getErrorMessage(result.code) });
+
+    const mergedItem = result.isMerged && getItems().find(({ id }) => id === result.itemId);
+    const message = mergedItem
+      ? t('stock.merged', { name: mergedItem.name, measure: formatMeasure(mergedItem) })
+      : t('stock.added', { name });
     triggerHaptic('tick');
-    showToast({ message: result.message, onUndo: result.undo });
+    showToast({ message, onUndo: result.undo });
     setField({ text: '' });
   }
 
