@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { isSameProduct, type ProductIdentity } from '@/domain/names';
@@ -22,7 +23,7 @@ export interface ScanCollection {
     input: ProductIdentity & NameChanges,
   ): ActionResult<{ itemId: string; isMerged: boolean; undo(): void }>;
   getRefusalCode(input: ProductIdentity): ErrorCode | null;
-  updateItem(itemId: string, changes: NameChanges): unknown;
+  updateItem(itemId: string, changes: NameChanges | { quantity: string }): unknown;
   deleteItem(itemId: string): unknown;
 }
 
@@ -33,9 +34,13 @@ export function nameScannedItem(
   changes: NameChanges,
 ): void {
   const namedItem = { ...item, ...changes };
+  // A stock item that ran out can take a new unit.
+  const canSum = (row: ScannedItem) => row.unit === item.unit || new Big(row.quantity).eq(0);
   const hasTypedRow = collection
     .getItems()
-    .some((row) => row.barcode === null && !row.inCart && isSameProduct(row, namedItem));
+    .some(
+      (row) => row.barcode === null && !row.inCart && isSameProduct(row, namedItem) && canSum(row),
+    );
   // With its barcode, the item would be checked against its own row instead of the typed one.
   if (hasTypedRow && collection.getRefusalCode({ ...namedItem, barcode: null }) === null) {
     collection.deleteItem(item.id);
@@ -43,6 +48,11 @@ export function nameScannedItem(
   } else {
     collection.updateItem(item.id, changes);
   }
+}
+
+/** Takes one scan off `item`, into which the scan's own row was merged. */
+export function undoMergedScan(collection: ScanCollection, item: ScannedItem): void {
+  collection.updateItem(item.id, { quantity: new Big(item.quantity).minus(1).toFixed() });
 }
 
 interface NamingOptions {

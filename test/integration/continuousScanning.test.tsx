@@ -57,6 +57,19 @@ describe('adding', () => {
     expect(runtime.list.getItems()).toEqual([]);
   });
 
+  test('Undo takes the scan off a typed row of the same name', async () => {
+    const { runtime } = await renderSignedInApp({
+      url,
+      prepare: ({ list }) => list.addItem({ name: 'Leite integral', quantity: '2' }),
+    });
+    await scanCode(SAMPLE_BARCODES.milk);
+    await screen.findByText('Leite integral: 3 un on the list');
+
+    await pressButton('Undo');
+
+    expect(runtime.list.getItems()).toMatchObject([{ name: 'Leite integral', quantity: '2' }]);
+  });
+
   test('the confirmation carries the warning', async () => {
     await renderSignedInApp({ url, prepare: avoidGluten });
 
@@ -66,7 +79,7 @@ describe('adding', () => {
   });
 });
 
-test('a warning outlasts the next scan, until it is dismissed', async () => {
+test('a warning outlasts the next scan', async () => {
   await renderSignedInApp({ url, prepare: avoidGluten });
   await scanCode(SAMPLE_BARCODES.glutenTag);
   await screen.findByText('contains gluten');
@@ -75,7 +88,14 @@ test('a warning outlasts the next scan, until it is dismissed', async () => {
   await screen.findByText('Arroz branco tipo 1 is on the list');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Contains gluten.*Biscoito recheado/);
+});
+
+test('the warning of an earlier scan can be dismissed', async () => {
+  await renderSignedInApp({ url, prepare: avoidGluten });
+  await scanFrames([SAMPLE_BARCODES.glutenTag, SAMPLE_BARCODES.rice]);
+
   await pressButton('Got it');
+
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 

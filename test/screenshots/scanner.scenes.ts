@@ -71,6 +71,6 @@ test('warning of an earlier scan', async ({ page, context, t, capture }) => {
 
   await context.setOffline(true);
   await typeCode(page, t, SAMPLE_BARCODES.milk);
-  await expect(page.getByText(t('product.missing.unavailable.title'))).toBeVisible();
+  await expect(page.getByText(t('scanner.missingName.unavailable'))).toBeVisible();
   await capture('scanner-offline');
 });

@@ -5,7 +5,7 @@ test.each([
   [7.2, 'g', 'en', '7.2\u00a0g'],
   [3.33333, 'g', 'pt-BR', '3,33\u00a0g'],
   [0, 'g', 'pt-BR', '0\u00a0g'],
-  [5450, 'mg', 'pt-BR', '5.450\u00a0mg'],
+  [5450, 'mg', 'en', '5450\u00a0mg'],
   [479.6, 'kcal', 'en', '480\u00a0kcal'],
 ] as const)('formats %d %s in %s', (amount, unit, language, expected) => {
   expect(formatNutrient(amount, unit, language)).toBe(expected);

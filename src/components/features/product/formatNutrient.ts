@@ -12,8 +12,12 @@ export function getNutrimentUnit(field: keyof Nutriments): NutrientUnit {
   return field === 'sodiumMg' ? 'mg' : 'g';
 }
 
+/** Leaves thousands ungrouped: "5,450" reads as a decimal beside the app's Brazilian amounts. */
 function formatNumber(value: number, decimalPlaces: number, language: Language): string {
-  return new Big(value).round(decimalPlaces, Big.roundHalfUp).toNumber().toLocaleString(language);
+  return new Big(value)
+    .round(decimalPlaces, Big.roundHalfUp)
+    .toNumber()
+    .toLocaleString(language, { useGrouping: false });
 }
 
 /** Formats 7.2 as "7,2 g" in Portuguese, with a no-break space. */

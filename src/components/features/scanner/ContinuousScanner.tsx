@@ -5,7 +5,12 @@ import { createItemDraft } from '@/components/features/product/itemDraft';
 import { NameItemSheet } from '@/components/features/product/NameItemSheet';
 import { hasProvisionalName } from '@/domain/scannedItemName';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import { nameScannedItem, type ScanCollection, type ScannedItem } from '@/stores/scannedItemNames';
+import {
+  nameScannedItem,
+  type ScanCollection,
+  type ScannedItem,
+  undoMergedScan,
+} from '@/stores/scannedItemNames';
 
 import { type BarcodeScan, BarcodeScanner } from './BarcodeScanner';
 import { EarlierWarnings } from './EarlierWarnings';
@@ -17,8 +22,7 @@ export interface ConfirmedScan {
   item: ScannedItem;
   /** Whether `item` holds more than this scan. */
   isMerged: boolean;
-  /** Absent once the scan's own row has been merged into another. */
-  undo?: () => void;
+  undo: () => void;
   onUndone: () => void;
 }
 
@@ -77,7 +81,7 @@ export function ContinuousScanner({
             {renderConfirmation({
               item,
               isMerged: lastScan.isMerged || !ownItem,
-              undo: ownItem && lastScan.undo,
+              undo: ownItem ? lastScan.undo : () => undoMergedScan(collection, item),
               onUndone: clearLastScan,
             })}
           </Fragment>
@@ -95,7 +99,7 @@ export function ContinuousScanner({
       )}
       {item && prompt.isOpen && !isNamingLabel && (
         <NameItemSheet
-          title={t(prompt.reason ? `product.missing.${prompt.reason}.title` : 'scanner.nameNow')}
+          title={t(prompt.reason ? `scanner.missingName.${prompt.reason}` : 'scanner.nameNow')}
           message={t('scanner.nameMessage')}
           submitLabel={t('common.save')}
           barcode={item.barcode}

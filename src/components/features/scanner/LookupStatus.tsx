@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -28,9 +29,16 @@ export function LookupStatus({ reason, onTypeName }: LookupStatusProps) {
       ) : (
         <ActivityIndicator aria-hidden size={20} />
       )}
-      <Text variant="chip" tone="secondary" style={[styles.message, isStacked && styles.fullWidth]}>
-        {t(reason ? `product.missing.${reason}.title` : 'scanner.lookingUp')}
-      </Text>
+      <View style={[styles.message, isStacked && styles.fullWidth]}>
+        <Text variant="chip" tone="secondary">
+          {t(reason ? `scanner.missingName.${reason}` : 'scanner.lookingUp')}
+        </Text>
+        {(reason === 'unavailable' || reason === 'rateLimited') && (
+          <Text variant="caption" tone="muted">
+            {t('scanner.nameWillFollow')}
+          </Text>
+        )}
+      </View>
       <Button variant="text" size="small" label={t('scanner.nameNow')} onPress={onTypeName} />
     </Card>
   );

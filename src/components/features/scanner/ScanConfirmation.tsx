@@ -18,7 +18,7 @@ interface ScanConfirmationProps {
   icon: IconComponent;
   message: string;
   barcode: string | null;
-  undo?: () => void;
+  undo: () => void;
   onUndone: () => void;
 }
 
@@ -47,6 +47,11 @@ export function ScanConfirmation({
     if (isUnsafe) triggerHaptic('warning');
   }, [isUnsafe]);
 
+  function undoScan() {
+    undo();
+    onUndone();
+  }
+
   return (
     <FadeIn>
       <Card style={styles.card}>
@@ -61,18 +66,13 @@ export function ScanConfirmation({
             </View>
           )}
         </View>
-        {undo && (
-          <Button
-            variant="text"
-            size="small"
-            label={t('common.undo')}
-            style={styles.undo}
-            onPress={() => {
-              undo();
-              onUndone();
-            }}
-          />
-        )}
+        <Button
+          variant="text"
+          size="small"
+          label={t('common.undo')}
+          style={styles.undo}
+          onPress={undoScan}
+        />
       </Card>
     </FadeIn>
   );

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 
-import {
-  getMissingReason,
-  type MissingProductReason,
-} from '@/components/features/product/missingReason';
+import { getMissingReason, type LookupFailure } from '@/components/features/product/missingReason';
 import { hasProvisionalName } from '@/domain/scannedItemName';
 import type { ProductResult } from '@/services/products/types';
 import type { ScannedItem } from '@/stores/scannedItemNames';
 
 /** Why a look-up gave no name. Null while it is in progress. */
-export type MissingNameReason = MissingProductReason | 'unnamed' | null;
+export type MissingNameReason = LookupFailure | 'unnamed' | null;
 
 function getMissingNameReason(result: ProductResult | undefined): MissingNameReason {
   if (result === undefined) return null;
