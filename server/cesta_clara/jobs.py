@@ -1,16 +1,20 @@
 """The Celery application. Tasks are declared with `shared_task` in each domain's `tasks`."""
 
 from datetime import timedelta
+from functools import cache
 from typing import Any
 
 from celery import Celery, Task
 from celery.schedules import crontab
 from flask import Flask, current_app
+from kombu.connection import ConnectionPool
 from kombu.exceptions import OperationalError
 
 from cesta_clara.domains import import_domain_modules
 from cesta_clara.redis_options import REDIS_TIMEOUT_SECONDS
 from cesta_clara.settings import Settings
+
+MAX_BROKER_CONNECTIONS = 10
 
 BEAT_SCHEDULE = {
     "refresh-reference-prices": {
@@ -50,7 +54,7 @@ def publish_task(
     """Queue a task with one attempt, after the commit. Return False if Redis is unavailable."""
     celery: Celery[Task[..., object]] = current_app.extensions["celery"]
     try:
-        with celery.connection_for_write(transport_options={"max_retries": 0}) as connection:
+        with _get_connection_pool(celery).acquire(block=True) as connection:
             celery.send_task(
                 name,
                 arguments,
@@ -66,6 +70,13 @@ def publish_task(
         current_app.logger.error("Task %s not queued: Redis is unavailable", name)
         return False
     return True
+
+
+@cache
+def _get_connection_pool(celery: "Celery[Task[..., object]]") -> ConnectionPool:
+    """Celery's own pool reconnects repeatedly while Redis is down, which would hold a request."""
+    connection = celery.connection_for_write(transport_options={"max_retries": 0})
+    return connection.Pool(limit=MAX_BROKER_CONNECTIONS)
 
 
 def _build_configuration(settings: Settings) -> dict[str, Any]:
