@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from flask import Flask, current_app, g, request
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, Connection, CursorResult, Engine, Executable, create_engine, make_url
 from sqlalchemy.exc import DBAPIError
 
@@ -38,6 +38,7 @@ def init_database(app: Flask, database_url: str) -> None:
     options: dict[str, Any] = {
         # Parameters are the users' data, and an exception's text reaches the logs.
         "hide_parameters": True,
+        "json_serializer": to_json,
         "json_deserializer": from_json,
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     }

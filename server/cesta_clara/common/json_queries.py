@@ -1,5 +1,6 @@
-"""Nests the rows of a query in another query's result, which saves a round trip."""
+"""Moves many rows as one JSON value, which saves round trips and per-row work in the driver."""
 
+from collections.abc import Iterable
 from itertools import chain
 from typing import Any
 
@@ -10,10 +11,13 @@ from sqlalchemy import (
     ScalarSelect,
     Select,
     SQLColumnExpression,
+    TableValuedAlias,
     Text,
+    bindparam,
     cast,
     func,
     select,
+    sql,
 )
 
 
@@ -31,6 +35,15 @@ def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]
     """Return an expression whose value is a dict of `columns`."""
     pairs = ((name, _preserve_decimal(column.label(name))) for name, column in columns.items())
     return func.json_build_object(*chain.from_iterable(pairs), type_=JSON)
+
+
+def unpack_json_rows(
+    parameter_name: str, columns: Iterable[ColumnElement[Any]]
+) -> TableValuedAlias:
+    """Return a table with `columns`, whose rows are the dicts in that parameter's list."""
+    rows = func.json_to_recordset(bindparam(parameter_name, type_=JSON))
+    definitions = (sql.column(column.name, column.type) for column in columns)
+    return rows.table_valued(*definitions).render_derived(with_types=True)
 
 
 def _preserve_decimal(column: ColumnElement[Any]) -> ColumnElement[Any]:

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import insert
 
+from cesta_clara.common.json_queries import unpack_json_rows
 from cesta_clara.database import execute
 from cesta_clara.purchases.allocation import allocate_total
 from cesta_clara.purchases.items import NewPurchaseItem, build_product_columns
@@ -16,7 +17,8 @@ from cesta_clara.reference_prices.scheduling import schedule_purchase_refresh
 from cesta_clara.stock.schemas import StockUpdate
 
 _INSERT_PURCHASE = insert(Purchase)
-_INSERT_ITEM = insert(PurchaseItem)
+_NEW_ITEMS = unpack_json_rows("rows", PurchaseItem.__table__.columns)
+_INSERT_ITEMS = insert(PurchaseItem).from_select(_NEW_ITEMS.columns.keys(), _NEW_ITEMS.select())
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -53,7 +55,7 @@ def record_purchase(
         }
         for index, item in enumerate(items)
     ]
-    execute(_INSERT_ITEM, rows)
+    execute(_INSERT_ITEMS, {"rows": rows})
     schedule_purchase_refresh(purchase.user_id, purchase.id)
 
 

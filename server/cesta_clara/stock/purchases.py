@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import any_, bindparam, func, or_, select, update
 
+from cesta_clara.common.json_queries import unpack_json_rows
 from cesta_clara.common.names import normalize_name
 from cesta_clara.common.stock import ProductAmount, StockEntry, StockIndex, clamp_quantity
 from cesta_clara.common.units import convert_quantity
@@ -15,7 +16,6 @@ from cesta_clara.database import execute
 from cesta_clara.stock.models import StockItem
 from cesta_clara.stock.queries import SELECT_STOCK_ITEMS
 from cesta_clara.stock.schemas import StockUpdate
-from cesta_clara.stock.service import STOCK_TABLE
 
 _SELECT_MATCHING_ITEMS = SELECT_STOCK_ITEMS.where(
     or_(
@@ -26,11 +26,15 @@ _SELECT_MATCHING_ITEMS = SELECT_STOCK_ITEMS.where(
 _SELECT_ITEMS_BY_ID = select(StockItem.id, StockItem.quantity, StockItem.unit).where(
     StockItem.user_id == bindparam("user"), StockItem.id == any_(bindparam("items"))
 )
-# The edit time rises, so that an older count from an offline phone does not erase the change.
-_SET_QUANTITY = (
+_NEW_QUANTITIES = unpack_json_rows("rows", StockItem.__table__.columns["id", "quantity"])
+_SET_QUANTITIES = (
     update(StockItem)
-    .where(STOCK_TABLE.is_item)
-    .values(edited_at=func.greatest(StockItem.edited_at, bindparam("time")))
+    .where(StockItem.user_id == bindparam("user"), StockItem.id == _NEW_QUANTITIES.c.id)
+    .values(
+        quantity=_NEW_QUANTITIES.c.quantity,
+        # The edit time rises, so that an older count from an offline phone does not erase this.
+        edited_at=func.greatest(StockItem.edited_at, bindparam("time")),
+    )
 )
 
 
@@ -92,9 +96,6 @@ def subtract_from_stock(
 def _save_quantities(
     user_id: UUID, quantity_by_id: dict[UUID, Decimal], edited_at: datetime
 ) -> None:
-    parameters = [
-        {"user": user_id, "item": item_id, "quantity": quantity, "time": edited_at}
-        for item_id, quantity in quantity_by_id.items()
-    ]
-    if parameters:
-        execute(_SET_QUANTITY, parameters)
+    if quantity_by_id:
+        rows = [{"id": key, "quantity": quantity} for key, quantity in quantity_by_id.items()]
+        execute(_SET_QUANTITIES, {"user": user_id, "rows": rows, "time": edited_at})
