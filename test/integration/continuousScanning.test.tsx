@@ -1,6 +1,7 @@
 import type { ServerResponse } from 'node:http';
 
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import type { Runtime } from '@/runtime/createRuntime';
 
@@ -14,6 +15,11 @@ import {
   setOnline,
 } from '../support/renderApp';
 import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
 
 const url = '/scanner?mode=list';
 
@@ -209,6 +215,17 @@ describe('while Open Food Facts has not answered', () => {
     await answerLookup(SAMPLE_BARCODES.rice, 'Arroz');
 
     expect(await screen.findByText('Arroz')).toBeOnTheScreen();
+  });
+
+  test('a warning that arrives after the next scan gives a haptic', async () => {
+    await openScanner();
+    await scanFrames([SAMPLE_BARCODES.glutenTag, SAMPLE_BARCODES.rice]);
+    jest.mocked(notificationAsync).mockClear();
+
+    await answerLookup(SAMPLE_BARCODES.glutenTag, 'Farinha de trigo');
+
+    await screen.findByRole('alert');
+    expect(notificationAsync).toHaveBeenCalledWith(NotificationFeedbackType.Warning);
   });
 
   test('dismissing one warning does not hide that of an answer that comes later', async () => {
