@@ -14,4 +14,5 @@ blueprint = APIBlueprint("comparison", __name__)
 @blueprint.output(Comparison)
 def get_comparison() -> Response:
     """Compare the latest prices of the list's items across the shopper's stores."""
+    # APIFlask would copy the model into dicts first, which is slow for a long list.
     return jsonify(read_comparison(get_current_user()))

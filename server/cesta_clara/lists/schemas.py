@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field, computed_field, with_config
+from pydantic import AfterValidator, ConfigDict, Field, with_config
 from pydantic.alias_generators import to_camel
 from typing_extensions import TypedDict
 
@@ -18,7 +18,6 @@ from cesta_clara.api.fields import (
 )
 from cesta_clara.api.schemas import RequestSchema, ResponseSchema
 from cesta_clara.categories.category import Category
-from cesta_clara.categories.classifier import assign_category
 from cesta_clara.common.units import Unit
 from cesta_clara.sync.operations import BaseOperation
 
@@ -45,12 +44,10 @@ class ListItem(ResponseSchema):
     price_paid: MoneyOutput | None = Field(description="The price per un, kg or l.")
     line_total: MoneyOutput | None = Field(description="The total on a scale label, if typed.")
     position: int
-    category_tags: list[str] = Field(exclude=True)
-
-    @computed_field
-    def category(self) -> Category:
-        """Derived on each read, so it follows a rename, a scan or a merge."""
-        return assign_category(self.name, self.category_tags)
+    category: Category = Field(
+        description="Derived on each read, so it follows a rename, a scan or a merge.",
+        json_schema_extra={"readOnly": True},
+    )
 
 
 class ShoppingList(ResponseSchema):

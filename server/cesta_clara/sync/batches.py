@@ -6,26 +6,26 @@ from operator import attrgetter
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.clock import get_current_time
-from cesta_clara.sync.devices import DeviceProgress, load_progress, save_progress
+from cesta_clara.sync.devices import DeviceProgress, lock_progress, save_progress
 from cesta_clara.sync.handlers import HANDLER_BY_OPERATION
 from cesta_clara.sync.invalid_operations import InvalidOperation
 from cesta_clara.sync.operations import BaseOperation, OperationContext, SequencedOperation
 from cesta_clara.sync.schemas import Rejection, SyncRequest
-from cesta_clara.users.changes import Section, lock_user, record_change
+from cesta_clara.sync.snapshots import SnapshotJson, read_snapshot
+from cesta_clara.users.changes import Section
 
 MAX_EDIT_AGE = timedelta(days=3650)
 
 
-def apply_batch(user: CurrentUser, batch: SyncRequest) -> None:
+def apply_batch(user: CurrentUser, batch: SyncRequest) -> SnapshotJson:
     # Read before waiting for the lock, so that the wait does not count as clock offset.
     received_at = get_current_time()
-    revision = lock_user(user.id) + 1
-    progress = load_progress(user.id, batch.device_id)
+    revision, progress = lock_progress(user.id, batch.device_id)
     operations: list[BaseOperation | InvalidOperation] = sorted(
         batch.operations, key=attrgetter("sequence")
     )
     if not operations or operations[-1].sequence <= progress.last_applied_sequence:
-        return
+        return read_snapshot(user.id, batch)
 
     _discard_delivered_rejections(progress, operations[0].sequence)
     changed_sections: set[Section] = set()
@@ -43,14 +43,13 @@ def apply_batch(user: CurrentUser, batch: SyncRequest) -> None:
             user=user,
             device_id=batch.device_id,
             known_revision=batch.known_revision or 0,
-            revision=revision,
+            revision=revision + 1,
             occurred_at=occurred_at,
             edited_at=progress.last_edited_at,
         )
         changed_sections |= _apply_operation(context, operation, progress)
 
-    save_progress(user.id, batch.device_id, progress)
-    record_change(user.id, changed_sections)
+    return save_progress(user.id, batch, progress, changed_sections)
 
 
 def _apply_operation(

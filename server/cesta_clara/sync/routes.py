@@ -1,4 +1,5 @@
 from apiflask import APIBlueprint
+from flask import Response, jsonify
 
 from cesta_clara.auth.guard import get_current_user
 from cesta_clara.database import commit_transaction
@@ -12,18 +13,16 @@ blueprint = APIBlueprint("sync", __name__)
 @blueprint.get("/snapshot")
 @blueprint.input(SnapshotQuery, location="query", arg_name="query")
 @blueprint.output(Snapshot)
-def get_snapshot(query: SnapshotQuery) -> Snapshot:
+def get_snapshot(query: SnapshotQuery) -> Response:
     """Read the sections that changed since `knownRevision`."""
-    return read_snapshot(get_current_user().id, query)
+    return jsonify(read_snapshot(get_current_user().id, query))
 
 
 @blueprint.post("/sync")
 @blueprint.input(SyncRequest, arg_name="body")
 @blueprint.output(Snapshot)
-def sync_operations(body: SyncRequest) -> Snapshot:
+def sync_operations(body: SyncRequest) -> Response:
     """Apply a batch of outbox operations and read the result. Repeating it changes nothing."""
-    user = get_current_user()
-    apply_batch(user, body)
-    snapshot = read_snapshot(user.id, body)
+    snapshot = apply_batch(get_current_user(), body)
     commit_transaction()
-    return snapshot
+    return jsonify(snapshot)

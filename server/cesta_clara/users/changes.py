@@ -25,7 +25,7 @@ _LOCK_USER = (
     select(User.revision).where(User.id == bindparam("user")).with_for_update(key_share=True)
 )
 
-_INCREMENT_REVISIONS = (
+INCREMENT_REVISIONS = (
     update(User)
     .where(User.id == bindparam("user"))
     .values(revision=User.revision + 1)
@@ -37,7 +37,7 @@ _INCREMENT_REVISIONS = (
             for section in Section
         }
     )
-    .returning(User.revision)
+    .returning(User)
 )
 
 
@@ -59,8 +59,12 @@ def read_email(user_id: UUID) -> str:
     return email
 
 
-def record_change(user_id: UUID, sections: Collection[Section] = ()) -> None:
+def record_change(user_id: UUID, sections: Collection[Section]) -> None:
     """Increment the user's revision, so that their phones read `sections` again."""
-    is_changed_by_name = {section.name: section in sections for section in Section}
-    revision = execute(_INCREMENT_REVISIONS, {"user": user_id, **is_changed_by_name}).scalar_one()
-    announce_change(user_id, revision)
+    user = execute(INCREMENT_REVISIONS, build_change_parameters(user_id, sections)).one()
+    announce_change(user_id, user.revision)
+
+
+def build_change_parameters(user_id: UUID, sections: Collection[Section]) -> dict[str, object]:
+    """Return the parameters of `INCREMENT_REVISIONS`."""
+    return {"user": user_id, **{section.name: section in sections for section in Section}}

@@ -10,7 +10,6 @@ from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.database import execute
 from cesta_clara.subscriptions.service import set_pro_grant
 from cesta_clara.sync.batches import apply_batch
-from cesta_clara.sync.devices import load_progress
 from cesta_clara.sync.schemas import SyncRequest
 from cesta_clara.users.models import User
 from dev.seeds.operations import Operation
@@ -43,7 +42,7 @@ def apply_operations(user_id: UUID, operations: Sequence[Operation]) -> None:
     batch = SyncRequest.model_validate(
         {"deviceId": uuid4(), "sentAt": now, "operations": numbered_operations}
     )
-    apply_batch(CurrentUser(id=user_id, session_id=uuid4(), pro_expires_at=None), batch)
-    for rejection in load_progress(user_id, batch.device_id).rejections:
-        operation = operations[rejection.sequence - 1]
-        raise ValueError(f"seed operation was rejected with {rejection.code}: {operation}")
+    user = CurrentUser(id=user_id, session_id=uuid4(), pro_expires_at=None)
+    for rejection in apply_batch(user, batch)["rejections"]:
+        operation = operations[rejection["sequence"] - 1]
+        raise ValueError(f"seed operation was rejected with {rejection['code']}: {operation}")

@@ -2,8 +2,10 @@ from datetime import timedelta
 
 import pytest
 
+from cesta_clara.sync.schemas import Snapshot
+from tests.support.accounts import fill_account
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import build_add, build_list_item, build_update
+from tests.support.factories import build_add, build_adjust, build_list_item, build_update
 from tests.support.phone import get_rejection_codes
 
 
@@ -12,6 +14,17 @@ def test_new_user_has_one_empty_unnamed_list(phone):
 
     assert snapshot["list"] == {"name": "", "items": []}
     assert snapshot["stores"] == []
+
+
+def test_snapshot_is_formatted_as_its_schema_would(phone):
+    fill_account(phone)
+    phone.add_item(quantity="1000", pricePaid="5.5", categoryTags=["en:milks"])
+    phone.add_item(quantity="0.2500", unit="kg", lineTotal="10")
+    phone.add_stock_item(quantity="0")
+
+    snapshot = phone.sync({"type": "unknown"})
+
+    assert snapshot == Snapshot.model_validate(snapshot).model_dump(mode="json", by_alias=True)
 
 
 def test_reply_acknowledges_the_last_sequence(phone):
@@ -37,12 +50,20 @@ def test_repeated_batch_changes_nothing(phone, second_phone):
     assert (snapshot["revision"], snapshot["list"]) == (expected["revision"], expected["list"])
 
 
-def test_concurrent_copies_of_a_batch_apply_once(phone):
+def test_concurrent_copies_of_a_first_batch_apply_once(phone):
     batch = phone.enqueue(build_add(build_list_item()))
 
     snapshots = run_concurrently(*[lambda: phone.send(batch)] * 4)
 
     assert [snapshot["revision"] for snapshot in snapshots] == [1, 1, 1, 1]
+
+
+def test_concurrent_copies_of_a_later_batch_apply_once(phone):
+    batch = phone.enqueue(build_adjust(phone.add_stock_item(quantity="1"), "1"))
+
+    run_concurrently(*[lambda: phone.send(batch)] * 4)
+
+    assert phone.read_stock_quantities() == ["2"]
 
 
 def test_unchanged_sections_are_null(phone):
@@ -151,6 +172,15 @@ def test_snapshot_takes_one_query_after_authentication(phone, query_log):
     phone.read_snapshot()
 
     assert len(query_log) == 2
+
+
+def test_edit_takes_three_queries_after_authentication(phone, query_log):
+    item = phone.add_item()
+    query_log.clear()
+
+    phone.apply(build_update(item, inCart=True))
+
+    assert len(query_log) == 4
 
 
 def test_phone_reads_every_section_after_a_restore_that_the_server_has_overtaken(app, phone):
