@@ -11,6 +11,10 @@ const ITEMS = [
   { name: 'Leite', inCart: true },
 ];
 
+function buildItems(count: number) {
+  return Array.from({ length: count }, (_, index) => ({ name: `Item ${index + 1}` }));
+}
+
 async function openList(page: Page, items = ITEMS) {
   await openSignedInApp(page, { prepare: ({ list }) => list.addItems(items) });
 }
@@ -18,6 +22,16 @@ async function openList(page: Page, items = ITEMS) {
 function getRowNames(page: Page) {
   return page.getByRole('checkbox').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 }
+
+test('scrolling reaches the end of a long list', async ({ page }) => {
+  await openList(page, buildItems(100));
+  await page.getByRole('checkbox').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    expect(await page.getByRole('checkbox', { name: 'Item 100' }).isVisible()).toBe(true);
+  }).toPass({ intervals: [100], timeout: 30_000 });
+});
 
 test('dragging the handle reorders the list', async ({ page }) => {
   await openList(page);
@@ -36,10 +50,7 @@ test('dragging a row into the cart ticks it', async ({ page }) => {
 });
 
 test('a row held at the bottom edge travels past the rows that were mounted', async ({ page }) => {
-  await openList(
-    page,
-    Array.from({ length: 40 }, (_, index) => ({ name: `Item ${index + 1}` })),
-  );
+  await openList(page, buildItems(40));
   const [x, y] = await getHandlePoint(page, 'Item 1');
 
   await holdAndMovePointer(page, [x, y], [x, y + 500]);

@@ -23,6 +23,11 @@ import { useSectionItemIds } from './useSectionItemIds';
 const FIRST_SCREEN_CELL_COUNT = 12;
 /** The visible screen, and one above and below it. */
 const MOUNTED_SCREEN_COUNT = 3;
+/**
+ * FlatList renders at high priority within half this many screens of its last mounted row. The
+ * default of 2 spans the whole margin, and would ask for such a render with no row to add.
+ */
+const EDGE_THRESHOLD = 1;
 
 const renderScrollView = (props: ScrollViewProps) => <ScreenScrollView {...props} />;
 
@@ -69,6 +74,8 @@ export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => v
             renderScrollComponent={renderScrollView}
             initialNumToRender={FIRST_SCREEN_CELL_COUNT}
             windowSize={MOUNTED_SCREEN_COUNT}
+            onStartReachedThreshold={EDGE_THRESHOLD}
+            onEndReachedThreshold={EDGE_THRESHOLD}
             // Android's clipping would detach a row in the middle of its slide.
             removeClippedSubviews={false}
             scrollEnabled={drag === null}
