@@ -1,3 +1,6 @@
+// Gives FlashList a viewport and row heights, which Jest does not lay out.
+import '@shopify/flash-list/jestSetup';
+
 import { act, screen } from '@testing-library/react-native';
 
 import { typePrice } from '../support/listSteps';

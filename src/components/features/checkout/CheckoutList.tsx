@@ -1,7 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { Footnote } from '@/components/ui/Footnote';
 import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
@@ -13,72 +14,80 @@ import { FloatingBarsHeightContext, useBottomClearance } from '@/hooks/useBottom
 import { useCartItems } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 
+import { buildSectionCells, type CheckoutCell } from './checkoutCells';
 import { PricedItemRow, UnpricedItemRow } from './CheckoutRows';
 import { StockPreview } from './StockPreview';
 
-/** The visible screen, and one above and below it. */
-const MOUNTED_SCREEN_COUNT = 3;
+/** Keeps a focused price field above the footer, which rises with the keyboard. */
+function CheckoutScrollView(props: ScrollViewProps) {
+  return <ScreenScrollView {...props} stickyFooterHeight={useContext(FloatingBarsHeightContext)} />;
+}
 
-/**
- * The scrolling body of Checkout: `header`, then the cart, led by the items that need a price.
- * A SectionList, because FlashList would recycle a focused price field.
- */
+/** The scrolling body of Checkout: `header`, then the cart, led by the items that need a price. */
 export function CheckoutList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const items = useCartItems();
-  const footerHeight = useContext(FloatingBarsHeightContext);
   const clearanceStyle = { paddingBottom: useBottomClearance() + spacing.lg };
   // The first keystroke already prices an item, which must not take its field away.
   const [editedIds, setEditedIds] = useState<ReadonlySet<string>>(new Set());
   const hasPriceField = (item: ListItem) =>
     calculateLineTotal(item) === null || editedIds.has(item.id);
+  const cells = [
+    ...buildSectionCells('unpriced', items.filter(hasPriceField)),
+    ...buildSectionCells(
+      'priced',
+      items.filter((item) => !hasPriceField(item)),
+    ),
+  ];
 
-  const unpricedItems = items.filter(hasPriceField);
-  const pricedItems = items.filter((item) => !hasPriceField(item));
-  const pricedTitle = t(unpricedItems.length > 0 ? 'checkout.pricedCount' : 'common.itemCount', {
-    count: pricedItems.length,
-  });
-  const sections = [
-    { key: 'unpriced', title: t('checkout.unpricedSection'), data: unpricedItems },
-    { key: 'priced', title: pricedTitle, data: pricedItems },
-  ].filter(({ data }) => data.length > 0);
-
-  return (
-    <SectionList
-      sections={sections}
-      renderItem={({ item, index, section }) => (
-        <RowFrame isFirst={index === 0} isLast={index === section.data.length - 1}>
-          {section.key === 'unpriced' ? (
-            <UnpricedItemRow
-              item={item}
-              onPriceFocus={() => setEditedIds(new Set(editedIds).add(item.id))}
-            />
-          ) : (
+  function renderCell({ item: cell }: { item: CheckoutCell }) {
+    if (cell.type !== 'heading') {
+      const { item, isFirst, isLast } = cell;
+      const keepPriceField = () => setEditedIds(new Set(editedIds).add(item.id));
+      return (
+        <RowFrame isFirst={isFirst} isLast={isLast}>
+          {cell.type === 'priced' ? (
             <PricedItemRow item={item} />
+          ) : (
+            <UnpricedItemRow item={item} onPriceFocus={keepPriceField} />
           )}
         </RowFrame>
-      )}
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <Section title={section.title} />
-          {section.key === 'unpriced' && (
+      );
+    }
+    if (cell.section === 'unpriced') {
+      return (
+        <View style={styles.heading}>
+          <Section title={t('checkout.unpricedSection')}>
             <Footnote icon={Info} text={t('checkout.unpricedMessage')} />
-          )}
+          </Section>
         </View>
-      )}
-      renderScrollComponent={(props) => (
-        <ScreenScrollView {...props} stickyFooterHeight={footerHeight} />
-      )}
+      );
+    }
+    const count = cell.itemCount;
+    return (
+      <View style={styles.heading}>
+        <Section
+          title={t(count < items.length ? 'checkout.pricedCount' : 'common.itemCount', { count })}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={cells}
+      renderItem={renderCell}
+      keyExtractor={(cell) => cell.key}
+      getItemType={(cell) => cell.type}
+      renderScrollComponent={CheckoutScrollView}
+      // Anchoring the rows would scroll the header away when "Show all stores" lengthens it.
+      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={
         <View style={styles.footer}>
           <StockPreview items={items} />
         </View>
       }
-      stickySectionHeadersEnabled={false}
-      windowSize={MOUNTED_SCREEN_COUNT}
-      // Android's clipping would take the focus from a price field that scrolls out of view.
-      removeClippedSubviews={false}
       contentContainerStyle={[styles.content, clearanceStyle]}
     />
   );
@@ -87,6 +96,6 @@ export function CheckoutList({ header }: { header: ReactNode }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: { gap: spacing.md },
-  sectionHeader: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.md },
 });

@@ -24,7 +24,8 @@ type UnpricedItemRowProps = { item: ListItem; onPriceFocus: () => void };
 
 export function UnpricedItemRow({ item, onPriceFocus }: UnpricedItemRowProps) {
   const isStacked = useIsStacked();
-  const priceInput = <ItemPriceInput item={item} onFocus={onPriceFocus} />;
+  // The key keeps a recycled row from carrying its focus and typed text over to another item.
+  const priceInput = <ItemPriceInput key={item.id} item={item} onFocus={onPriceFocus} />;
   if (!isStacked)
     return <Row title={item.name} subtitle={describeItem(item)} trailing={priceInput} />;
   return (
