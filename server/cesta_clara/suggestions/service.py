@@ -12,6 +12,7 @@ MAX_SUGGESTIONS = 2000
 _LATEST_ITEMS = (
     select(
         ItemOfPurchase.name,
+        ItemOfPurchase.description,
         ItemOfPurchase.barcode,
         ItemOfPurchase.unit,
         ItemOfPurchase.category,
@@ -28,6 +29,7 @@ _LATEST_ITEMS = (
 _SELECT_SUGGESTIONS = (
     select(
         _LATEST_ITEMS.c.name,
+        _LATEST_ITEMS.c.description,
         _LATEST_ITEMS.c.barcode,
         _LATEST_ITEMS.c.unit,
         _LATEST_ITEMS.c.category,
@@ -41,4 +43,10 @@ _SELECT_SUGGESTIONS = (
 
 def read_suggestions(user: CurrentUser) -> Suggestions:
     rows = execute(_SELECT_SUGGESTIONS, build_visibility_parameters(user)).mappings().all()
-    return Suggestions.model_validate({"items": rows})
+    items = [{**row, "name": _format_name(row["name"], row["description"])} for row in rows]
+    return Suggestions.model_validate({"items": items})
+
+
+def _format_name(name: str, description: str | None) -> str:
+    """A printed description loses only its capitals, so it still matches the next receipt."""
+    return name.capitalize() if name == description and name.isupper() else name
