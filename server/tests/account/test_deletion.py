@@ -49,7 +49,7 @@ def test_old_token_recreates_nothing(engine, phone, second_phone):
 
 
 def test_task_in_flight_recreates_nothing(app, engine, phone):
-    import_id = fill_account(phone).receipt_import
+    import_id = fill_account(phone).import_id
     phone.delete("/account")
 
     with app.app_context():

@@ -39,12 +39,12 @@ OPERATION_TYPES = [
 
 
 @pytest.fixture
-def owner_ids(phone):
+def owner(phone):
     return fill_account(phone)
 
 
 @pytest.fixture
-def read_owner_rows(engine, phone, owner_ids):
+def read_owner_rows(engine, phone, owner):
     def read_rows():
         rows = set().union(*dump_tables(engine).values())
         return {row for row in rows if str(phone.user_id) in row}
@@ -52,13 +52,13 @@ def read_owner_rows(engine, phone, owner_ids):
     return read_rows
 
 
-def build_request_options(phone, ids):
+def build_request_options(phone, owner):
     """Valid input for any route, naming the owner's data wherever a route accepts a key."""
     return {
         "query_string": {
             "deviceId": phone.device_id,
             "timeZone": "America/Cuiaba",
-            "storeIds": ids.store,
+            "storeIds": owner.stores[0]["id"],
             "barcode": BARCODE,
             "cnpj": CNPJ,
             "storeCode": build_link()["storeCode"],
@@ -70,18 +70,21 @@ def build_request_options(phone, ids):
             "cnpj": CNPJ,
             "links": [build_link()],
             "qrCode": create_sample_qr_code("valid"),
-            "purchaseToken": ids.purchase_token,
+            "purchaseToken": owner.purchase_token,
         },
     }
 
 
-def build_operation_fields(operation_type, ids, own_store):
+def build_operation_fields(operation_type, owner, own_store):
     """Valid fields for any operation, each naming the owner's data."""
     is_stock = "Stock" in operation_type
-    item_id = ids.stock_item if is_stock else ids.list_item
+    item_id = owner.stock_item["id"] if is_stock else owner.list_item["id"]
     item = (build_stock_item if is_stock else build_list_item)(id=item_id, pricePaid="1.00")
     return {
-        **build_checkout({"id": ids.store}, [build_list_item(id=ids.list_item, pricePaid="1.00")]),
+        **build_checkout(
+            {"id": owner.stores[0]["id"]},
+            [build_list_item(id=owner.list_item["id"], pricePaid="1.00")],
+        ),
         "type": operation_type,
         "item": item,
         "itemId": item_id,
@@ -91,10 +94,10 @@ def build_operation_fields(operation_type, ids, own_store):
         "unit": "un",
         "name": "Outro",
         "city": None,
-        "store": build_store(id=ids.store, name="Outro"),
-        "sourceStoreId": ids.store,
+        "store": build_store(id=owner.stores[0]["id"], name="Outro"),
+        "sourceStoreId": owner.stores[0]["id"],
         "targetStoreId": own_store["id"],
-        "purchaseId": ids.purchase,
+        "purchaseId": owner.manual_purchase_id,
         "revertStock": True,
     }
 
@@ -112,16 +115,16 @@ def test_only_the_public_routes_answer_without_a_session(app, client):
 
 @pytest.mark.parametrize(("method", "rule"), PRIVATE_ROUTES)
 def test_route_neither_reads_nor_writes_another_user(
-    phone, other_user_phone, owner_ids, read_owner_rows, method, rule
+    phone, other_user_phone, owner, read_owner_rows, method, rule
 ):
     grant_pro(other_user_phone, timedelta(days=1))
     other_user_phone.add_item(barcode=BARCODE)
     expected_rows = read_owner_rows()
-    path = rule.replace("<uuid:purchase_id>", owner_ids.purchase)
-    path = path.replace("<uuid:import_id>", owner_ids.receipt_import)
+    path = rule.replace("<uuid:purchase_id>", owner.manual_purchase_id)
+    path = path.replace("<uuid:import_id>", owner.import_id)
     assert "<uuid" not in path
 
-    response = other_user_phone.request(method, path, **build_request_options(phone, owner_ids))
+    response = other_user_phone.request(method, path, **build_request_options(phone, owner))
 
     assert response.status_code in {200, 202, 204, 404, 409}
     assert MARKER not in response.text
@@ -130,10 +133,10 @@ def test_route_neither_reads_nor_writes_another_user(
 
 @pytest.mark.parametrize("operation_type", OPERATION_TYPES)
 def test_operation_neither_reads_nor_writes_another_user(
-    phone, other_user_phone, owner_ids, read_owner_rows, operation_type
+    phone, other_user_phone, owner, read_owner_rows, operation_type
 ):
     other_user_phone.device_id = phone.device_id
-    fields = build_operation_fields(operation_type, owner_ids, other_user_phone.create_store())
+    fields = build_operation_fields(operation_type, owner, other_user_phone.create_store())
     expected_rows = read_owner_rows()
 
     snapshot = other_user_phone.sync(fields)
@@ -144,19 +147,19 @@ def test_operation_neither_reads_nor_writes_another_user(
 
 
 def test_checkout_at_an_own_store_leaves_the_items_of_another_user(
-    other_user_phone, owner_ids, read_owner_rows
+    other_user_phone, owner, read_owner_rows
 ):
     expected_rows = read_owner_rows()
-    item = build_list_item(id=owner_ids.list_item, barcode=BARCODE, pricePaid="1.00")
+    item = build_list_item(id=owner.list_item["id"], barcode=BARCODE, pricePaid="1.00")
     store = other_user_phone.create_store()
 
-    other_user_phone.apply(build_checkout(store, [item], purchaseId=owner_ids.purchase))
+    other_user_phone.apply(build_checkout(store, [item], purchaseId=owner.manual_purchase_id))
 
     assert read_owner_rows() == expected_rows
 
 
 def test_saving_an_own_receipt_leaves_the_items_of_another_user(
-    other_user_phone, owner_ids, read_owner_rows
+    other_user_phone, owner, read_owner_rows
 ):
     expected_rows = read_owner_rows()
     import_id = create_ready_import(other_user_phone, build_receipt())
@@ -164,8 +167,8 @@ def test_saving_an_own_receipt_leaves_the_items_of_another_user(
     response = post_save(
         other_user_phone,
         import_id,
-        removeListItemIds=[owner_ids.list_item],
-        replacePurchaseId=owner_ids.purchase,
+        removeListItemIds=[owner.list_item["id"]],
+        replacePurchaseId=owner.manual_purchase_id,
     )
 
     assert response.status_code == 201

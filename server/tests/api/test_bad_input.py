@@ -6,12 +6,12 @@ import pytest
 
 from cesta_clara.api.application import API_PREFIX
 from cesta_clara.api.openapi import OPENAPI_PATH
+from tests.support.accounts import fill_account
 from tests.support.phone import get_rejection_codes
-from tests.support.populated_account import (
+from tests.support.valid_requests import (
     TIME_ZONE,
     build_valid_inputs,
     build_valid_operations,
-    populate_account,
 )
 
 # As JSON text, since Python cannot serialize all of them.
@@ -42,7 +42,7 @@ PLACEHOLDER = "<value>"
 
 @pytest.fixture
 def account(phone):
-    return populate_account(phone)
+    return fill_account(phone)
 
 
 def replace_each_field(data):

@@ -11,7 +11,8 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from cesta_clara.api.openapi import OPENAPI_PATH
-from tests.support.populated_account import BARCODE, TIME_ZONE, populate_account
+from tests.support.accounts import BARCODE, fill_account
+from tests.support.valid_requests import TIME_ZONE
 
 CHECKS = [
     not_a_server_error,
@@ -28,13 +29,13 @@ schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=CONFIG)
 
 @pytest.fixture
 def account(phone):
-    return populate_account(phone)
+    return fill_account(phone)
 
 
 def use_known_values(case, account):
     """Random ids, zones and barcodes are refused early, so valid cases get ones that have data."""
     known_values = {
-        "purchase_id": account.purchase_id,
+        "purchase_id": account.receipt_purchase_id,
         "import_id": account.import_id,
         "timeZone": TIME_ZONE,
         "barcode": BARCODE,

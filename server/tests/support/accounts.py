@@ -23,12 +23,13 @@ SHARED_TABLES = {"alembic_version", "reference_prices"}
 
 
 @dataclass(frozen=True)
-class AccountIds:
-    list_item: str
-    stock_item: str
-    store: str
-    purchase: str
-    receipt_import: str
+class FilledAccount:
+    list_item: dict
+    stock_item: dict
+    stores: list[dict]
+    manual_purchase_id: str
+    receipt_purchase_id: str
+    import_id: str
     purchase_token: str
 
 
@@ -39,20 +40,19 @@ def fill_account(phone):
     phone.post("/auth/codes", {"email": phone.email, "language": "en"})
     phone.apply({"type": "renameList", "name": MARKER})
 
-    store = phone.create_store(name=MARKER)
+    stores = [phone.create_store(name=name) for name in (MARKER, f"{MARKER} 2")]
     # The duplicate becomes an alias.
     phone.create_store(name=MARKER)
     product = {"name": MARKER, "barcode": BARCODE}
     line = build_line(description=MARKER)
-    import_receipt(
-        phone, build_receipt(line, store_name=f"{MARKER} SA"), links=[build_link(**product)]
-    )
-    return AccountIds(
-        list_item=phone.add_item(**product)["id"],
-        stock_item=phone.add_stock_item(**product)["id"],
-        store=store["id"],
-        purchase=phone.buy_items(product, store=store),
-        receipt_import=str(create_ready_import(phone, build_receipt(line))),
+    receipt = build_receipt(line, store_name=f"{MARKER} SA")
+    return FilledAccount(
+        receipt_purchase_id=import_receipt(phone, receipt, links=[build_link(**product)]),
+        list_item=phone.add_item(**product, pricePaid="5.00"),
+        stock_item=phone.add_stock_item(**product),
+        stores=stores,
+        manual_purchase_id=phone.buy_items(product, store=stores[0]),
+        import_id=str(create_ready_import(phone, build_receipt(line))),
         purchase_token=purchase_token,
     )
 

@@ -1,8 +1,6 @@
-"""A Pro account with every kind of data, and one valid request for each route that takes input."""
+"""One valid input for each sync operation and each route, on an account from `fill_account`."""
 
-from dataclasses import dataclass
-from datetime import timedelta
-
+from tests.support.accounts import BARCODE
 from tests.support.factories import (
     build_checkout,
     build_list_item,
@@ -10,42 +8,9 @@ from tests.support.factories import (
     build_store,
     create_id,
 )
-from tests.support.history import grant_pro
-from tests.support.receipts import (
-    CNPJ,
-    build_link,
-    build_receipt,
-    create_ready_import,
-    import_receipt,
-)
+from tests.support.receipts import CNPJ, build_link
 
-BARCODE = "7890000000017"
 TIME_ZONE = "America/Cuiaba"
-
-
-@dataclass(frozen=True)
-class PopulatedAccount:
-    stores: list[dict]
-    list_item: dict
-    stock_item: dict
-    purchase_id: str
-    import_id: str
-
-
-def populate_account(phone):
-    grant_pro(phone, timedelta(days=30))
-    stores = [phone.create_store(name=name) for name in ("Ipê", "Buriti")]
-    stock_item = build_stock_item(name="Leite")
-    phone.apply({"type": "addStockItem", "item": stock_item})
-    for store in stores:
-        phone.buy_items({"barcode": BARCODE}, store=store)
-    return PopulatedAccount(
-        stores=stores,
-        list_item=phone.add_item(barcode=BARCODE, pricePaid="5.00"),
-        stock_item=stock_item,
-        purchase_id=import_receipt(phone, build_receipt()),
-        import_id=str(create_ready_import(phone, build_receipt())),
-    )
 
 
 def build_valid_operations(account):
@@ -71,7 +36,7 @@ def build_valid_operations(account):
             "sourceStoreId": account.stores[1]["id"],
             "targetStoreId": account.stores[0]["id"],
         },
-        {"type": "deletePurchase", "purchaseId": account.purchase_id, "revertStock": True},
+        {"type": "deletePurchase", "purchaseId": account.receipt_purchase_id, "revertStock": True},
     ]
 
 
