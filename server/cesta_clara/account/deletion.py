@@ -6,8 +6,9 @@ from cesta_clara.auth.codes import discard_codes
 from cesta_clara.auth.sessions import revoke_all_sessions
 from cesta_clara.database import execute
 from cesta_clara.live.publisher import announce_change
-from cesta_clara.users.changes import lock_user, read_email
+from cesta_clara.users.changes import lock_user
 from cesta_clara.users.models import User
+from cesta_clara.users.queries import read_email
 
 
 def delete_account(user_id: UUID) -> None:

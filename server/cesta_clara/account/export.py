@@ -13,7 +13,7 @@ from cesta_clara.common.clock import get_current_time
 from cesta_clara.common.json_queries import select_json_array
 from cesta_clara.common.tables import Base
 from cesta_clara.database import execute
-from cesta_clara.users.changes import read_email
+from cesta_clara.users.queries import read_email
 
 # A file that the user shares must not help anyone sign in, and `user_id` is the same on every row.
 _OMITTED_COLUMNS = {"code_digest", "email_digest", "socket_id", "user_id"}

@@ -52,13 +52,6 @@ def lock_user(user_id: UUID) -> int:
     return revision
 
 
-def read_email(user_id: UUID) -> str:
-    email: str | None = execute(select(User.email).where(User.id == user_id)).scalar()
-    if email is None:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED, "the user no longer exists")
-    return email
-
-
 def record_change(user_id: UUID, sections: Collection[Section]) -> None:
     """Increment the user's revision, so that their phones read `sections` again."""
     user = execute(INCREMENT_REVISIONS, build_change_parameters(user_id, sections)).one()
