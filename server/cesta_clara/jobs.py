@@ -89,6 +89,7 @@ def _build_configuration(settings: Settings) -> dict[str, Any]:
         },
         "broker_connection_retry_on_startup": True,
         "broker_connection_max_retries": None,
+        "worker_consumer": "cesta_clara.job_consumer:ReconnectingConsumer",
         "task_ignore_result": True,
         "timezone": "America/Cuiaba",
         "beat_schedule": BEAT_SCHEDULE,

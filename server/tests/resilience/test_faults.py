@@ -5,11 +5,15 @@ from contextlib import suppress
 import psutil
 import pytest
 import socketio
+from redis import Redis
 from sqlalchemy import text
 
+from benchmark.http_client import Request
+from benchmark.scenarios.other_routes import IMPORTS_PATH
 from benchmark.shopper import sign_in_shopper
 from benchmark.suites.receipt import measure_import_ms
 from dev.stubs.receipts import create_sample_qr_code
+from dev.worker_process import WORKER_CONCURRENCY
 from tests.resilience.writers import assert_written_exactly_once, keep_writing, wait_for_progress
 from tests.support.polling import wait_until
 
@@ -70,6 +74,20 @@ def test_receipt_import_recovers_after_both_services_restart(deployment, postgre
     wait_until(lambda: try_import(shopper), RECOVERY_TIMEOUT_SECONDS)
 
     assert len(shopper.fetch_snapshot()["stores"]) == 1
+
+
+def test_worker_with_a_backlog_recovers_after_redis_restarts(deployment, redis):
+    slow_import = Request("POST", IMPORTS_PATH, {"qrCode": create_sample_qr_code("slow")})
+    for shopper in [sign_in_shopper(deployment) for _ in range(WORKER_CONCURRENCY + 2)]:
+        shopper.client.send_request(slow_import)
+    # The worker holds a message as unacknowledged until a process is free to run it.
+    with Redis.from_url(redis.url) as client:
+        wait_until(lambda: [client.hlen(key) for key in client.scan_iter("*unacked")] == [2])
+
+    with redis.keep_stopped():
+        time.sleep(1)
+
+    wait_until(lambda: try_import(shopper), RECOVERY_TIMEOUT_SECONDS)
 
 
 def test_live_updates_recover_after_redis_restarts(deployment, redis, socket_url):
