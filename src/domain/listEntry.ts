@@ -24,6 +24,8 @@ const TRAILING_COUNTS = [
   /^(.+?) ?\(([^()]+)\)$/,
   /^(.+?)(?: [-–—=]|:) ?(\S.*)$/,
   /^(.+?) ((?:\d+ ?|meia |uma )(?:d[uú]zias?|dz|pacotes?|pcts?|caixas?|cx|latas?|garrafas?))$/i,
+  // More than nine units, or units after "com", are a pack size: "ovos 30 un", "pilha com 4 un".
+  /^(?!.* (?:com|c\/|de) \d)(.+) (0?\d ?(?:un|und|unid|unidades?))$/i,
 ];
 /** No entry is this long, and the patterns above backtrack. */
 const MAX_PARSED_LENGTH = 300;

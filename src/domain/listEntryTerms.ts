@@ -53,6 +53,13 @@ export const PACKAGE_WORD =
 /** "Pé" and "cabeça" count only these: "pé de moleque" is a product. */
 export const COUNTED_PRODUCE = /^(pes? de (alface|couve|rucula)|cabecas? de (alho|repolho))\b/;
 
-/** Product names that only look like they start with a quantity or a package. */
+/** Product names, ranges and sums of money that only look like a quantity or a package. */
 export const LITERAL_NAME =
-  /^((3|tres) ?coracoes|(7|sete) ?belo|\d+ ?graos|\d+ ?estrelas|\d em 1|\d in 1|7 ?up|51|1906|latas? de lixo|caixas? de som|potes? de (vidro|plastico))\b/;
+  /^((3|tres) ?coracoes|(7|sete) ?belo|\d+ ?graos|\d+ ?estrelas|\d em 1|\d in 1|7 ?up|51|1906|\d+ (ou|a) \d+|\w+ reais|latas? de lixo|caixas? de som|potes? de (vidro|plastico))\b/;
+
+/** A title alone on its line, apart from a date. */
+export const LIST_TITLE = /^(lista d[eoa] \w+( d[eoa] \w+)?|(shopping|grocery) list)( \d+)*$/;
+
+/** Some of these are also items ("frios"), so they are headings only above a marked list. */
+export const AISLE_NAME =
+  /^(acougue|bebidas|carnes|congelados|farmacia|feira|frios|higiene|hortifruti|laticinios|limpeza|mercado|mercearia|padaria|bakery|cleaning|dairy|drinks|frozen|pantry|produce)$/;

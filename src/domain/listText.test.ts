@@ -22,8 +22,10 @@ describe('parsePastedList', () => {
 
   it.each([
     ['a title', '*Lista do mercado* 🛒\n\nsal'],
-    ['a bold line above bullets', '*Mercearia*\n• sal'],
-    ['a line above the number 1', 'Mercearia\n1. sal'],
+    ['an aisle above bullets', '*Mercearia*\n• sal'],
+    ['an aisle above numbers', 'Mercearia\n1. sal'],
+    ['a title with a date', 'Lista de compras da semana 10/01\nsal'],
+    ['a struck-through item', '- ~2 leite~\n- sal'],
   ])('skips %s', (_name, text) => {
     expect(parseAsText(text)).toEqual(['1 sal']);
   });
@@ -32,8 +34,29 @@ describe('parsePastedList', () => {
     ['whose bullet was not copied', 'arroz\n- sal'],
     ['that is bold among plain lines', '*arroz*\nsal'],
     ['that an empty line separates from the number 1', 'arroz\n\n1. sal'],
+    ['that is above the number 1', 'arroz\n1. sal'],
+    ['that is bold above bullets', '*arroz*\n- sal'],
   ])('keeps an item %s', (_name, text) => {
     expect(parseAsText(text)).toEqual(['1 arroz', '1 sal']);
+  });
+
+  it('keeps an aisle name among plain lines as an item', () => {
+    expect(parseAsText('frios\nsal')).toEqual(['1 frios', '1 sal']);
+  });
+
+  it('keeps an aisle name with a quantity as an item', () => {
+    expect(parseAsText('2 bebidas\n- sal')).toEqual(['2 bebidas', '1 sal']);
+  });
+
+  it('keeps a title that has items on its line', () => {
+    expect(parseAsText('Lista da feira: alface\nsal')).toEqual([
+      '1 Lista da feira: alface',
+      '1 sal',
+    ]);
+  });
+
+  it('counts a struck-through line in the numbering', () => {
+    expect(parseAsText('1 - arroz\n2 - ~leite~\n3 - sal')).toEqual(['1 arroz', '1 sal']);
   });
 
   it('reads other numbers before a dash as quantities', () => {

@@ -1,23 +1,25 @@
 import { parseListEntry, type ListEntry } from './listEntry';
-import { cleanName } from './names';
+import { AISLE_NAME, LIST_TITLE } from './listEntryTerms';
+import { cleanName, normalizeName } from './names';
 import { formatMeasure, formatQuantity } from './quantity';
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 /** What WhatsApp puts before each of several copied messages: "[10/01 18:32] Ana: ". */
 const MESSAGE_PREFIX = /^\[[\d/:,. ]{8,}(?:[AP]M)?\] [^:]{1,40}: /i;
-const HEADING = /^[^☐☑].*:[*_]?$|^[*_]?(?:lista d[eoa]|(?:shopping|grocery) list)\b/i;
-const BOLD_LINE = /^\*[^*\d]+\*[^\p{L}\d]*$/u;
+const COLON_HEADING = /^[^☐☑].*:[*_]?$/;
 const LIST_MARKER = /^(?:[-•☐☑]|\* |\d{1,3}[.)] )/;
-const FIRST_NUMBER = /^1[.)] /;
+/** WhatsApp's strikethrough around all the words of a line: "- ~leite~". */
+const STRUCK_THROUGH = /^\P{L}*~[^~]+~\P{L}*$/u;
 const NUMBERING = /^(\d{1,3})(?: ?[-–—:]|\.(?!\d)|\))/;
 const DASH_NUMBERING = /^\d{1,3} ?[-–—:] ?/;
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 
-/** A line with no colon needs more evidence, since an item read as a heading would be lost. */
-function isHeading(line: string, previousLine = '', nextLine = ''): boolean {
-  if (HEADING.test(line)) return true;
-  if (previousLine !== '' || LIST_MARKER.test(line)) return false;
-  return FIRST_NUMBER.test(nextLine) || (BOLD_LINE.test(line) && LIST_MARKER.test(nextLine));
+/** Layout alone makes no heading, since an item read as one would be lost. */
+function isHeading(line: string, nextLine = ''): boolean {
+  if (COLON_HEADING.test(line)) return true;
+  if (LIST_MARKER.test(line)) return false;
+  const words = normalizeName(line.replace(/[^\p{L}\d]+/gu, ' '));
+  return LIST_TITLE.test(words) || (AISLE_NAME.test(words) && LIST_MARKER.test(nextLine));
 }
 
 /** "2 - leite" alone is a quantity. In a run of 1, 2, 3 it is numbering. */
@@ -27,19 +29,19 @@ function removeDashNumbering(lines: string[]): string[] {
   return isSequence ? lines.map((line) => line.replace(DASH_NUMBERING, '')) : lines;
 }
 
-/** Returns one entry for each line, skipping empty lines, rules and headings such as "Feira:". */
+function parseLines(lines: string[]): ListEntry[] {
+  return lines.map(parseListEntry).filter((entry) => entry.name !== '');
+}
+
+/** Returns one entry for each line, skipping rules, headings and struck-through lines. */
 export function parsePastedList(text: string): ListEntry[] {
   const lines = text
     .split(LINE_BREAK)
     .map((line) => cleanName(line).replace(MESSAGE_PREFIX, ''))
-    .map((line) => (LETTER_OR_DIGIT.test(line) ? line : ''));
-  const isOneLine = lines.filter(Boolean).length === 1;
-  const itemLines = lines.filter(
-    (line, index) => isOneLine || !isHeading(line, lines[index - 1], lines[index + 1]),
-  );
-  return removeDashNumbering(itemLines)
-    .map(parseListEntry)
-    .filter((entry) => entry.name !== '');
+    .filter((line) => LETTER_OR_DIGIT.test(line));
+  if (lines.length === 1) return parseLines(lines);
+  const itemLines = lines.filter((line, index) => !isHeading(line, lines[index + 1]));
+  return parseLines(removeDashNumbering(itemLines).filter((line) => !STRUCK_THROUGH.test(line)));
 }
 
 export function formatEntry(entry: ListEntry): string {
