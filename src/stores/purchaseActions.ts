@@ -14,7 +14,10 @@ export interface RepeatResult extends Pick<AddItemsResult, 'refusalCode' | 'undo
 export interface PurchaseActions {
   /** Adds the items without their prices, and merges them into the same products still to buy. */
   repeatOnList(purchase: Purchase): RepeatResult;
-  deletePurchase(purchase: Purchase, options: { revertStock: boolean }): void;
+  deletePurchase(
+    purchase: Pick<Purchase, 'id' | 'items' | 'keptStockUpdates'>,
+    options: { revertStock: boolean },
+  ): void;
 }
 
 export function createPurchaseActions(context: ActionContext, list: ListActions): PurchaseActions {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Runtime } from '@/runtime/createRuntime';
 
@@ -116,6 +116,27 @@ describe('saving', () => {
     expect(runtime.list.getItems()).toHaveLength(2);
   });
 
+  function putSaltInCart({ list }: Runtime) {
+    list.addItem({ name: 'Sal', pricePaid: '3.00' });
+  }
+
+  test('keeps a cart item that is not on the receipt', async () => {
+    const { runtime } = await openPreview({ prepare: putSaltInCart });
+
+    await saveReceipt();
+
+    expect(runtime.list.getItems()).toMatchObject([{ name: 'Sal', pricePaid: '3.00' }]);
+  });
+
+  test('removes the rest of the cart on request', async () => {
+    const { runtime } = await openPreview({ prepare: putSaltInCart });
+
+    await userEvent.press(screen.getByRole('switch', { name: /^Remove what is left/ }));
+    await saveReceipt();
+
+    expect(runtime.list.getItems()).toEqual([]);
+  });
+
   test("replaces the day's manual purchase on request", async () => {
     const { email } = await seedAccount({ purchases: [{ daysAgo: 0 }] });
     const { device, quit } = await openPreview({ email });
@@ -136,6 +157,25 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(await screen.findByText(/^1 older purchase is saved/)).toBeOnTheScreen();
+  });
+
+  test('Undo takes back a receipt over 90 days old, with its stock and list changes', async () => {
+    const milk = { name: 'Leite', barcode: SAMPLE_BARCODES.milk, quantity: '3' };
+    const { runtime } = await scanReceipt(SAMPLE_RECEIPTS.old, {
+      prepare: ({ list, stock }) => {
+        list.addItem(milk);
+        stock.addItem(milk);
+      },
+    });
+    await screen.findByText('This receipt is over 90 days old');
+    await pressButton('Save');
+    await screen.findByText(/^1 older purchase is saved/);
+
+    await pressButton('Undo');
+
+    await waitFor(() => expect(screen.queryByText(/^1 older purchase/)).not.toBeOnTheScreen());
+    expect(runtime.stock.getItems()).toMatchObject([milk]);
+    expect(runtime.list.getItems()).toMatchObject([milk]);
   });
 
   test('waits for an accepted suggestion to reach the server', async () => {

@@ -35,8 +35,9 @@ test('receipt preview', async ({ page, t, capture }) => {
     email,
     prepare: ({ list, stock }) => {
       list.addItems([
-        { name: 'Arroz' },
+        { name: 'Arroz', pricePaid: '27.90' },
         { name: 'Tomate' },
+        { name: 'Pão francês', pricePaid: '9.50' },
         { name: 'Feijão carioca', barcode: SAMPLE_BARCODES.noFlags },
       ]);
       stock.addItem({ name: 'Leite integral', barcode: SAMPLE_BARCODES.milk });
@@ -70,7 +71,12 @@ test('discounted receipt, imported twice', async ({ page, t, capture }) => {
 });
 
 test('receipt over 90 days old', async ({ page, t, capture }) => {
-  await openSignedInApp(page, { url });
+  await openSignedInApp(page, {
+    url,
+    prepare: ({ stock }) => {
+      stock.addItem({ name: 'Leite integral', barcode: SAMPLE_BARCODES.milk });
+    },
+  });
   await pasteLink(page, t, SAMPLE_RECEIPTS.old);
   await expect(page.getByText(t('receipt.outsideWindow.title'))).toBeVisible();
   await capture('receipt-preview-old');

@@ -1,18 +1,24 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import and_, bindparam, delete, or_, select
 
 from cesta_clara.database import execute
 from cesta_clara.purchases.models import Purchase, PurchaseItem
 from cesta_clara.purchases.schemas import DeletePurchaseOperation
-from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
+from cesta_clara.purchases.visibility import (
+    IS_HIDDEN_PURCHASE,
+    IS_VISIBLE_PURCHASE,
+    build_visibility_parameters,
+)
 from cesta_clara.reference_prices.scheduling import schedule_purchase_refresh
 from cesta_clara.stock.purchases import subtract_from_stock
 from cesta_clara.stock.schemas import StockUpdate
 from cesta_clara.sync.operations import OperationContext
 
-_SELECT_VISIBLE_ID = select(Purchase.id).where(
-    IS_VISIBLE_PURCHASE, Purchase.id == bindparam("purchase")
+# Undoing a hidden import reveals only the stock updates that its preview showed.
+_IS_HIDDEN_IMPORT = and_(IS_HIDDEN_PURCHASE, Purchase.was_hidden_on_import)
+_SELECT_DELETABLE_ID = select(Purchase.id).where(
+    or_(IS_VISIBLE_PURCHASE, _IS_HIDDEN_IMPORT), Purchase.id == bindparam("purchase")
 )
 _SELECT_STOCK_UPDATES = select(
     PurchaseItem.stock_item_id,
@@ -32,9 +38,9 @@ _DELETE_PURCHASE = delete(Purchase).where(
 
 
 def apply_purchase_deletion(context: OperationContext, operation: DeletePurchaseOperation) -> None:
-    """A purchase that is already deleted, or hidden from the user, is left as it is."""
+    """A purchase that is already deleted, or became hidden after it was saved, is left as it is."""
     parameters = {**build_visibility_parameters(context.user), "purchase": operation.purchase_id}
-    if execute(_SELECT_VISIBLE_ID, parameters).first() is None:
+    if execute(_SELECT_DELETABLE_ID, parameters).first() is None:
         return
     if operation.revert_stock:
         updates = read_stock_updates(context.user_id, operation.purchase_id)

@@ -51,6 +51,8 @@ class Purchase(Base):
     receipt_key: Mapped[str | None]
     issuer_name: Mapped[str | None]
     issuer_city: Mapped[str | None]
+    # The receipt was already outside the free window when it was saved. Undo can still delete it.
+    was_hidden_on_import: Mapped[bool] = mapped_column(server_default="false")
     # `StockUpdate`s of a replaced manual purchase that no line of the receipt repeated.
     kept_stock_updates: Mapped[list[dict[str, str]]] = mapped_column(JSONB, server_default="[]")
 

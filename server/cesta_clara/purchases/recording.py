@@ -34,6 +34,7 @@ class NewPurchase:
     receipt_key: str | None = None
     issuer_name: str | None = None
     issuer_city: str | None = None
+    was_hidden_on_import: bool = False
     kept_stock_updates: list[dict[str, str]] = field(default_factory=list)
 
 

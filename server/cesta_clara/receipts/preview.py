@@ -19,7 +19,7 @@ from cesta_clara.purchases.visibility import (
     build_visibility_parameters,
     is_outside_window,
 )
-from cesta_clara.receipts.list_items import find_bought_items
+from cesta_clara.receipts.list_items import match_list_items
 from cesta_clara.receipts.manual_items import match_manual_items
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
 from cesta_clara.receipts.schemas import ReceiptPreview, ReceiptStore, ReplaceablePurchase
@@ -52,6 +52,7 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
     link_by_code = read_links(user.id, receipt.cnpj, {line.store_code for line in lines})
     items = build_linked_items(receipt, link_by_code)
     receipt_lines = build_receipt_lines(user, lines, link_by_code)
+    list_items = match_list_items(user.id, receipt.issued_at, items, receipt_lines)
     manual_purchases = _read_manual_purchases(user, receipt.issued_at, time_zone)
     manual_products = match_manual_items(user.id, [each.id for each in manual_purchases], items)
     for line, product in zip(receipt_lines, manual_products, strict=True):
@@ -62,13 +63,7 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
     for index, item in enumerate(items):
         item.id = uuid5(NAMESPACE_OID, f"{receipt.access_key}/{index}")
 
-    is_hidden = is_outside_window(receipt.issued_at, user.pro_expires_at)
-    stock_updates = [None] * len(items) if is_hidden else plan_stock_updates(user.id, items).updates
-    list_items = (
-        []
-        if is_hidden
-        else find_bought_items(user.id, receipt.issued_at, lines, items, link_by_code)
-    )
+    stock_updates = plan_stock_updates(user.id, items).updates
     return ReceiptPreview.model_validate(
         {
             "store": _describe_store(user, receipt),
@@ -81,9 +76,10 @@ def build_preview(user: CurrentUser, receipt: ParsedReceipt, time_zone: ZoneInfo
                     items, stock_updates, receipt_lines, strict=True
                 )
             ],
-            "matched_list_items": list_items,
+            "matched_list_items": list_items.on_receipt,
+            "other_cart_items": list_items.only_in_cart,
             "replaceable_purchases": manual_purchases,
-            "is_outside_window": is_hidden,
+            "is_outside_window": is_outside_window(receipt.issued_at, user.pro_expires_at),
         }
     )
 

@@ -3,9 +3,9 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 
 from cesta_clara.auth.sessions import CurrentUser
 from cesta_clara.common.clock import get_current_time
@@ -16,9 +16,9 @@ from cesta_clara.purchases.items import NewPurchaseItem
 from cesta_clara.purchases.models import Purchase, PurchaseSource
 from cesta_clara.purchases.visibility import IS_VISIBLE_PURCHASE, build_visibility_parameters
 from cesta_clara.receipts.manual_items import match_manual_items
-from cesta_clara.reference_prices.scheduling import schedule_price_move
 from cesta_clara.stock.purchases import subtract_from_stock
 from cesta_clara.stock.schemas import StockUpdate
+from cesta_clara.stores.models import Store, StoreAlias
 
 _SELECT_MANUAL_PURCHASE = select(Purchase.id).where(
     IS_VISIBLE_PURCHASE,
@@ -77,9 +77,17 @@ def subtract_repeated_stock(
     return kept_updates
 
 
-def delete_replaced_purchase(user_id: UUID, purchase_id: UUID, cnpj: str) -> None:
-    select_store_id = select(Purchase.store_id).filter_by(user_id=user_id, id=purchase_id)
-    schedule_price_move(user_id, execute(select_store_id).scalar_one(), cnpj)
+def delete_replaced_purchase(user_id: UUID, purchase_id: UUID, issuer_store_id: UUID) -> None:
+    """Also keep the name of a typed store as an alias of the issuer, for the reference prices."""
+    name_key = execute(
+        select(Store.name_key)
+        .join_from(Purchase, Store)
+        .where(Purchase.user_id == user_id, Purchase.id == purchase_id, Store.cnpj.is_(None))
+    ).scalar()
+    if name_key is not None:
+        alias = {"user_id": user_id, "store_id": issuer_store_id, "name_key": name_key}
+        if execute(select(StoreAlias.id).filter_by(**alias)).first() is None:
+            execute(insert(StoreAlias).values(id=uuid4(), **alias))
     delete_purchase(user_id, purchase_id)
 
 

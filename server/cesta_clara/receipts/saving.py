@@ -54,8 +54,7 @@ def _save_ready_import(
         user.id,
         import_id,
         receipt,
-        # A hidden purchase cannot be deleted, so its stock could not be taken back.
-        updates_stock=not is_outside_window(receipt.issued_at, user.pro_expires_at),
+        is_hidden=is_outside_window(receipt.issued_at, user.pro_expires_at),
         replaced_id=find_replaceable_id(user, request.replace_purchase_id),
     )
     mark_items_purchased(user.id, request.remove_list_item_ids, get_current_time())
@@ -69,7 +68,7 @@ def record_receipt(
     purchase_id: UUID,
     receipt: ParsedReceipt,
     *,
-    updates_stock: bool = True,
+    is_hidden: bool = False,
     replaced_id: UUID | None = None,
 ) -> None:
     require_new_receipt(user_id, receipt.access_key)
@@ -77,19 +76,18 @@ def record_receipt(
     link_by_code = read_links(user_id, receipt.cnpj, {line.store_code for line in receipt.items})
     items = build_linked_items(receipt, link_by_code)
     # Before a replaced purchase names any line, so that stock changes as the preview showed.
-    stock_updates = (
-        add_to_stock(user_id, items, get_current_time()) if updates_stock else [None] * len(items)
-    )
+    stock_updates = add_to_stock(user_id, items, get_current_time())
+    store_id = save_issuer_store(user_id, receipt)
     kept_stock_updates = []
     if replaced_id:
         kept_stock_updates = subtract_repeated_stock(user_id, replaced_id, stock_updates)
         copy_manual_products(user_id, replaced_id, items)
-        delete_replaced_purchase(user_id, replaced_id, receipt.cnpj)
+        delete_replaced_purchase(user_id, replaced_id, store_id)
 
     purchase = NewPurchase(
         user_id=user_id,
         id=purchase_id,
-        store_id=save_issuer_store(user_id, receipt),
+        store_id=store_id,
         purchased_at=receipt.issued_at,
         source=PurchaseSource.RECEIPT,
         total=receipt.total,
@@ -97,6 +95,7 @@ def record_receipt(
         receipt_key=receipt.access_key,
         issuer_name=receipt.display_name,
         issuer_city=receipt.display_city,
+        was_hidden_on_import=is_hidden,
         kept_stock_updates=[update.model_dump(mode="json") for update in kept_stock_updates],
     )
     record_purchase(purchase, items, stock_updates)

@@ -53,12 +53,13 @@ class ReceiptPreview(ResponseSchema):
     discount: MoneyOutput
     items: list[PurchaseItem]
     matched_list_items: list[MatchedListItem] = Field(description="List items on the receipt.")
+    other_cart_items: list[MatchedListItem] = Field(
+        description="Items put in the cart around the receipt's time that match none of its lines."
+    )
     replaceable_purchases: list[ReplaceablePurchase] = Field(
         description="Manual purchases of the same day, newest first."
     )
-    is_outside_window: bool = Field(
-        description="Once saved, it is hidden until the user has Pro, and adds nothing to stock."
-    )
+    is_outside_window: bool = Field(description="Once saved, it is hidden until the user has Pro.")
 
 
 class ReceiptImport(ResponseSchema):

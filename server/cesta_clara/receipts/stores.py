@@ -7,7 +7,7 @@ from sqlalchemy import Row, and_, insert, or_, select, update
 
 from cesta_clara.database import execute
 from cesta_clara.receipts.parsed_receipt import ParsedReceipt
-from cesta_clara.reference_prices.scheduling import schedule_price_move
+from cesta_clara.reference_prices.scheduling import schedule_store_refresh
 from cesta_clara.stores.models import Store
 from cesta_clara.stores.service import build_name_key, require_store_capacity
 
@@ -27,7 +27,7 @@ def save_issuer_store(user_id: UUID, receipt: ParsedReceipt) -> UUID:
     if store := find_issuer_store(user_id, receipt):
         store_id: UUID = store.id
         if store.cnpj is None:
-            schedule_price_move(user_id, store_id, receipt.cnpj)
+            schedule_store_refresh(store.name_key, receipt.cnpj)
             execute(update(Store).filter_by(user_id=user_id, id=store_id).values(cnpj=receipt.cnpj))
         return store_id
 

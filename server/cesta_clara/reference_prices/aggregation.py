@@ -18,7 +18,7 @@ from cesta_clara.purchases.joins import IS_ITEM_OF_PURCHASE, IS_STORE_OF_PURCHAS
 from cesta_clara.purchases.models import Purchase, PurchaseItem
 from cesta_clara.receipts.printed_values import PORTAL_TIME_ZONE
 from cesta_clara.reference_prices.models import MIN_SAMPLE_COUNT, ReferencePrice
-from cesta_clara.reference_prices.store_labels import find_public_label
+from cesta_clara.reference_prices.store_labels import find_public_label, list_shared_name_keys
 from cesta_clara.stores.models import Store, build_store_key
 
 SAMPLE_WINDOW = timedelta(days=90)
@@ -58,6 +58,11 @@ def refresh_reference_prices(store_key: str, barcodes: Collection[str] = ()) -> 
     label = find_public_label(store_key)
     if label is None:
         return
+    samples_by_barcode = {
+        barcode: samples
+        for barcode, samples in _read_samples(store_key, barcodes).items()
+        if len(samples) >= MIN_SAMPLE_COUNT
+    }
     rows = [
         {
             "barcode": barcode,
@@ -69,14 +74,16 @@ def refresh_reference_prices(store_key: str, barcodes: Collection[str] = ()) -> 
             "updated_at": max(sample.month_start for sample in samples),
             "successor_cnpj": None,
         }
-        for barcode, samples in _read_samples(store_key, barcodes).items()
-        if len(samples) >= MIN_SAMPLE_COUNT
+        for barcode, samples in samples_by_barcode.items()
     ]
-    if rows:
-        execute(_UPSERT_PRICE, rows)
+    if not rows:
+        return
+    execute(_UPSERT_PRICE, rows)
+    for name_key in list_shared_name_keys(store_key):
+        _set_successor(name_key, store_key, list(samples_by_barcode))
 
 
-def set_successor(name_key: str, cnpj: str, barcodes: Collection[str]) -> None:
+def _set_successor(name_key: str, cnpj: str, barcodes: Collection[str]) -> None:
     """Let the rows of `cnpj` stand for those of `name_key` that no longer have enough samples."""
     _lock_store_key(name_key)
     execute(
@@ -84,7 +91,7 @@ def set_successor(name_key: str, cnpj: str, barcodes: Collection[str]) -> None:
         .where(ReferencePrice.store_key == name_key, ReferencePrice.barcode.in_(barcodes))
         .values(successor_cnpj=cnpj)
     )
-    # Clears the successor where enough samples remain, so one user cannot hide a current price.
+    # Clears the successor where enough samples remain, since one name can cover several branches.
     refresh_reference_prices(name_key, barcodes)
 
 

@@ -25,5 +25,5 @@ class ReferencePrice(Base):
     sample_count: Mapped[int]
     # The start of the newest sample's month. The instant would point to one purchase.
     updated_at: Mapped[datetime]
-    # Set on a typed store's row when a shopper's samples moved to this CNPJ and too few are left.
+    # Hides a typed store's row that lacks samples, once enough users give this CNPJ the same name.
     successor_cnpj: Mapped[str | None]

@@ -11,7 +11,7 @@ from cesta_clara.jobs import publish_task
 from cesta_clara.purchases.joins import IS_ITEM_OF_PURCHASE, IS_STORE_OF_PURCHASE
 from cesta_clara.purchases.models import Purchase, PurchaseItem
 from cesta_clara.reference_prices.aggregation import SAMPLE_WINDOW
-from cesta_clara.reference_prices.tasks import move_store_prices, refresh_store_prices
+from cesta_clara.reference_prices.tasks import refresh_store_prices
 from cesta_clara.stores.models import Store, build_store_key
 
 _SELECT_KEY_AND_BARCODES = (
@@ -19,14 +19,13 @@ _SELECT_KEY_AND_BARCODES = (
     .select_from(Store)
     .join(Purchase, IS_STORE_OF_PURCHASE)
     .join(PurchaseItem, IS_ITEM_OF_PURCHASE)
-    .where(Purchase.user_id == bindparam("user"), PurchaseItem.source_barcode.is_not(None))
+    .where(
+        Purchase.user_id == bindparam("user"),
+        Purchase.id == bindparam("purchase"),
+        Purchase.purchased_at >= bindparam("since"),
+        PurchaseItem.source_barcode.is_not(None),
+    )
     .group_by(build_store_key())
-)
-_SELECT_PURCHASE_BARCODES = _SELECT_KEY_AND_BARCODES.where(
-    Purchase.id == bindparam("purchase"), Purchase.purchased_at >= bindparam("since")
-)
-_SELECT_TYPED_STORE_BARCODES = _SELECT_KEY_AND_BARCODES.where(
-    Store.id == bindparam("store"), Store.cnpj.is_(None)
 )
 
 
@@ -34,22 +33,15 @@ def schedule_purchase_refresh(user_id: UUID, purchase_id: UUID) -> None:
     """Call it while the purchase exists: after saving it, or before deleting it."""
     since = get_current_time() - SAMPLE_WINDOW
     parameters = {"user": user_id, "purchase": purchase_id, "since": since}
-    for store_key, barcodes in execute(_SELECT_PURCHASE_BARCODES, parameters):
-        _schedule_task(refresh_store_prices.name, store_key, *barcodes)
+    for store_key, barcodes in execute(_SELECT_KEY_AND_BARCODES, parameters):
+        _schedule_refresh(store_key, *barcodes)
 
 
 def schedule_store_refresh(*store_keys: str) -> None:
     """For a rename or a merge, which moves a user's samples from one key to another."""
     for store_key in set(store_keys):
-        _schedule_task(refresh_store_prices.name, store_key)
+        _schedule_refresh(store_key)
 
 
-def schedule_price_move(user_id: UUID, store_id: UUID, cnpj: str) -> None:
-    """Call it before a typed store's purchases move to `cnpj`. Other stores are ignored."""
-    parameters = {"user": user_id, "store": store_id}
-    for name_key, barcodes in execute(_SELECT_TYPED_STORE_BARCODES, parameters):
-        _schedule_task(move_store_prices.name, name_key, cnpj, *barcodes)
-
-
-def _schedule_task(task_name: str, *arguments: str) -> None:
-    run_after_commit(partial(publish_task, task_name, arguments))
+def _schedule_refresh(store_key: str, *barcodes: str) -> None:
+    run_after_commit(partial(publish_task, refresh_store_prices.name, (store_key, *barcodes)))

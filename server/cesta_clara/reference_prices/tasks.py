@@ -4,21 +4,12 @@ from cesta_clara.database import commit_transaction
 from cesta_clara.reference_prices.aggregation import (
     list_shared_store_keys,
     refresh_reference_prices,
-    set_successor,
 )
 
 
 @shared_task
 def refresh_store_prices(store_key: str, *barcodes: str) -> None:
     refresh_reference_prices(store_key, barcodes)
-    commit_transaction()
-
-
-@shared_task
-def move_store_prices(name_key: str, cnpj: str, *barcodes: str) -> None:
-    refresh_reference_prices(cnpj, barcodes)
-    commit_transaction()
-    set_successor(name_key, cnpj, barcodes)
     commit_transaction()
 
 

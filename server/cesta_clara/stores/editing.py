@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, delete, insert, select, update
 from cesta_clara.api.errors import ApiError, ErrorCode
 from cesta_clara.database import execute
 from cesta_clara.purchases.models import Purchase
-from cesta_clara.reference_prices.scheduling import schedule_price_move, schedule_store_refresh
+from cesta_clara.reference_prices.scheduling import schedule_store_refresh
 from cesta_clara.stores.models import Store, StoreAlias
 from cesta_clara.stores.schemas import MergeStoresOperation, RenameStoreOperation
 from cesta_clara.stores.service import build_name_key, resolve_store_id
@@ -55,10 +55,6 @@ def merge_stores(context: OperationContext, operation: MergeStoresOperation) -> 
         raise ApiError(ErrorCode.STORE_CNPJ_CONFLICT, "the stores have different CNPJs")
 
     cnpj = target.cnpj or source.cnpj
-    if cnpj:
-        schedule_price_move(user_id, source.id if target.cnpj else target.id, cnpj)
-    else:
-        schedule_store_refresh(source.name_key, target.name_key)
     for model in (Purchase, StoreAlias):
         execute(
             update(model)
@@ -66,8 +62,13 @@ def merge_stores(context: OperationContext, operation: MergeStoresOperation) -> 
             .values(store_id=target.id)
         )
     execute(delete(Store).where(is_source))
-    execute(insert(StoreAlias).values(user_id=user_id, id=source.id, store_id=target.id))
+    execute(
+        insert(StoreAlias).values(
+            user_id=user_id, id=source.id, store_id=target.id, name_key=source.name_key
+        )
+    )
     execute(update(Store).where(is_target).values(cnpj=cnpj))
+    schedule_store_refresh(source.cnpj or source.name_key, target.cnpj or target.name_key)
 
 
 def _build_store_condition(user_id: UUID, store_id: UUID) -> ColumnElement[bool]:

@@ -57,3 +57,5 @@ class StoreAlias(Base):
     user_id: Mapped[OwnerKey]
     id: Mapped[UUID] = mapped_column(primary_key=True)
     store_id: Mapped[UUID]
+    # Another name that the user had for the store: a merged store's, or a replaced purchase's.
+    name_key: Mapped[str | None]

@@ -43,16 +43,40 @@ def test_line_with_a_barcode_in_stock_matches_the_typed_list_item(phone):
     assert read_matched_names(phone, build_receipt(line)) == ["Leite"]
 
 
-def test_cart_of_the_trip_is_offered_without_any_link(phone):
-    phone.add_item(name="Sal", inCart=True)
-    phone.add_item(name="Café")
+def test_unconfirmed_suggestion_does_not_match_an_item_that_is_still_to_buy(phone):
+    phone.add_item(name="Leite")
+    line = build_line(description="LEITE UHT AURORA INT", barcode="7890000010078")
 
-    assert read_matched_names(phone, build_receipt()) == ["Sal"]
+    assert read_matched_names(phone, build_receipt(line)) == []
+
+
+def test_cart_item_that_resembles_a_line_matches_without_a_link(phone):
+    phone.add_item(name="Arroz", inCart=True)
+
+    assert read_matched_names(phone, build_receipt()) == ["Arroz"]
+
+
+def test_cart_item_from_another_store_does_not_match(phone):
+    phone.add_item(name="Pão francês", inCart=True, pricePaid="9.00")
+
+    assert read_matched_names(phone, build_receipt()) == []
+
+
+def test_rest_of_the_cart_is_offered_separately(phone):
+    phone.add_item(name="Arroz", inCart=True)
+    phone.add_item(name="Café")
+    salt = phone.add_item(name="Sal", inCart=True)
+
+    preview = read_preview(phone, build_receipt())
+
+    assert preview["otherCartItems"] == [{"id": salt["id"], "name": "Sal"}]
 
 
 @pytest.mark.parametrize("hours_after_edit", [-2, 24])
 def test_cart_of_another_trip_is_not_offered(phone, hours_after_edit):
-    phone.add_item(name="Sal", inCart=True)
+    phone.add_item(name="Arroz", inCart=True)
     issued_at = get_current_time() + timedelta(hours=hours_after_edit)
 
-    assert read_matched_names(phone, build_receipt(issued_at=issued_at)) == []
+    preview = read_preview(phone, build_receipt(issued_at=issued_at))
+
+    assert preview["matchedListItems"] == preview["otherCartItems"] == []

@@ -33,14 +33,15 @@ export const receipt = defineStrings({
     newStore: 'Loja nova',
     onSave: 'Ao salvar',
     removeFromList: 'Tirar da lista o que já comprei',
+    clearCart: 'Tirar da lista o que sobrou no carrinho',
     replacePurchase: 'Substituir a compra de {{total}}',
     replaceHint:
       'Você já registrou uma compra neste dia. Se for a mesma, substitua para não contar duas vezes.',
     outsideWindow: {
       title: 'Nota com mais de 90 dias',
-      message:
-        'Ela fica guardada, mas só aparece no histórico com o Pro. Seu estoque e sua lista não mudam.',
+      message: 'Ela fica guardada, mas só aparece no histórico com o Pro.',
       saved: 'Nota guardada. Ela aparece com o Pro.',
+      undone: 'Importação desfeita',
       alreadyImported:
         'Ela está guardada, mas tem mais de 90 dias e só aparece no histórico com o Pro.',
     },
@@ -78,14 +79,15 @@ export const receipt = defineStrings({
     newStore: 'New store',
     onSave: 'When you save',
     removeFromList: 'Remove what I bought from the list',
+    clearCart: 'Remove what is left in the cart',
     replacePurchase: 'Replace the {{total}} purchase',
     replaceHint:
       'You already recorded a purchase on this day. If it is the same trip, replace it so that it counts once.',
     outsideWindow: {
       title: 'This receipt is over 90 days old',
-      message:
-        'It will be kept, but shows in History only with Pro. Your stock and list will not change.',
+      message: 'It will be kept, but shows in History only with Pro.',
       saved: 'Receipt kept. It shows with Pro.',
+      undone: 'Import undone',
       alreadyImported: 'It is kept, but it is over 90 days old and shows in History only with Pro.',
     },
     saved: 'Receipt imported',

@@ -27,7 +27,7 @@ export function ReceiptPreviewScreen({ preview, isSaving }: ReceiptPreviewScreen
   const { t } = useTranslation();
   const links = useReceiptLinks(preview.store.cnpj, preview.items);
   const choices = useSaveChoices(preview);
-  const saveReceipt = useSaveReceipt();
+  const saveReceipt = useSaveReceipt(preview);
 
   // The choices come before the lines, where a long receipt cannot push them out of sight.
   const summary = (

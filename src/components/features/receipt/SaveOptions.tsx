@@ -20,14 +20,19 @@ export function SaveOptions({
   choices: SaveChoices;
 }) {
   const { t } = useTranslation();
-  const { matchedListItems, replaceablePurchases } = preview;
-  if (matchedListItems.length === 0 && replaceablePurchases.length === 0) return null;
+  const { matchedListItems, otherCartItems, replaceablePurchases } = preview;
+  if (matchedListItems.length + otherCartItems.length + replaceablePurchases.length === 0) {
+    return null;
+  }
 
-  const names = matchedListItems
-    .slice(0, MAX_LISTED_NAMES)
-    .map(({ name }) => name)
-    .join(', ');
-  const unlistedCount = matchedListItems.length - MAX_LISTED_NAMES;
+  function formatNames(items: { name: string }[]): string {
+    const names = items
+      .slice(0, MAX_LISTED_NAMES)
+      .map(({ name }) => name)
+      .join(', ');
+    const unlistedCount = items.length - MAX_LISTED_NAMES;
+    return unlistedCount > 0 ? t('common.namesAndMore', { names, count: unlistedCount }) : names;
+  }
 
   return (
     <Section title={t('receipt.onSave')}>
@@ -35,11 +40,17 @@ export function SaveOptions({
         {matchedListItems.length > 0 && (
           <SwitchRow
             title={t('receipt.removeFromList')}
-            subtitle={
-              unlistedCount > 0 ? t('common.namesAndMore', { names, count: unlistedCount }) : names
-            }
+            subtitle={formatNames(matchedListItems)}
             checked={choices.removesListItems}
             onChange={choices.setRemovesListItems}
+          />
+        )}
+        {otherCartItems.length > 0 && (
+          <SwitchRow
+            title={t('receipt.clearCart')}
+            subtitle={formatNames(otherCartItems)}
+            checked={choices.clearsCart}
+            onChange={choices.setClearsCart}
           />
         )}
         {replaceablePurchases.map(({ id, total, storeName, itemCount }) => (

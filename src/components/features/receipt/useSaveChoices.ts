@@ -4,20 +4,31 @@ import type { ReceiptPreview } from '@/types/api';
 
 export type SaveChoices = ReturnType<typeof useSaveChoices>;
 
-/** Replacing a purchase deletes it, so unlike tidying the list it starts switched off. */
-export function useSaveChoices({ matchedListItems, replaceablePurchases }: ReceiptPreview) {
+/** Only what the receipt confirms starts switched on: the other choices delete typed prices. */
+export function useSaveChoices({
+  matchedListItems,
+  otherCartItems,
+  replaceablePurchases,
+}: ReceiptPreview) {
   const [removesListItems, setRemovesListItems] = useState(true);
+  const [clearsCart, setClearsCart] = useState(false);
   const [chosenPurchaseId, setReplacePurchaseId] = useState<string | null>(null);
   // The preview is read again after each link, and the chosen purchase may be gone by then.
   const replacePurchaseId =
     replaceablePurchases.find(({ id }) => id === chosenPurchaseId)?.id ?? null;
+  const removedItems = [
+    ...(removesListItems ? matchedListItems : []),
+    ...(clearsCart ? otherCartItems : []),
+  ];
 
   return {
     removesListItems,
     setRemovesListItems,
+    clearsCart,
+    setClearsCart,
     setReplacePurchaseId,
     options: {
-      removeListItemIds: removesListItems ? matchedListItems.map(({ id }) => id) : [],
+      removeListItemIds: removedItems.map(({ id }) => id),
       replacePurchaseId,
     },
   };
