@@ -66,3 +66,5 @@ export interface AllergenStatus {
   presence: Presence;
   note: AllergenNote | null;
 }
+
+export type ProductsByBarcode = Record<string, Product>;

@@ -1,5 +1,5 @@
 import { capitalizeName, type ProductIdentity, truncateItemName } from './names';
-import type { Product } from './product';
+import type { Product, ProductsByBarcode } from './product';
 
 /** Saved rows are recognized by these prefixes, so they must not change. */
 const PROVISIONAL_PREFIXES = { 'pt-BR': 'Produto', en: 'Product' };
@@ -20,4 +20,20 @@ export function hasProvisionalName({ name, barcode }: ProductIdentity): boolean 
 /** Returns the product's name as an item name, or '' when it has none. */
 export function getProductItemName(product: Product | undefined): string {
   return truncateItemName(capitalizeName(product?.name ?? ''));
+}
+
+export interface NameChanges {
+  name: string;
+  categoryTags?: string[];
+}
+
+/** Returns what replaces `item`'s provisional name. Null if it has none, or its product is unknown. */
+export function findNameChanges(
+  item: ProductIdentity,
+  products: ProductsByBarcode,
+): NameChanges | null {
+  if (!hasProvisionalName(item)) return null;
+  const product = products[item.barcode ?? ''];
+  const name = getProductItemName(product);
+  return name ? { name, categoryTags: product?.categoryTags } : null;
 }

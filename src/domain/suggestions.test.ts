@@ -24,6 +24,12 @@ describe('findSuggestions', () => {
     expect(findNames(query)[0]).toBe(expected);
   });
 
+  it('leaves out the provisional name of a scan', () => {
+    const scan = { ...buildPastItem('Produto 7890000000017'), barcode: '7890000000017' };
+
+    expect(findNames('produto', [scan])).not.toContain(scan.name);
+  });
+
   it('ranks past items by use, ahead of built-in names', () => {
     const pastItems = [buildPastItem('Leite Serra', 1), buildPastItem('Leite Vale', 5)];
 

@@ -4,6 +4,7 @@ import commonGroceries from './commonGroceries.json';
 import { parseQuantifiedEntry, type ListEntry } from './listEntry';
 import { splitNameWords, type ProductIdentity } from './names';
 import { getPricingUnit, type Unit } from './quantity';
+import { hasProvisionalName } from './scannedItemName';
 
 export interface PastItem extends ProductIdentity {
   unit: Unit;
@@ -36,7 +37,8 @@ function createIndexEntry(suggestion: Suggestion): IndexEntry {
 
 export function createSuggestionIndex(pastItems: readonly PastItem[]): SuggestionIndex {
   const suggestions: Suggestion[] = [
-    ...[...pastItems]
+    ...pastItems
+      .filter((item) => !hasProvisionalName(item))
       .sort((first, second) => second.count - first.count)
       .map(({ name, barcode, unit }) => ({ name, barcode, unit, isPastItem: true })),
     ...commonGroceries.map((name) => ({

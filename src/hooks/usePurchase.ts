@@ -9,8 +9,11 @@ import type { Purchase } from '@/types/api';
 
 import { useIsPurchaseLocked } from './useIsPro';
 import { usePendingPurchaseChanges, useStoreResolver } from './usePendingChanges';
+import { useProductNames } from './useProductNames';
 
 export type { RepeatResult } from '@/stores/purchaseActions';
+
+const NO_ITEMS: Purchase['items'] = [];
 
 export type PurchaseState =
   | { status: 'loading' }
@@ -28,9 +31,10 @@ export function usePurchase(purchaseId: string): PurchaseState {
   const isPending = pendingPurchase !== undefined;
   const query = useQuery({ ...getPurchaseQuery(getApi, purchaseId), enabled: !isPending });
   const source = pendingPurchase ?? query.data;
+  const items = useProductNames(source?.items ?? NO_ITEMS);
   const purchase = useMemo(
-    () => source && { ...source, store: resolveStore(source.store) },
-    [source, resolveStore],
+    () => source && { ...source, items, store: resolveStore(source.store) },
+    [source, items, resolveStore],
   );
 
   const retry = () => void query.refetch();

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getCachedSuggestions } from '@/services/queries/suggestionQueries';
 import { recordEdit } from '@/services/suggestions/recentItems';
 import { findSameProducts } from '@/stores/findSameProducts';
+import type { ProvisionalItems } from '@/stores/provisionalItems';
 import type { RecentItemsStore } from '@/stores/recentItemsStore';
 import { type ActionContext, SIGNED_OUT_DATA } from '@/stores/userDataStore';
 
@@ -14,6 +15,7 @@ export function createActionContext(
   { generateId, getTimeMs }: DeviceServices,
   session: Session,
   recentItems: RecentItemsStore,
+  provisionalItems: ProvisionalItems,
   queryClient: QueryClient,
 ): ActionContext {
   const getEngine = () => session.getScope()?.engine;
@@ -32,6 +34,7 @@ export function createActionContext(
     enqueueEdit(edit, details) {
       const engine = getEngine();
       if (engine === undefined) return;
+      provisionalItems.recordEdit(edit);
       engine.enqueueEdit(edit, details);
       recentItems.setState((state) => {
         const items = recordEdit(state.items, edit, getTimeMs());

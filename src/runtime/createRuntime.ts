@@ -14,6 +14,7 @@ import { createListActions } from '@/stores/listActions';
 import { createPreferences } from '@/stores/preferencesStore';
 import { createProductLinkActions } from '@/stores/productLinkActions';
 import { createProducts } from '@/stores/productsStore';
+import { createProvisionalItems } from '@/stores/provisionalItems';
 import { createPurchaseActions } from '@/stores/purchaseActions';
 import { createReceiptImport } from '@/stores/receiptImportStore';
 import { createRecentItemsStore } from '@/stores/recentItemsStore';
@@ -38,6 +39,7 @@ export function createRuntime(options: RuntimeOptions) {
   const deviceState = createDeviceStateStore();
   const userData = createStore(() => SIGNED_OUT_DATA);
   const recentItems = createRecentItemsStore();
+  const provisionalItems = createProvisionalItems(storage);
   const queryClient = createQueryClient();
   const preferences = createPreferences(storage, options.secureStorage);
 
@@ -50,7 +52,7 @@ export function createRuntime(options: RuntimeOptions) {
   const products = createProducts({ client, storage, getTimeMs });
 
   async function clearDeviceData(): Promise<void> {
-    await Promise.all([preferences.clear(), products.clear()]);
+    await Promise.all([preferences.clear(), products.clear(), provisionalItems.clear()]);
   }
   const revoker = createSessionRevoker(options.apiUrl, options.secureStorage);
   const session = createSession({
@@ -63,7 +65,13 @@ export function createRuntime(options: RuntimeOptions) {
     clearDeviceData,
   });
 
-  const actionContext = createActionContext(options, session, recentItems, queryClient);
+  const actionContext = createActionContext(
+    options,
+    session,
+    recentItems,
+    provisionalItems,
+    queryClient,
+  );
   const list = createListActions(actionContext);
   const stock = createStockActions(actionContext);
 
@@ -98,12 +106,18 @@ export function createRuntime(options: RuntimeOptions) {
       options.subscribeToConnectivity((isOnline) => deviceState.setState({ isOnline })),
       options.subscribeToAppState((isActive) => deviceState.setState({ isActive })),
     ];
-    await Promise.all([preferences.load(), session.load()]);
+    await Promise.all([preferences.load(), provisionalItems.load(), session.load()]);
     cleanups.push(
       startRefreshTriggers({ deviceState, userData, syncNow, refreshAll }),
       session.store.subscribe(handleSession),
       receiptImport.cancel,
-      startNamingScannedItems({ products: products.store, recentItems, list, stock }),
+      startNamingScannedItems({
+        products: products.store,
+        userData,
+        provisionalItems,
+        collections: [list, stock],
+        batchEdits: actionContext.batchEdits,
+      }),
       startPrefetchingProducts(userData, products.prefetcher),
     );
     void syncNow();
@@ -129,7 +143,7 @@ export function createRuntime(options: RuntimeOptions) {
     stock,
     purchases: createPurchaseActions(actionContext, list),
     stores: createStoreActions(actionContext),
-    checkout: createCheckoutActions(actionContext),
+    checkout: createCheckoutActions(actionContext, products.store.getState),
     receiptImport,
     productLinks,
     subscription,

@@ -9,7 +9,7 @@ const store = { id: 'store', name: 'Mercado Buriti', city: null, cnpj: null };
 function setUp(...items: Partial<ListItem>[]) {
   const listItems = items.map((item, index) => buildListItem({ id: `${index}`, ...item }));
   const context = buildActionContext(listItems, [store]);
-  return { ...createCheckoutActions(context), getData: context.getData };
+  return { ...createCheckoutActions(context, () => ({})), getData: context.getData };
 }
 
 test('removes only the cart items from the list', () => {

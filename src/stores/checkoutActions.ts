@@ -1,3 +1,5 @@
+import type { ProductsByBarcode } from '@/domain/product';
+import { findNameChanges } from '@/domain/scannedItemName';
 import type { ActionResult } from '@/services/errors';
 import { planStockUpdates } from '@/services/sync/stockChanges';
 
@@ -9,7 +11,18 @@ export interface CheckoutActions {
   finishPurchase(storeId: string): ActionResult<{ purchaseId: string }>;
 }
 
-export function createCheckoutActions(context: ActionContext): CheckoutActions {
+export function createCheckoutActions(
+  context: ActionContext,
+  getProducts: () => ProductsByBarcode,
+): CheckoutActions {
+  /** Another phone's scan can still have its provisional name, which the purchase would keep. */
+  function nameCartItems(): void {
+    for (const item of selectListItems(context.getData(), 'inCart')) {
+      const changes = findNameChanges(item, getProducts());
+      if (changes) context.enqueueEdit({ type: 'updateListItem', itemId: item.id, changes });
+    }
+  }
+
   return {
     finishPurchase(storeId) {
       const data = context.getData();
@@ -18,7 +31,8 @@ export function createCheckoutActions(context: ActionContext): CheckoutActions {
       const store = data.stores[storeId];
       if (store === undefined) return { ok: false, code: 'store_not_found' };
 
-      const cartItems = selectListItems(data, 'inCart');
+      nameCartItems();
+      const cartItems = selectListItems(context.getData(), 'inCart');
       const categories = cartItems.map(({ category }) => category);
       const items = cartItems.map(
         ({ id, name, barcode, quantity, unit, pricePaid, lineTotal }) => ({

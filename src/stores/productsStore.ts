@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Product } from '@/domain/product';
+import type { Product, ProductsByBarcode } from '@/domain/product';
 import type { OpenFoodFactsClient } from '@/services/products/openFoodFactsClient';
 import { createProductCache } from '@/services/products/productCache';
 import { createProductCatalog } from '@/services/products/productCatalog';
@@ -15,7 +15,7 @@ interface ProductsOptions {
 
 /** Holds, by barcode, the products that were viewed or prefetched since the app started. */
 export function createProducts({ client, storage, getTimeMs }: ProductsOptions) {
-  const store = createStore<Record<string, Product>>(() => ({}));
+  const store = createStore<ProductsByBarcode>(() => ({}));
 
   function publishProduct(product: Product): void {
     if (store.getState()[product.barcode]?.fetchedAt === product.fetchedAt) return;

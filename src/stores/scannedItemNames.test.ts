@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Product } from '@/domain/product';
+import type { ProductsByBarcode } from '@/domain/product';
 import type { ListItem, StockItem } from '@/types/api';
 
 import { createListActions } from './listActions';
-import { createRecentItemsStore } from './recentItemsStore';
 import { startNamingScannedItems } from './scannedItemNames';
 import { createStockActions } from './stockActions';
+import { SIGNED_OUT_DATA } from './userDataStore';
 import { buildProduct } from '../../test/support/buildProduct';
 import {
   buildActionContext,
@@ -27,10 +27,14 @@ function receiveProduct(rows: { list?: Partial<ListItem>[]; stock?: Partial<Stoc
   );
   const list = createListActions(context);
   const stock = createStockActions(context);
-  const products = createStore<Record<string, Product>>(() => ({}));
-  const recentItems = createRecentItemsStore();
-  recentItems.setState({ items: [{ ...scannedRow, unit: 'un', addedAtMs: 0 }] });
-  startNamingScannedItems({ products, recentItems, list, stock });
+  const products = createStore<ProductsByBarcode>(() => ({}));
+  startNamingScannedItems({
+    products,
+    userData: createStore(() => SIGNED_OUT_DATA),
+    provisionalItems: { hasId: (id) => id === scannedRow.id, removeId: () => {} },
+    collections: [list, stock],
+    batchEdits: context.batchEdits,
+  });
 
   products.setState({ [barcode]: product });
   return { list: list.getItems(), stock: stock.getItems(), operations: context.getOperations() };
@@ -76,4 +80,37 @@ test('keeps both stock rows when their units do not convert', () => {
   const { stock } = receiveProduct({ stock: [{ name: 'Arroz', unit: 'kg' }, scannedRow] });
 
   expect(stock.map(({ unit }) => unit).sort()).toEqual(['kg', 'un']);
+});
+
+test('a ticked row does not replace the quantity of a typed row', () => {
+  const { list } = receiveProduct({
+    list: [
+      { name: 'Arroz', quantity: '3' },
+      { ...scannedRow, inCart: true },
+    ],
+  });
+
+  expect(list).toMatchObject([
+    { name: 'Arroz', quantity: '3', inCart: false },
+    { name: 'Arroz', quantity: '1', inCart: true },
+  ]);
+});
+
+test('a row that was priced and then unticked keeps its price', () => {
+  const { list } = receiveProduct({
+    list: [{ name: 'Arroz' }, { ...scannedRow, pricePaid: '4.50' }],
+  });
+
+  expect(list).toContainEqual(expect.objectContaining({ name: 'Arroz', pricePaid: '4.50' }));
+});
+
+test('merges a row whose unit was changed to one that converts', () => {
+  const { list } = receiveProduct({
+    list: [
+      { name: 'Arroz', quantity: '1', unit: 'kg' },
+      { ...scannedRow, quantity: '500', unit: 'g' },
+    ],
+  });
+
+  expect(list).toMatchObject([{ quantity: '1.5', unit: 'kg' }]);
 });

@@ -2,19 +2,17 @@ import Big from 'big.js';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { isSameProduct, type ProductIdentity } from '@/domain/names';
-import type { Product } from '@/domain/product';
-import type { Measure } from '@/domain/quantity';
-import { getProductItemName, hasProvisionalName } from '@/domain/scannedItemName';
+import type { ProductsByBarcode } from '@/domain/product';
+import { type Measure, sumQuantities } from '@/domain/quantity';
+import { findNameChanges, type NameChanges } from '@/domain/scannedItemName';
 import type { ActionResult, ErrorCode } from '@/services/errors';
+import type { ListItem } from '@/types/api';
 
-import type { RecentItemsStore } from './recentItemsStore';
+import type { ProvisionalItems } from './provisionalItems';
+import type { ActionContext, UserDataStore } from './userDataStore';
 
-export type ScannedItem = ProductIdentity & Measure & { id: string; inCart?: boolean };
-
-interface NameChanges {
-  name: string;
-  categoryTags?: string[];
-}
+export type ScannedItem = ProductIdentity &
+  Measure & { id: string } & Partial<Pick<ListItem, 'inCart' | 'pricePaid' | 'lineTotal'>>;
 
 /** The list or the stock. */
 export interface ScanCollection {
@@ -27,6 +25,13 @@ export interface ScanCollection {
   deleteItem(itemId: string): unknown;
 }
 
+/** Whether adding `item` to `row` loses no quantity, tick or price. */
+function canMerge(row: ScannedItem, item: ScannedItem): boolean {
+  if (row.inCart || item.inCart || item.pricePaid || item.lineTotal) return false;
+  // A stock item that ran out can take a new unit.
+  return sumQuantities(row, item) !== null || new Big(row.quantity).eq(0);
+}
+
 /** Renames `item`, or merges it into the typed row that already has that name. */
 export function nameScannedItem(
   collection: ScanCollection,
@@ -34,15 +39,10 @@ export function nameScannedItem(
   changes: NameChanges,
 ): void {
   const namedItem = { ...item, ...changes };
-  // A stock item that ran out can take a new unit.
-  const canSum = (row: ScannedItem) => row.unit === item.unit || new Big(row.quantity).eq(0);
   const hasTypedRow = collection
     .getItems()
-    .some(
-      (row) => row.barcode === null && !row.inCart && isSameProduct(row, namedItem) && canSum(row),
-    );
-  // With its barcode, the item would be checked against its own row instead of the typed one.
-  if (hasTypedRow && collection.getRefusalCode({ ...namedItem, barcode: null }) === null) {
+    .some((row) => row.barcode === null && isSameProduct(row, namedItem) && canMerge(row, item));
+  if (hasTypedRow) {
     collection.deleteItem(item.id);
     collection.addItem(namedItem);
   } else {
@@ -56,31 +56,42 @@ export function undoMergedScan(collection: ScanCollection, item: ScannedItem): v
 }
 
 interface NamingOptions {
-  products: StoreApi<Record<string, Product>>;
-  recentItems: RecentItemsStore;
-  list: ScanCollection;
-  stock: ScanCollection;
+  products: StoreApi<ProductsByBarcode>;
+  userData: UserDataStore;
+  provisionalItems: Pick<ProvisionalItems, 'hasId' | 'removeId'>;
+  collections: ScanCollection[];
+  batchEdits: ActionContext['batchEdits'];
 }
 
 /**
- * Replaces a provisional name when its product arrives, which can be after a reconnect or a
- * restart. Returns a stop function.
+ * Replaces a provisional name once both the row and its product are on the phone, which can be after
+ * a reconnect or a restart. Returns a stop function.
+ *
+ * Only the phone that added a row names it. A second phone would repeat the merge, and its rename,
+ * being the last write, would override an unsent tick, count or deletion.
  */
-export function startNamingScannedItems({ products, recentItems, list, stock }: NamingOptions) {
-  // The last write to a list item wins, so renaming another phone's row could undo its unsent tick.
-  const isAddedOnThisPhone = ({ id }: ScannedItem) =>
-    recentItems.getState().items.some((recentItem) => recentItem.id === id);
+export function startNamingScannedItems(options: NamingOptions): () => void {
+  const { products, userData, provisionalItems, collections, batchEdits } = options;
 
-  function applyProductName(collection: ScanCollection, item: ScannedItem): void {
-    const product = products.getState()[item.barcode ?? ''];
-    const name = getProductItemName(product);
-    if (name) nameScannedItem(collection, item, { name, categoryTags: product?.categoryTags });
+  function planRenames(collection: ScanCollection) {
+    return collection.getItems().flatMap((item) => {
+      const changes = findNameChanges(item, products.getState());
+      return changes && provisionalItems.hasId(item.id) ? [{ collection, item, changes }] : [];
+    });
   }
 
-  return products.subscribe(() => {
-    const listItems = list.getItems().filter(hasProvisionalName).filter(isAddedOnThisPhone);
-    const stockItems = stock.getItems().filter(hasProvisionalName);
-    listItems.forEach((item) => applyProductName(list, item));
-    stockItems.forEach((item) => applyProductName(stock, item));
-  });
+  function nameItems(): void {
+    const renames = collections.flatMap(planRenames);
+    if (renames.length === 0) return;
+    // The end of the batch notifies this function again, which then finds nothing to rename.
+    batchEdits(() => {
+      for (const { collection, item, changes } of renames) {
+        provisionalItems.removeId(item.id);
+        nameScannedItem(collection, item, changes);
+      }
+    });
+  }
+
+  const unsubscribers = [products.subscribe(nameItems), userData.subscribe(nameItems)];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -116,6 +116,22 @@ describe('naming', () => {
     expect(runtime.list.getItems()).toMatchObject([{ barcode: SAMPLE_BARCODES.unknown }]);
   });
 
+  test("another phone's unnamed row is named when it is scanned again", async () => {
+    const { milk } = SAMPLE_BARCODES;
+    await renderSignedInApp({
+      url,
+      prepare({ list }) {
+        // Like another phone's row, one that got its provisional name in an edit is not named unasked.
+        list.addItem({ name: 'Leite', barcode: milk });
+        list.updateItem(list.getItems()[0]!.id, { name: `Produto ${milk}` });
+      },
+    });
+
+    await scanCode(milk);
+
+    expect(await screen.findByText('Leite integral: 2 un on the list')).toBeOnTheScreen();
+  });
+
   test('a weighing label is saved with no barcode', async () => {
     const { runtime } = await renderSignedInApp({ url });
 
@@ -169,9 +185,10 @@ describe('while Open Food Facts has not answered', () => {
   const openScanner = () =>
     renderSignedInApp({ url, openFoodFactsUrl: server.url, prepare: avoidGluten });
 
-  async function answerLookup(barcode: string, name: string) {
+  async function answerLookup(barcode: string, name: string, categoryTags: string[] = []) {
     await waitFor(() => expect(openResponses.has(barcode)).toBe(true));
-    openResponses.get(barcode)?.end(JSON.stringify({ status: 1, product: { product_name: name } }));
+    const product = { product_name: name, categories_tags: categoryTags };
+    openResponses.get(barcode)?.end(JSON.stringify({ status: 1, product }));
   }
 
   test('each scan is already on the list', async () => {
@@ -194,6 +211,16 @@ describe('while Open Food Facts has not answered', () => {
     await submitName('Arroz', 'Save');
 
     expect(await screen.findByText('Arroz is on the list')).toBeOnTheScreen();
+  });
+
+  test('a product that has no name keeps its category under the typed one', async () => {
+    const { runtime } = await openScanner();
+    await scanCode(SAMPLE_BARCODES.rice);
+    await answerLookup(SAMPLE_BARCODES.rice, '', ['en:frozen-foods']);
+
+    await submitName('Aquele da caixa azul', 'Save');
+
+    await waitFor(() => expect(runtime.list.getItems()).toMatchObject([{ category: 'frozen' }]));
   });
 
   test('a scan outlasts the app, and is named after the restart', async () => {

@@ -5,6 +5,7 @@ import { startSignedInPhone } from '../support/phones';
 import { finishPurchase } from '../support/phoneSteps';
 import { pressButton } from '../support/pressButton';
 import { renderSignedInApp, setOnline } from '../support/renderApp';
+import { SAMPLE_BARCODES } from '../support/sampleBarcodes';
 import { seedAccount } from '../support/seedAccount';
 
 const MILK = { name: 'Leite', quantity: '3', pricePaid: '2.00' };
@@ -37,6 +38,16 @@ test('an item says when its unit did not convert', async () => {
   await openPurchase({ stock: [{ name: 'Leite', unit: 'l' }] });
 
   expect(screen.getByText('stock: other unit')).toBeOnTheScreen();
+});
+
+test("an item that was bought under a provisional name shows its product's name", async () => {
+  const { rice } = SAMPLE_BARCODES;
+  const items = [{ name: `Produto ${rice}`, barcode: rice, pricePaid: '5.00' }];
+  const { email, purchaseIds } = await seedAccount({ purchases: [{ daysAgo: 1, items }] });
+
+  await renderSignedInApp({ email, url: `/purchase/${purchaseIds[0]}` });
+
+  expect(await screen.findByText('Arroz branco tipo 1')).toBeOnTheScreen();
 });
 
 test('repeating sums quantities and copies no price', async () => {

@@ -5,12 +5,7 @@ import { createItemDraft } from '@/components/features/product/itemDraft';
 import { NameItemSheet } from '@/components/features/product/NameItemSheet';
 import { hasProvisionalName } from '@/domain/scannedItemName';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import {
-  nameScannedItem,
-  type ScanCollection,
-  type ScannedItem,
-  undoMergedScan,
-} from '@/stores/scannedItemNames';
+import { type ScanCollection, type ScannedItem, undoMergedScan } from '@/stores/scannedItemNames';
 
 import { type BarcodeScan, BarcodeScanner } from './BarcodeScanner';
 import { EarlierWarnings } from './EarlierWarnings';
@@ -43,7 +38,7 @@ export function ContinuousScanner({
 }: ContinuousScannerProps) {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
-  const { lastScan, addItem, addProduct, clearLastScan } = useLastScan(collection);
+  const { lastScan, addItem, addProduct, applyTypedName, clearLastScan } = useLastScan(collection);
   const [scannedBarcodes, setScannedBarcodes] = useState<string[]>([]);
   const [isNamingLabel, setIsNamingLabel] = useState(false);
 
@@ -103,7 +98,7 @@ export function ContinuousScanner({
           message={t('scanner.nameMessage')}
           submitLabel={t('common.save')}
           barcode={item.barcode}
-          onSubmit={(name) => nameScannedItem(collection, item, { name })}
+          onSubmit={(name) => applyTypedName(item, name)}
           onClose={prompt.close}
         />
       )}

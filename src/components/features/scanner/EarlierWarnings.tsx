@@ -8,13 +8,11 @@ import { Banner } from '@/components/ui/feedback/Banner';
 import { triggerHaptic } from '@/components/ui/feedback/haptics';
 import { getAvoidanceWarnings } from '@/domain/avoidance';
 import type { ProductIdentity } from '@/domain/names';
-import type { Product } from '@/domain/product';
+import type { ProductsByBarcode } from '@/domain/product';
 import { useAvoidances } from '@/hooks/usePreferences';
 import { useRuntime } from '@/runtime/RuntimeProvider';
 
 const MAX_LISTED_NAMES = 2;
-
-type ProductsByBarcode = Record<string, Product>;
 
 interface EarlierWarningsProps {
   /** Scanned items whose confirmation a later scan has replaced. */

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { createItemDraft, type ItemDraft } from '@/components/features/product/itemDraft';
 import { useToast } from '@/components/ui/feedback/Toast';
-import { createProvisionalName } from '@/domain/scannedItemName';
+import { createProvisionalName, findNameChanges } from '@/domain/scannedItemName';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useRuntime } from '@/runtime/RuntimeProvider';
 import type { ProductResult } from '@/services/products/types';
-import type { ScanCollection } from '@/stores/scannedItemNames';
+import { nameScannedItem, type ScanCollection, type ScannedItem } from '@/stores/scannedItemNames';
 
 export interface Scan {
   /** Tells repeated scans of one product apart. */
@@ -36,6 +36,19 @@ export function useLastScan(collection: ScanCollection) {
     setLastScan((previous) => ({ ...result, barcode, sequence: (previous?.sequence ?? 0) + 1 }));
   }
 
+  /** The runtime names only this phone's rows, but a scan can add to another phone's. */
+  function nameExistingRows(barcode: string) {
+    for (const item of collection.getItems().filter((row) => row.barcode === barcode)) {
+      const changes = findNameChanges(item, products.store.getState());
+      if (changes) collection.updateItem(item.id, changes);
+    }
+  }
+
+  function applyTypedName(item: ScannedItem, name: string) {
+    const categoryTags = products.store.getState()[item.barcode ?? '']?.categoryTags;
+    nameScannedItem(collection, item, { name, categoryTags });
+  }
+
   async function addProduct(barcode: string) {
     // Started first, so that the prefetch of the new row joins this request.
     const lookup = products.lookUpProduct(barcode);
@@ -45,8 +58,9 @@ export function useLastScan(collection: ScanCollection) {
     addItem({ ...draft, name });
 
     const lookupResult = await lookup;
+    nameExistingRows(barcode);
     setLastScan((scan) => (scan?.barcode === barcode ? { ...scan, lookupResult } : scan));
   }
 
-  return { lastScan, addItem, addProduct, clearLastScan: () => setLastScan(null) };
+  return { lastScan, addItem, addProduct, applyTypedName, clearLastScan: () => setLastScan(null) };
 }
