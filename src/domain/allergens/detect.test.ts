@@ -40,6 +40,12 @@ describe('gluten', () => {
     'Este produto não é isento de glúten',
     'Não é livre de glúten',
     'not gluten free',
+    'Não é gluten free',
+    'Não é um produto sem glúten',
+    'Não é totalmente livre de glúten',
+    'is not a gluten-free product',
+    'no es libre de gluten',
+    'sem gliadina, aveia',
   ])('is present in %j', (text) => {
     expect(detectIn({ ingredients: [text] }).gluten).toEqual({ presence: 'yes', note: null });
   });
@@ -82,8 +88,19 @@ describe('gluten', () => {
     { traces: ['gluten'] },
     { ingredients: ['Milho. PODE CONTER SOJA, TRIGO E AVEIA.'] },
     { ingredients: ['Não podemos garantir que seja sem glúten'] },
+    { ingredients: ['Não garantimos que o produto seja isento de glúten'] },
   ])('is a trace in %j', (texts) => {
     expect(detectIn(texts).gluten).toEqual({ presence: 'yes', note: 'traces' });
+  });
+
+  it.each([
+    'Testado para garantir que seja sem glúten',
+    'Não é transgênico, sem glúten',
+    'Não é zero açúcar gluten free',
+    'frango, pão ralado sem glúten',
+    'Panko sem glúten',
+  ])('is absent in the honest claim %j', (text) => {
+    expect(detectIn({ ingredients: [text] }).gluten).toEqual({ presence: 'no', note: null });
   });
 
   it('reads a negation in a trace tag as a claim', () => {
@@ -117,6 +134,8 @@ describe('lactose', () => {
     'massa, mussarella',
     'iorgute natural',
     'Não é zero lactose',
+    'Não é deslactosado',
+    'Não é isento de glúten e lactose',
     'NÃO CONTÉM GLÚTEN, LACTOSE 4,5 g',
   ])('is present in %j', (text) => {
     expect(detectIn({ ingredients: [text] }).lactose).toEqual({ presence: 'yes', note: null });
@@ -132,6 +151,8 @@ describe('lactose', () => {
     'ácido lático, galactose',
     'no-milk',
     'soro fisiológico',
+    'soro de soja',
+    'soro de reidratação oral',
   ])('is unknown in %j', (text) => {
     expect(detectIn({ ingredients: [text] }).lactose).toEqual({ presence: 'unknown', note: null });
   });

@@ -1,4 +1,4 @@
-import { hasNegationAfter, hasNegationBefore } from './negation';
+import { findNegation, getClaimCertainty, hasNegationAfter } from './negation';
 import { tokenizeLabel, type TextRange, type Token } from './tokens';
 import { isSubject, type Subject } from './vocabulary';
 
@@ -19,7 +19,15 @@ export function findMentions(text: string): Mention[] {
   // What "contém" or "pode conter" says about the terms that follow it, until the sentence ends.
   let declaredCertainty: Mention['certainty'] | null = null;
 
-  tokens.forEach(({ kind, start, end }, index) => {
+  function getTermCertainty(index: number): Mention['certainty'] {
+    const negation = findNegation(tokens, index);
+    if (negation !== null) return getClaimCertainty(tokens, negation);
+    // Inside a declaration, a later negation is another statement that lost its punctuation.
+    return declaredCertainty ?? (hasNegationAfter(tokens, index) ? 'absent' : 'present');
+  }
+
+  tokens.forEach((token, index) => {
+    const { kind, start, end } = token;
     const claimSubject = CLAIM_SUBJECTS[kind];
     if (kind === 'mayContain') {
       declaredCertainty = 'traces';
@@ -30,17 +38,12 @@ export function findMentions(text: string): Mention[] {
     } else if (claimSubject) {
       mentions.push({
         subject: claimSubject,
-        certainty: declaredCertainty ?? 'absent',
+        certainty: declaredCertainty ?? getClaimCertainty(tokens, token),
         start,
         end,
       });
     } else if (isSubject(kind)) {
-      // Inside a declaration, a later negation is another statement that lost its punctuation.
-      const isAbsent =
-        hasNegationBefore(tokens, index) ||
-        (declaredCertainty === null && hasNegationAfter(tokens, index));
-      const certainty = isAbsent ? 'absent' : (declaredCertainty ?? 'present');
-      mentions.push({ subject: kind, certainty, start, end });
+      mentions.push({ subject: kind, certainty: getTermCertainty(index), start, end });
     }
   });
   return mentions;

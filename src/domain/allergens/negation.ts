@@ -46,7 +46,7 @@ function isFieldValue(tokens: Token[], index: number): boolean {
  * for "in the". A term with an amount is a row of a nutrition table, which neither a zero nor a
  * comma before it negates.
  */
-function findNegation(tokens: Token[], index: number): Token | null {
+export function findNegation(tokens: Token[], index: number): Token | null {
   const previous = tokens[index - 1];
   if (previous === undefined || isFieldName(tokens, index)) return null;
 
@@ -65,8 +65,14 @@ function findNegation(tokens: Token[], index: number): Token | null {
   return negation?.kind === 'negatedStatement' && !tokens[index]?.isBeforeAmount ? negation : null;
 }
 
-export function hasNegationBefore(tokens: Token[], index: number): boolean {
-  return findNegation(tokens, index) !== null;
+/** Reads what leads up to `claim`, as "não é um produto" does to "sem glúten". */
+export function getClaimCertainty(tokens: Token[], claim: Token): 'absent' | 'traces' | 'present' {
+  const previous = tokens
+    .slice(0, tokens.indexOf(claim))
+    .filter(({ kind }) => kind !== 'filler')
+    .at(-1);
+  if (hasKind(previous, 'denial')) return 'present';
+  return hasKind(previous, 'doubt') ? 'traces' : 'absent';
 }
 
 /** Reads "Lactose Zero 1L" and "Glúten: não contém", but not "lactose zero açúcar". */
@@ -78,6 +84,6 @@ export function hasNegationAfter(tokens: Token[], index: number): boolean {
   }
   if (!hasKind(negation, 'zero') || hasKind(tokens[index - 1], 'with')) return false;
   // A flavour can follow. Only lactose allows it, since dairy needs a confirmed claim anyway.
-  const isBeforeFlavour = hasKind(term, 'lactose') && hasKind(next, 'other', 'with');
+  const isBeforeFlavour = hasKind(term, 'lactose') && hasKind(next, 'other', 'filler', 'with');
   return isStatementEnd(next) || hasKind(next, 'number') || isBeforeFlavour;
 }
