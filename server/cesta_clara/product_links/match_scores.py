@@ -41,7 +41,7 @@ def _is_same_word(printed_word: str, word: str) -> bool:
 def get_head_candidates(line_words: tuple[str, ...]) -> tuple[str, ...]:
     """Return the words that can start a name: the first two, or more after generic words.
 
-    "FILE PEITO FRANGO" is frango, but "BISC MARILAN MANTEIGA" is not manteiga.
+    "FILE PEITO FRANGO" is frango, but "BISC SERRA MANTEIGA" is not manteiga.
     """
     generic_count = len(list(takewhile(GENERIC_WORDS.__contains__, line_words)))
     return line_words[: max(generic_count, 1) + 1]

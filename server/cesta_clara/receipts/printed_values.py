@@ -39,10 +39,13 @@ def parse_quantity(text: str, unit_price: Decimal | None, line_total: Decimal) -
         return parse_optional_number(text)
     if not _NUMBER.fullmatch(text):
         return Decimal(text)
-    for quantity in (Decimal(text), parse_number(text)):
-        total = quantity * (unit_price or 0)
-        if line_total / MAX_TOTAL_RATIO < total < line_total * MAX_TOTAL_RATIO:
-            return quantity
+    decimal_quantity, grouped_quantity = Decimal(text), parse_number(text)
+    price = unit_price or 0
+    # A discount can lower a total to 0, but nothing raises it.
+    if line_total <= decimal_quantity * price * MAX_TOTAL_RATIO:
+        return decimal_quantity
+    if line_total / MAX_TOTAL_RATIO < grouped_quantity * price < line_total * MAX_TOTAL_RATIO:
+        return grouped_quantity
     raise ValueError(f"quantity {text} is ambiguous, and unit_price and line_total fit no reading")
 
 

@@ -45,6 +45,11 @@ def test_quantity_with_a_dot_agrees_with_the_line_total(text, unit_price, line_t
     assert parse_quantity(text, Decimal(unit_price), Decimal(line_total)) == Decimal(expected)
 
 
+@pytest.mark.parametrize("line_total", ["2.50", "0"])
+def test_quantity_with_a_dot_is_read_on_a_heavily_discounted_line(line_total):
+    assert parse_quantity("1.000", Decimal(5), Decimal(line_total)) == 1
+
+
 @pytest.mark.parametrize("unit_price", [None, Decimal("0.5")])
 def test_ambiguous_quantity_is_refused_when_no_reading_gives_the_line_total(unit_price):
     with pytest.raises(ValueError, match="ambiguous"):
