@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -29,6 +29,13 @@ export function CalendarHeader({ month, onChange }: CalendarHeaderProps) {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
 
+  function moveByMonths(monthCount: number) {
+    const nextMonth = min([addMonths(month, monthCount), new Date()]);
+    onChange(nextMonth);
+    // VoiceOver has no live regions.
+    AccessibilityInfo.announceForAccessibility(formatDate(nextMonth, 'monthWithYear'));
+  }
+
   function renderStep(name: keyof typeof STEPS) {
     const { icon, monthCount } = STEPS[name];
     return (
@@ -37,7 +44,7 @@ export function CalendarHeader({ month, onChange }: CalendarHeaderProps) {
         icon={icon}
         accessibilityLabel={t(`fields.${name}`)}
         disabled={monthCount > 0 && isThisMonth(month)}
-        onPress={() => onChange(min([addMonths(month, monthCount), new Date()]))}
+        onPress={() => moveByMonths(monthCount)}
       />
     );
   }
@@ -50,7 +57,6 @@ export function CalendarHeader({ month, onChange }: CalendarHeaderProps) {
         accessible
         accessibilityRole="header"
         accessibilityLabel={formatDate(month, 'monthWithYear')}
-        accessibilityLiveRegion="polite"
         style={styles.title}
       >
         <Text

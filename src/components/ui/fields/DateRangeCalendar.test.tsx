@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DateRangeCalendar } from './DateRangeCalendar';
 
@@ -49,6 +50,23 @@ test('today is the last day that can be chosen', async () => {
   expect(getDayButton('March 15')).toBeEnabled();
   expect(getDayButton('March 16')).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
+test('today can be chosen just after midnight in the week that daylight saving starts', async () => {
+  // Cuiabá skipped the first hour of Sunday, 4 November 2018.
+  jest.setSystemTime(new Date(2018, 10, 5, 0, 30));
+
+  await renderCalendar();
+
+  expect(getDayButton('November 5')).toBeEnabled();
+});
+
+test('a change of month is announced', async () => {
+  await renderCalendar();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Previous month' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('February 2024');
 });
 
 test('a month that spans six weeks shows all its days', async () => {

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
@@ -12,7 +13,8 @@ export type RangePosition = 'only' | 'start' | 'middle' | 'end';
 const WEEK_COUNT = 6;
 
 export function listWeekDays(day: Date): Date[] {
-  return Array.from({ length: 7 }, (_, index) => addDays(startOfWeek(day), index));
+  // A Sunday on which daylight saving begins can start at 01:00, which `addDays` would carry along.
+  return Array.from({ length: 7 }, (_, index) => startOfDay(addDays(startOfWeek(day), index)));
 }
 
 /** Returns weeks from Sunday to Saturday, padded with days of the adjacent months. */
