@@ -18,11 +18,11 @@ export const product = defineStrings({
       },
       unavailable: {
         title: 'Sem conexão com a base de produtos',
-        message: 'O produto não está salvo no aparelho, mas dá para adicionar pelo nome.',
+        message: 'Você ainda pode adicionar pelo nome.',
       },
       rateLimited: {
         title: 'Muitas consultas seguidas',
-        message: 'Espere um minuto para consultar de novo, ou adicione pelo nome.',
+        message: 'Espere um minuto ou adicione pelo nome.',
       },
       storeLabel: {
         title: 'Etiqueta da balança',
@@ -65,7 +65,7 @@ export const product = defineStrings({
       },
       unavailable: {
         title: 'Offline, product not cached',
-        message: 'We could not look it up right now. You can still add it by name.',
+        message: 'You can still add it by name.',
       },
       rateLimited: {
         title: 'Offline, product not cached',

@@ -2,11 +2,13 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
 
 import { useChartTheme } from '@/components/ui/useChartTheme';
+import { MAX_FONT_SCALE, typography } from '@/constants/typography';
 import { formatMoney } from '@/domain/money';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import type { PriceHistory } from '@/types/api';
@@ -27,6 +29,10 @@ export function PriceChart({ months }: { months: PriceHistory['months'] }) {
   const theme = useChartTheme();
   const formatDate = useDateFormat();
   const { width, onLayout } = useLayoutWidth();
+  const isCompact = useIsCompact();
+  // SVG text does not follow the system's text size.
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.title);
+  const height = HEIGHT * scale;
   const first = months[0];
   const last = months.at(-1);
   if (first === undefined || last === undefined) return null;
@@ -41,9 +47,13 @@ export function PriceChart({ months }: { months: PriceHistory['months'] }) {
     y: Math.round(Number(averagePrice) * 100),
   }));
   const priceTicks = getPriceTicks(points.map(({ y }) => y));
+  const monthTicks = isCompact ? [0, lastOffset] : [0, Math.round(lastOffset / 2), lastOffset];
+  const axisStyle = { tickLabels: { fontSize: typography.pill.fontSize * scale } };
   const padding = {
-    ...PADDING,
-    left: formatCents(Math.max(...priceTicks)).length * TICK_CHARACTER_WIDTH + 4,
+    top: PADDING.top * scale,
+    right: PADDING.right * scale,
+    bottom: PADDING.bottom * scale,
+    left: formatCents(Math.max(...priceTicks)).length * TICK_CHARACTER_WIDTH * scale + 4,
   };
 
   return (
@@ -57,19 +67,25 @@ export function PriceChart({ months }: { months: PriceHistory['months'] }) {
         lastMonth: formatMonth(lastOffset),
       })}
       onLayout={onLayout}
-      style={styles.chart}
+      style={[styles.chart, { height }]}
     >
       {width > 0 && (
         <VictoryChart
           theme={theme}
           width={width}
-          height={HEIGHT}
+          height={height}
           domainPadding={DOMAIN_PADDING}
           padding={padding}
         >
-          <VictoryAxis dependentAxis tickValues={priceTicks} tickFormat={formatCents} />
           <VictoryAxis
-            tickValues={[...new Set([0, Math.round(lastOffset / 2), lastOffset])]}
+            dependentAxis
+            style={axisStyle}
+            tickValues={priceTicks}
+            tickFormat={formatCents}
+          />
+          <VictoryAxis
+            style={axisStyle}
+            tickValues={[...new Set(monthTicks)]}
             tickFormat={formatMonth}
           />
           <VictoryLine data={points} />
@@ -81,4 +97,4 @@ export function PriceChart({ months }: { months: PriceHistory['months'] }) {
 }
 
 // The chart's container would otherwise capture the touches that scroll the sheet.
-const styles = StyleSheet.create({ chart: { height: HEIGHT, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ chart: { pointerEvents: 'none' } });

@@ -48,6 +48,9 @@ export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps
         title={t(`product.missing.${reason}.title`)}
         message={t(`product.missing.${reason}.message`)}
       >
+        {onRetry && (
+          <Button variant="tonal" icon={RefreshCw} label={t('common.retry')} onPress={onRetry} />
+        )}
         {barcode && (
           <View style={styles.identity}>
             <Text variant="caption" tone="muted" align="center" tabular selectable>
@@ -56,9 +59,6 @@ export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps
             <StockBadge product={{ name: '', barcode }} />
             <ListStatusPills barcode={barcode} />
           </View>
-        )}
-        {onRetry && (
-          <Button variant="tonal" icon={RefreshCw} label={t('common.retry')} onPress={onRetry} />
         )}
       </EmptyState>
       {/* Prices come from our server. The invitation to Pro would distract from adding the item. */}
@@ -69,5 +69,5 @@ export function MissingProduct({ reason, barcode, onRetry }: MissingProductProps
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  identity: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  identity: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
 }));
