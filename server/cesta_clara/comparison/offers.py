@@ -10,7 +10,10 @@ from typing import NamedTuple
 
 from cesta_clara.common.units import Unit, get_pricing_quantity, get_pricing_unit
 from cesta_clara.product_links.pack_sizes import read_contents
-from cesta_clara.purchases.prices import PricedLine, is_piece_price
+from cesta_clara.purchases.prices import PricedLine
+
+# The smallest pack holds two pieces, so a price of this many times a piece's may be for a pack.
+MIN_PACK_PRICE_RATIO = 2
 
 
 class Basis(NamedTuple):
@@ -48,12 +51,16 @@ def _build_offer(line: PricedLine, item_name: str, packs: list[PricedLine]) -> O
         return _build_comparable_offer(line)
     if not packs:
         return Offer(line, line.unit_price, PER_PACKAGE)
-    # One can beside a case of 12: here the price does tell, since the two differ by a multiple.
-    if any(pack.is_counted_pack and is_piece_price(line.unit_price, pack) for pack in packs):
+    if any(_is_single_piece(line, pack) for pack in packs if pack.is_counted_pack):
         return Offer(line, line.unit_price, PER_PIECE)
     if line.is_measured_pack:
         return _build_comparable_offer(line)
     return _infer_size(line, item_name, packs) or Offer(line, line.unit_price, PER_PACKAGE)
+
+
+def _is_single_piece(line: PricedLine, counted_pack: PricedLine) -> bool:
+    """One can beside a case of 12: here the price does tell, since a pack costs a multiple."""
+    return line.unit_price < counted_pack.comparable_price * MIN_PACK_PRICE_RATIO
 
 
 def _build_comparable_offer(line: PricedLine) -> Offer:

@@ -25,7 +25,9 @@ class ComparisonPrice(LatestPrice):
 class OtherUnitPrice(LatestPrice):
     store_name: str
     other_unit: Unit
-    is_size_unknown: bool = Field(description="Too far from the prices that have a pack size.")
+    is_size_unknown: bool = Field(
+        description="It is for a package of unknown size, so it compares with no other."
+    )
 
 
 class ComparisonItem(ResponseSchema):

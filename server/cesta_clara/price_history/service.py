@@ -27,7 +27,6 @@ from cesta_clara.purchases.prices import (
     PaidPrice,
     PricedLine,
     get_stale_price_cutoff,
-    is_piece_price,
     rank_prices,
     select_priced_lines,
 )
@@ -72,9 +71,14 @@ def _get_paid_prices(lines: Sequence[PricedLine]) -> list[PaidPrice]:
     usual_price = median(plain_prices) if plain_prices else Decimal(0)
     prices = []
     for line in lines:
-        is_case = line.is_counted_pack and is_piece_price(usual_price, line)
+        is_case = line.is_counted_pack and _is_piece_price(usual_price, line)
         prices.append(PaidPrice(line, line.comparable_price if is_case else line.unit_price))
     return prices
+
+
+def _is_piece_price(price: Decimal, counted_pack: PricedLine) -> bool:
+    """Check that `price` is nearer, as a ratio, to one piece's price than to the whole pack's."""
+    return price**2 < counted_pack.comparable_price * counted_pack.unit_price
 
 
 def _rank_stores(prices: Sequence[PaidPrice], stores: Sequence[Store]) -> list[StorePrice]:

@@ -99,11 +99,6 @@ def select_priced_lines(is_asked_about: ColumnElement[bool]) -> Subquery:
     return select(lines).where(is_matched).subquery()
 
 
-def is_piece_price(price: Decimal, counted_pack: PricedLine) -> bool:
-    """Check that `price` is nearer, as a ratio, to one piece's price than to the whole pack's."""
-    return price**2 < counted_pack.comparable_price * counted_pack.unit_price
-
-
 def get_stale_price_cutoff() -> datetime:
     """Return the instant before which a price is stale, and never beats a recent one."""
     return get_current_time() - STALE_PRICE_AGE

@@ -166,6 +166,14 @@ class TestUnits:
 
         assert get_prices(compare_list(phone, "Soda"), "unitPrice") == [("2.00",), ("3.50",)]
 
+    def test_small_pack_is_not_priced_as_one_piece(self, phone):
+        buy_at_store(phone, "Buriti", {"Papel": "5.50"})
+        import_linked_line(
+            phone, "19.90", {"name": "Papel", "packSize": {"quantity": "12", "unit": "un"}}
+        )
+
+        assert get_prices(compare_list(phone, "Papel"), "unitPrice") == [("1.66",)]
+
     def test_pack_size_gives_price_of_contents(self, phone):
         import_linked_line(
             phone, "20", {"name": "Ovos", "packSize": {"quantity": "30", "unit": "un"}}

@@ -82,7 +82,7 @@ QUALIFIED_PRODUCTS = [
     ("LEITE SERRA ZERO LAC", "Leite sem lactose", "LEITE SERRA INT", "Leite"),
     ("LEITE SERRA S/LACT 1L", "Leite zero", "LEITE SERRA 1L", "Leite"),
     ("REFR COCA COLA 2L ZE", "Coca-Cola zero", "REFRIG COCA COLA 2L", "Coca"),
-    ("COCA-COLA S/ACUCAR", "Coca zero", "COCA-COLA 2L", "Coca"),
+    ("COCA S/ACUC 600ML", "Coca zero", "COCA-COLA 2L", "Coca"),
     ("ACUCAR MASC SERRA", "Açúcar mascavo", "ACUCAR CRIST SERRA", "Açúcar"),
     ("BANANA DA TERRA KG", "Banana-da-terra", "BANANA PRATA KG", "Banana"),
     ("AGUA MIN SERRA C/GAS", "Água com gás", "AGUA MIN SERRA S/GAS", "Água"),
