@@ -21,7 +21,10 @@ export interface ScanCollection {
     input: ProductIdentity & NameChanges,
   ): ActionResult<{ itemId: string; isMerged: boolean; undo(): void }>;
   getRefusalCode(input: ProductIdentity): ErrorCode | null;
-  updateItem(itemId: string, changes: NameChanges | { quantity: string }): unknown;
+  updateItem(
+    itemId: string,
+    changes: NameChanges | (Measure & { barcode: string | null }),
+  ): unknown;
   deleteItem(itemId: string): unknown;
 }
 
@@ -50,9 +53,18 @@ export function nameScannedItem(
   }
 }
 
-/** Takes one scan off `item`, into which the scan's own row was merged. */
-export function undoMergedScan(collection: ScanCollection, item: ScannedItem): void {
-  collection.updateItem(item.id, { quantity: new Big(item.quantity).minus(1).toFixed() });
+/**
+ * Takes one scan off `item`, into which the scan's own row was merged. `typedRow` is `item` as it
+ * was before, if that scan alone gave it its barcode.
+ */
+export function undoMergedScan(
+  collection: ScanCollection,
+  item: ScannedItem,
+  typedRow: ScannedItem | undefined,
+): void {
+  const { barcode, unit } = typedRow ?? item;
+  const quantity = new Big(item.quantity).minus(1).toFixed();
+  collection.updateItem(item.id, { barcode, quantity, unit });
 }
 
 interface NamingOptions {

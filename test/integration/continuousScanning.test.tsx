@@ -73,7 +73,9 @@ describe('adding', () => {
 
     await pressButton('Undo');
 
-    expect(runtime.list.getItems()).toMatchObject([{ name: 'Leite integral', quantity: '2' }]);
+    expect(runtime.list.getItems()).toMatchObject([
+      { name: 'Leite integral', barcode: null, quantity: '2' },
+    ]);
   });
 
   test('the confirmation carries the warning', async () => {

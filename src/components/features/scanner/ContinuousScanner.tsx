@@ -47,6 +47,7 @@ export function ContinuousScanner({
   // Naming, attaching or another phone can merge the scan's row into one of the same product.
   const item =
     ownItem ?? scannedItems.find(({ barcode, inCart }) => barcode === lastScan?.barcode && !inCart);
+  const typedRow = lastScan?.typedRows.find(({ id }) => id === item?.id);
   const prompt = useNamePrompt(item, lastScan?.lookupResult);
 
   function handleScan({ code, isStoreLabel }: BarcodeScan) {
@@ -76,7 +77,7 @@ export function ContinuousScanner({
             {renderConfirmation({
               item,
               isMerged: lastScan.isMerged || !ownItem,
-              undo: ownItem ? lastScan.undo : () => undoMergedScan(collection, item),
+              undo: ownItem ? lastScan.undo : () => undoMergedScan(collection, item, typedRow),
               onUndone: clearLastScan,
             })}
           </Fragment>

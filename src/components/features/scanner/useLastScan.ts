@@ -16,6 +16,8 @@ export interface Scan {
   itemId: string;
   /** Whether the quantity was added to a row that was already there. */
   isMerged: boolean;
+  /** The rows without a barcode, into one of which naming may merge a new row. */
+  typedRows: ScannedItem[];
   /** Absent until the look-up ends. */
   lookupResult?: ProductResult;
   undo: () => void;
@@ -33,7 +35,15 @@ export function useLastScan(collection: ScanCollection) {
     const result = collection.addItem(draft);
     if (!result.ok) return showToast({ tone: 'error', message: getErrorMessage(result.code) });
     const { barcode } = draft;
-    setLastScan((previous) => ({ ...result, barcode, sequence: (previous?.sequence ?? 0) + 1 }));
+    const typedRows = result.isMerged
+      ? []
+      : collection.getItems().filter((row) => row.barcode === null);
+    setLastScan((previous) => ({
+      ...result,
+      barcode,
+      typedRows,
+      sequence: (previous?.sequence ?? 0) + 1,
+    }));
   }
 
   /** The runtime names only this phone's rows, but a scan can add to another phone's. */
