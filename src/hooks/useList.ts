@@ -49,6 +49,11 @@ export function useListSummary(): ListSummary {
   return useUserData(useShallow(selectListSummary));
 }
 
+/** Re-renders only when the total changes, which the tick of an unpriced item does not. */
+export function useCartTotal(): ListSummary['total'] {
+  return useUserData((state) => selectListSummary(state).total);
+}
+
 export function useListActions(): ListActions {
   return useRuntime().list;
 }

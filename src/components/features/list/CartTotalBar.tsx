@@ -10,7 +10,7 @@ import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money';
 import { useIsStacked } from '@/hooks/useIsCompact';
-import { useListSummary } from '@/hooks/useList';
+import { useCartTotal, useIsListEmpty } from '@/hooks/useList';
 import { createStyles } from '@/hooks/useTheme';
 
 /** As the total grows, the button gives up its icon and then its label, to leave it room. */
@@ -22,8 +22,9 @@ export function CartTotalBar() {
   const styles = useStyles();
   const router = useRouter();
   const isStacked = useIsStacked();
-  const { total, itemCount } = useListSummary();
-  if (itemCount === 0) return null;
+  const total = useCartTotal();
+  const isListEmpty = useIsListEmpty();
+  if (isListEmpty) return null;
   const totalText = formatMoney(total);
   const openCheckout = () => router.push('/checkout');
 

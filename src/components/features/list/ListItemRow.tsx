@@ -20,7 +20,7 @@ import { useHasBadgeLine } from './useHasBadgeLine';
 /** Fits a line total in the millions. A price that would leave less wraps under the name. */
 const MIN_SUMMARY_WIDTH = 104;
 
-type ListItemRowProps = {
+export type ListItemRowProps = {
   itemId: string;
   onEdit: (item: ListItem) => void;
   onPriceFocus: (itemId: string) => void;

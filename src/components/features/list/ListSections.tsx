@@ -9,12 +9,12 @@ import { MountedCellsContext } from '@/components/features/list-drag/mountedCell
 import { SlidingCell } from '@/components/features/list-drag/SlidingCell';
 import { useRowDrag } from '@/components/features/list-drag/useRowDrag';
 import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
-import { RowFrame } from '@/components/ui/rows/RowFrame';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useIsGroupedByAisle } from '@/hooks/usePreferences';
 import type { ListItem } from '@/types/api';
 
+import { FramedItemRow } from './FramedItemRow';
 import { buildListCells, type ListCell } from './listCells';
 import { ListItemRow } from './ListItemRow';
 import { SectionHeader } from './SectionHeader';
@@ -43,17 +43,19 @@ export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => v
   );
   const clearanceStyle = { paddingBottom: useBottomClearance() + spacing.lg };
 
-  const renderRow = (itemId: string) => (
-    <ListItemRow itemId={itemId} onEdit={onEditItem} onPriceFocus={freeze} onPriceBlur={unfreeze} />
-  );
+  const rowHandlers = { onEdit: onEditItem, onPriceFocus: freeze, onPriceBlur: unfreeze };
 
   function renderCell({ item: cell }: { item: ListCell }) {
     if (cell.kind === 'header')
       return <SectionHeader section={cell.section} isFirst={cell.isFirst} />;
     return (
-      <RowFrame isFirst={cell.isFirst} isLast={cell.isLast}>
-        <View style={cell.key === drag?.itemId && styles.slot}>{renderRow(cell.key)}</View>
-      </RowFrame>
+      <FramedItemRow
+        itemId={cell.key}
+        isFirst={cell.isFirst}
+        isLast={cell.isLast}
+        isDragged={cell.key === drag?.itemId}
+        {...rowHandlers}
+      />
     );
   }
 
@@ -86,7 +88,11 @@ export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => v
           />
         </LayoutAnimationConfig>
       </MountedCellsContext>
-      {drag && <LiftedRow top={rowDrag.liftedRowTop}>{renderRow(drag.itemId)}</LiftedRow>}
+      {drag && (
+        <LiftedRow top={rowDrag.liftedRowTop}>
+          <ListItemRow itemId={drag.itemId} {...rowHandlers} />
+        </LiftedRow>
+      )}
     </View>
   );
 }
@@ -94,5 +100,4 @@ export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => v
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  slot: { opacity: 0 },
 });
