@@ -1,7 +1,4 @@
-"""Works out what amount each store's price is for, since only prices for one amount compare.
-
-A price never reveals a weight or a volume: a smaller pack can cost almost as much as a larger one.
-"""
+"""Works out what amount each store's price is for, since only prices for one amount compare."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -14,6 +11,9 @@ from cesta_clara.purchases.prices import PricedLine
 
 # The smallest pack holds two pieces, so a price of this many times a piece's may be for a pack.
 MIN_PACK_PRICE_RATIO = 2
+# A typed price states no size. Within this ratio it is taken to be for a linked pack's size; half
+# of a pack commonly costs 70% of it, a ratio of 1.4.
+MAX_SAME_SIZE_PRICE_RATIO = Decimal("1.25")
 
 
 class Basis(NamedTuple):
@@ -68,12 +68,24 @@ def _build_comparable_offer(line: PricedLine) -> Offer:
 
 
 def _infer_size(line: PricedLine, item_name: str, packs: list[PricedLine]) -> Offer | None:
-    """Take the size from a pack with the same barcode, or else from a name like "Café 500 g"."""
-    measured_offers = [_build_comparable_offer(pack) for pack in packs if pack.is_measured_pack]
-    for offer in measured_offers:
-        if line.barcode is not None and line.barcode == offer.line.barcode:
-            return Offer(line, line.unit_price / offer.pack_quantity, offer.basis)
-    if measured_offers and (contents := read_contents(item_name)):
+    """Take the size from the barcode, or a name like "Café 500 g", or a pack of a close price."""
+    measured_packs = [pack for pack in packs if pack.is_measured_pack]
+    for pack in measured_packs:
+        if line.barcode is not None and line.barcode == pack.barcode:
+            return _build_offer_sized_as(line, pack)
+    if measured_packs and (contents := read_contents(item_name)):
         price = line.unit_price / get_pricing_quantity(contents.quantity, contents.unit)
         return Offer(line, price, Basis(get_pricing_unit(contents.unit)))
+    closest_pack = min(packs, key=lambda pack: _get_price_ratio(line, pack))
+    if _get_price_ratio(line, closest_pack) <= MAX_SAME_SIZE_PRICE_RATIO:
+        return _build_offer_sized_as(line, closest_pack)
     return None
+
+
+def _build_offer_sized_as(line: PricedLine, pack: PricedLine) -> Offer:
+    pack_offer = _build_comparable_offer(pack)
+    return Offer(line, line.unit_price / pack_offer.pack_quantity, pack_offer.basis)
+
+
+def _get_price_ratio(first: PricedLine, second: PricedLine) -> Decimal:
+    return max(first.unit_price, second.unit_price) / min(first.unit_price, second.unit_price)

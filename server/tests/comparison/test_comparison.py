@@ -124,7 +124,21 @@ class TestUnits:
         assert get_prices(comparison, "unitPrice") == [(expected_price,)]
         assert comparison["items"][0]["otherUnitPrices"][0]["isSizeUnknown"] is True
 
-    def test_near_price_of_unknown_size_does_not_beat_a_measured_pack(self, phone):
+    def test_typed_price_close_to_a_measured_pack_is_compared_with_it(self, phone):
+        buy_at_store(phone, "Buriti", {"Café": "22.50"})
+        import_linked_line(phone, "24", {"name": "Café", "packSize": HALF_KILOGRAM})
+
+        assert get_prices(compare_list(phone, "Café"), "unitPrice") == [("22.50",), ("24.00",)]
+
+    def test_typed_price_close_to_a_counted_pack_is_compared_with_it(self, phone):
+        buy_at_store(phone, "Buriti", {"Ovos": "21.00"})
+        import_linked_line(
+            phone, "24", {"name": "Ovos", "packSize": {"quantity": "30", "unit": "un"}}
+        )
+
+        assert get_prices(compare_list(phone, "Ovos"), "unitPrice") == [("0.70",), ("0.80",)]
+
+    def test_price_of_a_possibly_smaller_pack_does_not_beat_a_measured_pack(self, phone):
         buy_at_store(phone, "Buriti", {"Café": "17.00"})
         import_linked_line(phone, "24", {"name": "Café", "packSize": HALF_KILOGRAM})
 
