@@ -41,3 +41,9 @@ test.each([
 
   expect(row).toBeEnabled();
 });
+
+test('a swipe reveals the delete label', async () => {
+  await startSwipe();
+
+  expect(screen.getByText('Delete', { includeHiddenElements: true })).toBeOnTheScreen();
+});

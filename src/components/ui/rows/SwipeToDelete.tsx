@@ -11,20 +11,17 @@ import { createStyles } from '@/hooks/useTheme';
 /** Long enough that a sideways slip while scrolling deletes nothing. */
 const DELETE_DISTANCE = 110;
 
-function DeleteBackdrop() {
+function DeleteLabel() {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <View aria-hidden style={styles.backdrop}>
+    <>
       <Icon icon={Trash} tone="error" size={20} />
       <Text variant="chip" tone="error">
         {t('common.delete')}
       </Text>
-    </View>
+    </>
   );
 }
-
-const deleteBackdrop = <DeleteBackdrop />;
 
 type SwipeToDeleteProps = {
   onDelete: () => void;
@@ -36,11 +33,17 @@ type SwipeToDeleteProps = {
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const [isSwiping, setIsSwiping] = useState(false);
+  // The label is hidden until a swipe, and would slow the mounting of every row.
+  const renderBackdrop = () => (
+    <View aria-hidden style={styles.backdrop}>
+      {isSwiping && <DeleteLabel />}
+    </View>
+  );
   return (
     <Swipeable
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
-      renderRightActions={() => deleteBackdrop}
+      renderRightActions={renderBackdrop}
       onSwipeableOpen={() => onDelete()}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableClose={() => setIsSwiping(false)}
