@@ -141,6 +141,12 @@ describe('addItems', () => {
     expect(list.getItems()).toMatchObject([{ name: 'Leite', quantity: '3' }, { name: 'Sal' }]);
   });
 
+  test('counts repeated lines once', () => {
+    const { list } = setUp();
+
+    expect(list.addItems([{ name: 'Leite' }, { name: 'leite' }]).addedCount).toBe(1);
+  });
+
   test('one undo reverts every addition and merge', () => {
     const { list } = setUp({ name: 'Arroz' });
 

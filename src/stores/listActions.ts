@@ -20,6 +20,7 @@ export type AddItemResult = ActionResult<{ itemId: string; isMerged: boolean; un
 type AdditionPlan = ActionResult<{ merge: { itemId: string; changes: ListItemChanges } | null }>;
 
 export interface AddItemsResult {
+  /** The rows that were added or increased. */
   addedCount: number;
   /** The inputs that a limit refused. */
   refusedInputs: ListItemInput[];
@@ -125,11 +126,10 @@ export function createListActions({
 
   function addItems(inputs: readonly ListItemInput[]): AddItemsResult {
     const results = batchEdits(() => inputs.map(addItem));
-    const undosNewestFirst = results
-      .flatMap((result) => (result.ok ? [result.undo] : []))
-      .reverse();
+    const additions = results.filter((result) => result.ok);
+    const undosNewestFirst = additions.map(({ undo }) => undo).reverse();
     return {
-      addedCount: undosNewestFirst.length,
+      addedCount: new Set(additions.map(({ itemId }) => itemId)).size,
       refusedInputs: inputs.filter((_input, index) => !results[index]?.ok),
       refusalCode: results.find((result) => !result.ok)?.code ?? null,
       undo: () => batchEdits(() => undosNewestFirst.forEach((undo) => undo())),
