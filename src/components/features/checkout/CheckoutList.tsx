@@ -7,10 +7,11 @@ import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { Footnote } from '@/components/ui/Footnote';
 import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
 import { Section } from '@/components/ui/layout/Section';
+import { useContentPadding } from '@/components/ui/layout/useContentPadding';
 import { RowFrame } from '@/components/ui/rows/RowFrame';
 import { spacing } from '@/constants/theme';
 import { calculateLineTotal } from '@/domain/money';
-import { FloatingBarsHeightContext, useBottomClearance } from '@/hooks/useBottomClearance';
+import { FloatingBarsHeightContext } from '@/hooks/useBottomClearance';
 import { useCartItems } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 
@@ -27,7 +28,7 @@ function CheckoutScrollView(props: ScrollViewProps) {
 export function CheckoutList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const items = useCartItems();
-  const clearanceStyle = { paddingBottom: useBottomClearance() + spacing.lg };
+  const contentPadding = useContentPadding();
   // The first keystroke already prices an item, which must not take its field away.
   const [editedIds, setEditedIds] = useState<ReadonlySet<string>>(new Set());
   const hasPriceField = (item: ListItem) =>
@@ -88,13 +89,12 @@ export function CheckoutList({ header }: { header: ReactNode }) {
           <StockPreview items={items} />
         </View>
       }
-      contentContainerStyle={[styles.content, clearanceStyle]}
+      contentContainerStyle={contentPadding}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: { gap: spacing.md },
   heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.md },

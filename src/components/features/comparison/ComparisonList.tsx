@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { RefreshErrorBanner } from '@/components/features/history/RefreshErrorBanner';
 import { FadeIn } from '@/components/ui/layout/FadeIn';
 import { Section } from '@/components/ui/layout/Section';
+import { useContentPadding } from '@/components/ui/layout/useContentPadding';
 import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
 import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { ErrorCode } from '@/services/errors';
 import type { Comparison } from '@/types/api';
 
@@ -26,7 +26,7 @@ type ComparisonListProps = {
 export function ComparisonList({ comparison, errorCode, onRefresh }: ComparisonListProps) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(onRefresh);
-  const contentStyle = { paddingHorizontal: spacing.lg, paddingBottom: useBottomClearance() };
+  const contentPadding = useContentPadding();
 
   return (
     <FlashList
@@ -48,7 +48,7 @@ export function ComparisonList({ comparison, errorCode, onRefresh }: ComparisonL
       // A refresh can reorder the items, which must not scroll the list.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={contentPadding}
       showsVerticalScrollIndicator={false}
     />
   );

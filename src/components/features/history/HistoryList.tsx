@@ -1,12 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
+import { useContentPadding } from '@/components/ui/layout/useContentPadding';
 import { useRefreshControl } from '@/components/ui/layout/useRefreshControl';
 import { RowFrame } from '@/components/ui/rows/RowFrame';
-import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useHistory } from '@/hooks/useHistory';
 
 import { HistoryFooter } from './HistoryFooter';
@@ -32,7 +30,7 @@ export function HistoryList() {
   const history = useHistory(filters);
   const rows = useMemo(() => buildHistoryRows(history.months), [history.months]);
   const refreshControl = useRefreshControl(history.refresh);
-  const clearanceStyle = { paddingBottom: useBottomClearance() + spacing.lg };
+  const contentPadding = useContentPadding();
 
   if (rows.length === 0) {
     return (
@@ -56,12 +54,8 @@ export function HistoryList() {
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.content, clearanceStyle]}
+      contentContainerStyle={contentPadding}
       ListFooterComponent={<HistoryFooter history={history} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

@@ -9,8 +9,7 @@ import { MountedCellsContext } from '@/components/features/list-drag/mountedCell
 import { SlidingCell } from '@/components/features/list-drag/SlidingCell';
 import { useRowDrag } from '@/components/features/list-drag/useRowDrag';
 import { ScreenScrollView } from '@/components/ui/layout/ScreenScrollView';
-import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useContentPadding } from '@/components/ui/layout/useContentPadding';
 import { useIsGroupedByAisle } from '@/hooks/usePreferences';
 import type { ListItem } from '@/types/api';
 
@@ -41,7 +40,7 @@ export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => v
     () => buildListCells(drag ? previewDrop(sections, drag.itemId, drag.target) : sections),
     [sections, drag],
   );
-  const clearanceStyle = { paddingBottom: useBottomClearance() + spacing.lg };
+  const contentPadding = useContentPadding();
 
   const rowHandlers = { onEdit: onEditItem, onPriceFocus: freeze, onPriceBlur: unfreeze };
 
@@ -82,7 +81,7 @@ export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => v
             removeClippedSubviews={false}
             scrollEnabled={drag === null}
             scrollEventThrottle={16}
-            contentContainerStyle={[styles.content, clearanceStyle]}
+            contentContainerStyle={contentPadding}
             onLayout={rowDrag.measureList}
             onScroll={({ nativeEvent }) => rowDrag.trackScroll(nativeEvent.contentOffset.y)}
           />
@@ -99,5 +98,4 @@ export function ListSections({ onEditItem }: { onEditItem: (item: ListItem) => v
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/ui/layout/Section';
+import { useContentPadding } from '@/components/ui/layout/useContentPadding';
 import { RowFrame } from '@/components/ui/rows/RowFrame';
 import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { PurchaseItem } from '@/types/api';
 
 import { PurchaseItemRow } from './PurchaseItemRow';
@@ -22,10 +22,7 @@ type PurchaseItemListProps = {
 /** The scrolling body of a purchase or a receipt preview. Virtualized, for up to 990 lines. */
 export function PurchaseItemList({ items, header, footer, ...rowHandlers }: PurchaseItemListProps) {
   const { t } = useTranslation();
-  const contentStyle = {
-    paddingHorizontal: spacing.lg,
-    paddingBottom: useBottomClearance() + spacing.lg,
-  };
+  const contentPadding = useContentPadding();
   return (
     <FlashList
       data={items}
@@ -42,7 +39,7 @@ export function PurchaseItemList({ items, header, footer, ...rowHandlers }: Purc
         </View>
       }
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={contentPadding}
       showsVerticalScrollIndicator={false}
     />
   );

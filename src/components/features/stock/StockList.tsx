@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/ui/layout/Section';
+import { useContentPadding } from '@/components/ui/layout/useContentPadding';
 import { RowFrame } from '@/components/ui/rows/RowFrame';
 import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { StockItem } from '@/types/api';
 
 import { buildStockCells, type StockCell } from './stockCells';
@@ -22,10 +22,7 @@ export function StockList({ items }: { items: StockItem[] }) {
   const { heldSections, holdSection } = useHeldSections();
   const [editedItem, setEditedItem] = useState<StockItem | null>(null);
   const cells = useMemo(() => buildStockCells(items, heldSections), [items, heldSections]);
-  const contentStyle = {
-    paddingHorizontal: spacing.lg,
-    paddingBottom: useBottomClearance() + spacing.lg,
-  };
+  const contentPadding = useContentPadding();
 
   function renderCell({ item: cell, index }: { item: StockCell; index: number }) {
     if (cell.kind === 'header') {
@@ -54,7 +51,7 @@ export function StockList({ items }: { items: StockItem[] }) {
         renderItem={renderCell}
         keyExtractor={(cell) => cell.key}
         getItemType={(cell) => cell.kind}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={contentPadding}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -20,7 +20,7 @@ type ScreenProps = Pick<ScreenScrollViewProps, 'refreshControl' | 'onScroll'> & 
   footer?: ReactNode;
   /** Floats over the content, above the tab bar. */
   floatingFooter?: ReactNode;
-  /** False when the content brings its own list, which pads its end by `useBottomClearance()`. */
+  /** False when the content brings its own list, padded by `useContentPadding()`. */
   scroll?: boolean;
   scrollRef?: ScreenScrollViewProps['ref'];
 };

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
+
+import { useContentPadding } from './useContentPadding';
 
 /** Room for the rest of a focused field, and its error, between the caret and the keyboard. */
 const FOCUSED_FIELD_MARGIN = 56;
@@ -15,19 +16,19 @@ export type ScreenScrollViewProps = ComponentProps<typeof KeyboardAwareScrollVie
 
 /** Scrolls the content of a screen, keeping the focused field and the last row uncovered. */
 export function ScreenScrollView({ stickyFooterHeight = 0, ...props }: ScreenScrollViewProps) {
-  const clearanceStyle = { paddingBottom: useBottomClearance() + spacing.lg };
+  const contentPadding = useContentPadding();
   return (
     <KeyboardAwareScrollView
       bottomOffset={stickyFooterHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.content, clearanceStyle]}
+      contentContainerStyle={[styles.content, contentPadding]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md },
 });
