@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 from functools import cache
-from typing import Any
+from typing import TYPE_CHECKING, Any
 
 from celery import Celery, Task
 from celery.schedules import crontab
@@ -13,6 +13,12 @@ from kombu.exceptions import OperationalError
 from cesta_clara.domains import import_domain_modules
 from cesta_clara.redis_options import REDIS_TIMEOUT_SECONDS
 from cesta_clara.settings import Settings
+
+# Task is generic only in its type stubs.
+if TYPE_CHECKING:
+    BaseTask = Task[..., object]
+else:
+    BaseTask = Task
 
 MAX_BROKER_CONNECTIONS = 10
 
@@ -33,7 +39,7 @@ BEAT_SCHEDULE = {
 
 
 def init_celery(app: Flask, settings: Settings) -> None:
-    class AppContextTask(Task[..., object]):
+    class AppContextTask(BaseTask):
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)
@@ -52,7 +58,7 @@ def publish_task(
     soft_time_limit_seconds: int | None = None,
 ) -> bool:
     """Queue a task with one attempt, after the commit. Return False if Redis is unavailable."""
-    celery: Celery[Task[..., object]] = current_app.extensions["celery"]
+    celery: Celery[BaseTask] = current_app.extensions["celery"]
     try:
         with _get_connection_pool(celery).acquire(block=True) as connection:
             celery.send_task(
@@ -73,7 +79,7 @@ def publish_task(
 
 
 @cache
-def _get_connection_pool(celery: "Celery[Task[..., object]]") -> ConnectionPool:
+def _get_connection_pool(celery: "Celery[BaseTask]") -> ConnectionPool:
     """Celery's own pool reconnects repeatedly while Redis is down, which would hold a request."""
     connection = celery.connection_for_write(transport_options={"max_retries": 0})
     return connection.Pool(limit=MAX_BROKER_CONNECTIONS)
@@ -89,7 +95,6 @@ def _build_configuration(settings: Settings) -> dict[str, Any]:
         },
         "broker_connection_retry_on_startup": True,
         "broker_connection_max_retries": None,
-        "worker_consumer": "cesta_clara.job_consumer:ReconnectingConsumer",
         "task_ignore_result": True,
         "timezone": "America/Cuiaba",
         "beat_schedule": BEAT_SCHEDULE,
