@@ -40,6 +40,7 @@ export function createRuntime(options: RuntimeOptions) {
   const userData = createStore(() => SIGNED_OUT_DATA);
   const recentItems = createRecentItemsStore();
   const provisionalItems = createProvisionalItems(storage);
+  const editedItemId = createStore<string | null>(() => null);
   const queryClient = createQueryClient();
   const preferences = createPreferences(storage, options.secureStorage);
 
@@ -115,6 +116,7 @@ export function createRuntime(options: RuntimeOptions) {
         products: products.store,
         userData,
         provisionalItems,
+        editedItemId,
         collections: [list, stock],
         batchEdits: actionContext.batchEdits,
       }),
@@ -133,6 +135,7 @@ export function createRuntime(options: RuntimeOptions) {
 
   return {
     deviceState,
+    editedItemId,
     recentItems,
     userData,
     queryClient,

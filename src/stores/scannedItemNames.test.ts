@@ -32,6 +32,7 @@ function receiveProduct(rows: { list?: Partial<ListItem>[]; stock?: Partial<Stoc
     products,
     userData: createStore(() => SIGNED_OUT_DATA),
     provisionalItems: { hasId: (id) => id === scannedRow.id, removeId: () => {} },
+    editedItemId: createStore<string | null>(() => null),
     collections: [list, stock],
     batchEdits: context.batchEdits,
   });

@@ -71,6 +71,8 @@ interface NamingOptions {
   products: StoreApi<ProductsByBarcode>;
   userData: UserDataStore;
   provisionalItems: Pick<ProvisionalItems, 'hasId' | 'removeId'>;
+  /** The row whose editor is open. It is named after the editor closes. */
+  editedItemId: StoreApi<string | null>;
   collections: ScanCollection[];
   batchEdits: ActionContext['batchEdits'];
 }
@@ -83,12 +85,13 @@ interface NamingOptions {
  * being the last write, would override an unsent tick, count or deletion.
  */
 export function startNamingScannedItems(options: NamingOptions): () => void {
-  const { products, userData, provisionalItems, collections, batchEdits } = options;
+  const { products, userData, provisionalItems, editedItemId, collections, batchEdits } = options;
 
   function planRenames(collection: ScanCollection) {
     return collection.getItems().flatMap((item) => {
       const changes = findNameChanges(item, products.getState());
-      return changes && provisionalItems.hasId(item.id) ? [{ collection, item, changes }] : [];
+      const isReady = provisionalItems.hasId(item.id) && item.id !== editedItemId.getState();
+      return changes && isReady ? [{ collection, item, changes }] : [];
     });
   }
 
@@ -104,6 +107,8 @@ export function startNamingScannedItems(options: NamingOptions): () => void {
     });
   }
 
-  const unsubscribers = [products.subscribe(nameItems), userData.subscribe(nameItems)];
+  const unsubscribers = [products, userData, editedItemId].map((store) =>
+    store.subscribe(nameItems),
+  );
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/ui/fields/FormTextField';
 import { QuantityField } from '@/components/ui/fields/QuantityField';
 import { UnitField } from '@/components/ui/fields/UnitField';
 import { EditorSheet } from '@/components/ui/sheets/EditorSheet';
+import { useDeferredNaming } from '@/hooks/useDeferredNaming';
 import { useListActions } from '@/hooks/useList';
 import type { ListItem } from '@/types/api';
 
@@ -18,6 +19,7 @@ export function ItemEditorSheet({ item, onClose }: { item: ListItem; onClose: ()
   const { t } = useTranslation();
   const deleteItem = useDeleteItem();
   const { updateItem } = useListActions();
+  useDeferredNaming(item.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: getItemFormValues(item),

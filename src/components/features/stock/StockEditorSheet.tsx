@@ -14,6 +14,7 @@ import { QuantityField } from '@/components/ui/fields/QuantityField';
 import { UnitField } from '@/components/ui/fields/UnitField';
 import { EditorSheet } from '@/components/ui/sheets/EditorSheet';
 import { formatQuantity } from '@/domain/quantity';
+import { useDeferredNaming } from '@/hooks/useDeferredNaming';
 import { useStockActions } from '@/hooks/useStock';
 import type { StockItem } from '@/types/api';
 
@@ -27,6 +28,7 @@ export function StockEditorSheet({ item, onClose }: { item: StockItem; onClose: 
   const { t } = useTranslation();
   const { updateItem } = useStockActions();
   const { deleteItem } = useStockItemActions(item);
+  useDeferredNaming(item.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: item.name, quantity: formatQuantity(item.quantity), unit: item.unit },
